@@ -1,0 +1,80 @@
+//! The read side of the audit log. Entries are written by `crate::write`.
+
+mod names;
+
+use std::collections::BTreeMap;
+
+use axum::Json;
+use axum::extract::State;
+use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait};
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use crate::access::{Access, can};
+use crate::entities::audit_entry::{self, AuditAction, Column, EntityKind};
+use crate::http::{ApiResult, ApiRouter, ListQuery, Paginated, Query, SortKey, paginate};
+use crate::records::select_in_company;
+use crate::state::AppState;
+use crate::time::{TimeBound, Timestamp};
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new().routes(routes!(list_audit_entries))
+}
+
+const NEWEST_FIRST: SortKey<audit_entry::Entity, Timestamp> =
+    SortKey { column: Column::At, order: Order::Desc, get_position: |entry| (entry.at, entry.id) };
+
+#[derive(Serialize, ToSchema)]
+struct AuditEntry {
+    #[serde(flatten)]
+    fields: audit_entry::Model,
+    /// The current names of `userId` and of the records that `diff` refers to, by id.
+    names: BTreeMap<Uuid, String>,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+struct AuditFilter {
+    entity: Option<EntityKind>,
+    entity_id: Option<Uuid>,
+    user_id: Option<Uuid>,
+    action: Option<AuditAction>,
+    /// Inclusive lower bound of `at`: Unix milliseconds, or a date in the company's time zone.
+    #[param(value_type = Option<String>)]
+    from: Option<TimeBound>,
+    /// Inclusive upper bound of `at`, in the same forms.
+    #[param(value_type = Option<String>)]
+    to: Option<TimeBound>,
+}
+
+/// Lists audit entries, newest first.
+#[utoipa::path(get, path = "/audit", tag = "audit", params(ListQuery, AuditFilter), responses((status = 200, body = Paginated<AuditEntry>)))]
+async fn list_audit_entries(
+    State(state): State<AppState>,
+    access: Access<can::ReadAudit>,
+    Query(list): Query<ListQuery>,
+    Query(filter): Query<AuditFilter>,
+) -> ApiResult<Json<Paginated<AuditEntry>>> {
+    let from = filter.from.map(|bound| bound.to_first_instant(access.time_zone));
+    let to = filter.to.map(|bound| bound.to_last_instant(access.time_zone));
+    let select = select_in_company(access.company_id)
+        .apply_if(filter.entity, |select, entity| select.filter(Column::Entity.eq(entity)))
+        .apply_if(filter.entity_id, |select, id| select.filter(Column::EntityId.eq(id)))
+        .apply_if(filter.user_id, |select, id| select.filter(Column::UserId.eq(id)))
+        .apply_if(filter.action, |select, action| select.filter(Column::Action.eq(action)))
+        .apply_if(from, |select, from| select.filter(Column::At.gte(from)))
+        .apply_if(to, |select, to| select.filter(Column::At.lte(to)));
+    let page = paginate(&state.database, select, NEWEST_FIRST, &list).await?;
+    let names = names::load_names(&state.database, access.company_id, &page.items).await?;
+    Ok(Json(page.map_items(|fields| {
+        AuditEntry {
+            names: names::list_referenced_ids(&fields)
+                .filter_map(|id| Some((id, names.get(&id)?.clone())))
+                .collect(),
+            fields,
+        }
+    })))
+}

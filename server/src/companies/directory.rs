@@ -1,0 +1,121 @@
+//! Read-only views of memberships, for assignment and for other modules.
+
+use std::collections::HashMap;
+
+use axum::Json;
+use axum::extract::State;
+use sea_orm::sea_query::Expr;
+use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, Order, QueryFilter, Select};
+use serde::Serialize;
+use utoipa::ToSchema;
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use crate::access::{Access, Permission, can};
+use crate::entities::membership::{self, MembershipStatus, Role};
+use crate::entities::user;
+use crate::http::{ApiError, ApiResult, ApiRouter, ListQuery, Paginated, Query, SortKey, paginate};
+use crate::records::select_in_company;
+use crate::state::AppState;
+use crate::write::Write;
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new().routes(routes!(list_directory))
+}
+
+pub const BY_EMAIL: SortKey<membership::Entity, String> = SortKey {
+    column: membership::Column::Email,
+    order: Order::Asc,
+    get_position: |membership| (membership.email.clone(), membership.id),
+};
+
+pub fn select_memberships(company_id: Uuid) -> Select<membership::Entity> {
+    select_in_company(company_id).filter(Expr::cust("NOT deleted"))
+}
+
+pub async fn find_active_memberships(
+    database: &impl ConnectionTrait,
+    user_id: Uuid,
+) -> ApiResult<Vec<membership::Model>> {
+    Ok(membership::Entity::find()
+        .filter(membership::Column::UserId.eq(user_id))
+        .filter(membership::Column::Status.eq(MembershipStatus::Active))
+        .all(database)
+        .await?)
+}
+
+/// Returns `display_name`, or the local part of `email` for a user who has entered no name.
+pub fn get_display_name(display_name: &str, email: &str) -> String {
+    match display_name {
+        "" => email.split('@').next().unwrap_or(email).to_owned(),
+        name => name.to_owned(),
+    }
+}
+
+/// Display names by user id.
+pub struct MemberNames(HashMap<Uuid, String>);
+
+impl MemberNames {
+    pub async fn load(
+        database: &impl ConnectionTrait,
+        memberships: &[membership::Model],
+    ) -> ApiResult<Self> {
+        let user_ids: Vec<_> =
+            memberships.iter().filter_map(|membership| membership.user_id).collect();
+        let users =
+            user::Entity::find().filter(user::Column::Id.eq_any(user_ids)).all(database).await?;
+        Ok(Self(users.into_iter().map(|user| (user.id, user.display_name)).collect()))
+    }
+
+    pub fn get_name(&self, membership: &membership::Model) -> String {
+        let display_name = membership.user_id.and_then(|user_id| self.0.get(&user_id));
+        get_display_name(display_name.map_or("", String::as_str), &membership.email)
+    }
+}
+
+/// Fails with 422 on `field` unless the membership is invited or active and its role can hold `permission`.
+pub async fn require_assignable_member(
+    write: &Write,
+    field: &str,
+    membership_id: Uuid,
+    permission: Permission,
+) -> ApiResult<membership::Model> {
+    let membership = select_memberships(write.company_id)
+        .filter(membership::Column::Id.eq(membership_id))
+        .one(&write.transaction)
+        .await?
+        .ok_or_else(|| ApiError::invalid_field(field, "not_found"))?;
+    if membership.status == MembershipStatus::Disabled
+        || !permission.get_roles().contains(&membership.role)
+    {
+        return Err(ApiError::invalid_field(field, "not_assignable"));
+    }
+    Ok(membership)
+}
+
+#[derive(Serialize, ToSchema)]
+struct DirectoryEntry {
+    /// The membership id.
+    id: Uuid,
+    name: String,
+    role: Role,
+    status: MembershipStatus,
+}
+
+/// Lists members without their addresses. Deactivated members stay listed, because old records name them.
+#[utoipa::path(get, path = "/directory", tag = "memberships", params(ListQuery), responses((status = 200, body = Paginated<DirectoryEntry>)))]
+async fn list_directory(
+    State(state): State<AppState>,
+    access: Access<can::ReadDirectory>,
+    Query(list): Query<ListQuery>,
+) -> ApiResult<Json<Paginated<DirectoryEntry>>> {
+    let page =
+        paginate(&state.database, select_memberships(access.company_id), BY_EMAIL, &list).await?;
+    let names = MemberNames::load(&state.database, &page.items).await?;
+    Ok(Json(page.map_items(|membership| DirectoryEntry {
+        id: membership.id,
+        name: names.get_name(&membership),
+        role: membership.role,
+        status: membership.status,
+    })))
+}

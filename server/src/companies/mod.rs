@@ -1,0 +1,18 @@
+//! Companies, their members and invitations.
+
+mod directory;
+mod invitations;
+mod memberships;
+mod profile;
+
+pub use directory::{find_active_memberships, get_display_name, require_assignable_member};
+pub use invitations::accept_all_invitations;
+
+use crate::http::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    profile::build_routes()
+        .merge(directory::build_routes())
+        .merge(invitations::build_routes())
+        .merge(memberships::build_routes())
+}

@@ -1,0 +1,171 @@
+//! Customers. Deletion is soft, so that old trips keep their customer's name.
+
+mod requests;
+
+use axum::Json;
+use axum::extract::State;
+use axum::http::StatusCode;
+use sea_orm::sea_query::Expr;
+use sea_orm::{ConnectionTrait, Order, QueryFilter};
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use utoipa_axum::routes;
+use uuid::Uuid;
+
+use self::requests::{CustomerChanges, NewCustomer};
+use crate::access::{Access, Member, Permission, can};
+use crate::database::build_statement;
+use crate::entities::audit_entry::EntityKind;
+use crate::entities::customer::{Column, Entity as Customers, Model as Customer};
+use crate::http::{
+    ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
+};
+use crate::live::Audience;
+use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
+use crate::state::AppState;
+use crate::write::{Audited, Begun, Write, WriteMetadata, WriteRequest};
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new().routes(routes!(list_customers, create_customer)).routes(routes!(
+        get_customer,
+        update_customer,
+        delete_customer
+    ))
+}
+
+impl Audited for Customer {
+    const ENTITY: EntityKind = EntityKind::Customer;
+
+    fn get_id(&self) -> Uuid {
+        self.id
+    }
+
+    fn get_label(&self) -> String {
+        self.name.clone()
+    }
+
+    fn get_audience(&self) -> Audience {
+        Audience::Permission(Permission::ManageCustomers)
+    }
+
+    fn is_soft_deleted(&self) -> bool {
+        self.deleted
+    }
+}
+
+const BY_NAME: SortKey<Customers, String> = SortKey {
+    column: Column::Name,
+    order: Order::Asc,
+    get_position: |customer| (customer.name.clone(), customer.id),
+};
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct CustomerFilter {
+    /// `true` lists the deleted customers instead of the current ones.
+    #[serde(default)]
+    deleted: bool,
+}
+
+/// Lists customers by name. `search` covers name, tax id, e-mail, phone and address.
+#[utoipa::path(get, path = "/customers", tag = "customers", params(ListQuery, SearchQuery, CustomerFilter), responses((status = 200, body = Paginated<Customer>)))]
+async fn list_customers(
+    State(state): State<AppState>,
+    access: Access<can::ManageCustomers>,
+    Query(list): Query<ListQuery>,
+    Query(search): Query<SearchQuery>,
+    Query(filter): Query<CustomerFilter>,
+) -> ApiResult<Json<Paginated<Customer>>> {
+    let select = select_in_company(access.company_id).filter(Expr::cust(if filter.deleted {
+        "deleted"
+    } else {
+        "NOT deleted"
+    }));
+    search.paginate(&state.database, select, BY_NAME, &list).await.map(Json)
+}
+
+#[utoipa::path(get, path = "/customers/{id}", tag = "customers", responses((status = 200, body = Customer)))]
+async fn get_customer(
+    State(state): State<AppState>,
+    access: Access<can::ManageCustomers>,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<Customer>> {
+    let customer = find_record::<Customers>(&state.database, access.company_id, id).await?;
+    require_not_deleted(customer).map(Json)
+}
+
+#[utoipa::path(post, path = "/customers", tag = "customers", request_body = NewCustomer, responses((status = 201, body = Customer)))]
+async fn create_customer(
+    State(state): State<AppState>,
+    access: Access<can::ManageCustomers>,
+    WriteRequest(metadata, body): WriteRequest<NewCustomer>,
+) -> ApiResult<Created<Customer>> {
+    let customer = body.into_customer(access.company_id, state.now());
+    let mut write = match Write::begin(&state, &access, metadata, customer.id).await? {
+        Begun::New(write) => write,
+        Begun::Replay(id) => {
+            return find_record::<Customers>(&state.database, access.company_id, id)
+                .await
+                .map(Created);
+        }
+    };
+    let customer = write.insert(customer).await?;
+    write.commit().await?;
+    Ok(Created(customer))
+}
+
+/// Changes a customer. An edit of a deleted customer is stored, and does not restore it.
+#[utoipa::path(patch, path = "/customers/{id}", tag = "customers", request_body = CustomerChanges, responses((status = 200, body = Customer)))]
+async fn update_customer(
+    State(state): State<AppState>,
+    access: Access<can::ManageCustomers>,
+    Path(id): Path<Uuid>,
+    WriteRequest(metadata, changes): WriteRequest<CustomerChanges>,
+) -> ApiResult<Json<Customer>> {
+    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+        return find_record::<Customers>(&state.database, access.company_id, id).await.map(Json);
+    };
+    let old = lock_record::<Customers>(&write, id).await?;
+    let customer = write.update(&old, changes.apply_to(old.clone())).await?;
+    write.commit().await?;
+    Ok(Json(customer))
+}
+
+#[utoipa::path(delete, path = "/customers/{id}", tag = "customers", responses((status = 204)))]
+async fn delete_customer(
+    State(state): State<AppState>,
+    access: Access<can::ManageCustomers>,
+    Path(id): Path<Uuid>,
+    metadata: WriteMetadata,
+) -> ApiResult<StatusCode> {
+    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+        let old = lock_record::<Customers>(&write, id).await?;
+        write.update(&old, Customer { deleted: true, ..old.clone() }).await?;
+        write.commit().await?;
+    }
+    Ok(StatusCode::NO_CONTENT)
+}
+
+/// Bounds the cost of the dashboard, which is refetched on live events.
+const MAX_COUNTED_CUSTOMERS: i64 = 5000;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CustomerSummary {
+    customer_count: i64,
+    /// True when the company has more customers than `customerCount`.
+    is_count_capped: bool,
+}
+
+pub async fn load_summary(state: &AppState, member: &Member) -> ApiResult<CustomerSummary> {
+    let statement = build_statement(
+        "SELECT count(*) FROM (SELECT FROM customers WHERE company_id = $1 AND NOT deleted LIMIT $2) AS capped",
+        [member.company_id.into(), (MAX_COUNTED_CUSTOMERS + 1).into()],
+    );
+    let row = state.database.query_one_raw(statement).await?;
+    let row_count: i64 = row.map_or(Ok(0), |row| row.try_get_by_index(0))?;
+    Ok(CustomerSummary {
+        customer_count: row_count.min(MAX_COUNTED_CUSTOMERS),
+        is_count_capped: row_count > MAX_COUNTED_CUSTOMERS,
+    })
+}

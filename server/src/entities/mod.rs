@@ -1,0 +1,13 @@
+//! SeaORM models. A model that derives `Serialize` is also the record's API representation and
+//! the source of its audit diffs, so secrets carry `#[serde(skip)]`.
+
+pub mod audit_entry;
+pub mod company;
+pub mod customer;
+pub mod membership;
+pub mod queued_mail;
+pub mod session;
+pub mod sign_in_challenge;
+pub mod task;
+pub mod user;
+pub mod vineyard;

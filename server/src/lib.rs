@@ -1,0 +1,34 @@
+//! The Headland server. `docs/architecture.md` describes how its modules fit together.
+
+mod access;
+mod audit;
+mod auth;
+mod companies;
+mod config;
+mod customers;
+mod dashboard;
+mod database;
+mod entities;
+mod health;
+mod http;
+mod jobs;
+mod live;
+mod locale;
+mod mail;
+mod openapi;
+mod records;
+mod router;
+mod secrets;
+mod server;
+mod state;
+mod tasks;
+mod time;
+mod vineyard;
+mod write;
+
+pub use config::Config;
+pub use openapi::render_openapi;
+pub use server::Server;
+pub use time::{Clock, SystemClock};
+
+rust_i18n::i18n!("locales", fallback = "en");

@@ -1,0 +1,29 @@
+use axum::Router;
+use axum::body::Bytes;
+use axum::http::header::CONTENT_TYPE;
+use axum::routing::get;
+
+use crate::http::{ApiRouter, apply_middleware};
+use crate::openapi::render_openapi;
+use crate::state::AppState;
+use crate::{audit, auth, companies, customers, dashboard, health, live, tasks, vineyard};
+
+pub fn build_api_routes() -> ApiRouter {
+    ApiRouter::new()
+        .merge(audit::build_routes())
+        .merge(auth::build_routes())
+        .merge(companies::build_routes())
+        .merge(customers::build_routes())
+        .merge(dashboard::build_routes())
+        .merge(health::build_routes())
+        .merge(live::build_routes())
+        .merge(tasks::build_routes())
+        .merge(vineyard::build_routes())
+}
+
+pub fn build_router(state: AppState) -> Router {
+    let document = Bytes::from(render_openapi());
+    let router = Router::from(build_api_routes())
+        .route("/openapi.json", get(([(CONTENT_TYPE, "application/json")], document)));
+    apply_middleware(router, &state.config).with_state(state)
+}

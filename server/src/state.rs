@@ -1,0 +1,30 @@
+use std::sync::Arc;
+
+use sea_orm::DatabaseConnection;
+use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
+
+use crate::config::Config;
+use crate::live::LiveHub;
+use crate::mail::Mailer;
+use crate::time::{Clock, Timestamp};
+
+pub type AppState = Arc<Services>;
+
+pub struct Services {
+    pub config: Config,
+    pub clock: Arc<dyn Clock>,
+    pub database: DatabaseConnection,
+    pub live: LiveHub,
+    pub mailer: Mailer,
+    /// Tasks that graceful shutdown waits for.
+    pub task_tracker: TaskTracker,
+    /// Cancelled when graceful shutdown begins.
+    pub shutdown: CancellationToken,
+}
+
+impl Services {
+    pub fn now(&self) -> Timestamp {
+        self.clock.now().into()
+    }
+}

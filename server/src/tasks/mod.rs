@@ -1,0 +1,44 @@
+//! Tasks. A task with a device belongs to the IoT module, any other task to Vineyard.
+
+mod handlers;
+mod queries;
+mod requests;
+mod summary;
+
+pub use handlers::build_routes;
+pub use summary::{TaskSummary, load_summary};
+use uuid::Uuid;
+
+use crate::access::Permission;
+use crate::entities::audit_entry::EntityKind;
+use crate::entities::task::Model as Task;
+use crate::live::Audience;
+use crate::write::Audited;
+
+/// Returns the permission that reading or changing a task with `device_id` requires.
+pub fn get_task_permission(device_id: Option<Uuid>) -> Permission {
+    match device_id {
+        Some(_) => Permission::ReadDevices,
+        None => Permission::UseVineyard,
+    }
+}
+
+impl Audited for Task {
+    const ENTITY: EntityKind = EntityKind::Task;
+
+    fn get_id(&self) -> Uuid {
+        self.id
+    }
+
+    fn get_label(&self) -> String {
+        self.title.clone()
+    }
+
+    fn get_audience(&self) -> Audience {
+        Audience::Permission(get_task_permission(self.device_id))
+    }
+
+    fn is_soft_deleted(&self) -> bool {
+        self.deleted
+    }
+}

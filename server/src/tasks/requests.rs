@@ -1,0 +1,95 @@
+use chrono::NaiveDate;
+use serde::Deserialize;
+use serde_with::rust::{double_option, unwrap_or_skip};
+use utoipa::ToSchema;
+use uuid::Uuid;
+use validator::Validate;
+
+use crate::entities::task::{Model as Task, TaskStatus, TaskType};
+use crate::http::{Text, apply_change, apply_text_change, convert_optional_text, validate_date};
+use crate::time::Timestamp;
+
+#[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct NewTask {
+    id: Option<Uuid>,
+    plot_id: Option<Uuid>,
+    device_id: Option<Uuid>,
+    r#type: TaskType,
+    /// When absent or empty, the type and the plot's name, in the caller's language.
+    #[validate(length(max = 200))]
+    title: Option<Text>,
+    #[validate(length(max = 2000))]
+    note: Option<Text>,
+    #[validate(custom(function = validate_date))]
+    due_date: NaiveDate,
+    /// A membership id.
+    assignee_id: Option<Uuid>,
+    /// Defaults to `planned`.
+    status: Option<TaskStatus>,
+}
+
+impl NewTask {
+    pub fn into_task(self, company_id: Uuid, now: Timestamp) -> Task {
+        Task {
+            id: self.id.unwrap_or_else(Uuid::now_v7),
+            company_id,
+            plot_id: self.plot_id,
+            device_id: self.device_id,
+            r#type: self.r#type,
+            title: self.title.unwrap_or_default().into(),
+            note: convert_optional_text(self.note),
+            due_date: self.due_date,
+            assignee_id: self.assignee_id,
+            status: self.status.unwrap_or(TaskStatus::Planned),
+            done_at: None,
+            deleted: false,
+            created_at: now,
+        }
+    }
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct TaskChanges {
+    #[serde(default, with = "double_option")]
+    plot_id: Option<Option<Uuid>>,
+    #[serde(default, with = "unwrap_or_skip")]
+    #[schema(nullable = false)]
+    r#type: Option<TaskType>,
+    /// An empty title restores the default.
+    #[serde(default, with = "unwrap_or_skip")]
+    #[schema(nullable = false)]
+    #[validate(length(max = 200))]
+    title: Option<Text>,
+    #[serde(default, with = "double_option")]
+    #[validate(length(max = 2000))]
+    note: Option<Option<Text>>,
+    #[serde(default, with = "unwrap_or_skip")]
+    #[schema(nullable = false)]
+    #[validate(custom(function = validate_date))]
+    due_date: Option<NaiveDate>,
+    #[serde(default, with = "double_option")]
+    assignee_id: Option<Option<Uuid>>,
+    #[serde(default, with = "unwrap_or_skip")]
+    #[schema(nullable = false)]
+    status: Option<TaskStatus>,
+    /// `false` restores a deleted task.
+    #[serde(default, with = "unwrap_or_skip")]
+    #[schema(nullable = false)]
+    deleted: Option<bool>,
+}
+
+impl TaskChanges {
+    pub fn apply_to(self, mut task: Task) -> Task {
+        apply_change(&mut task.plot_id, self.plot_id);
+        apply_change(&mut task.r#type, self.r#type);
+        apply_change(&mut task.title, self.title);
+        apply_text_change(&mut task.note, self.note);
+        apply_change(&mut task.due_date, self.due_date);
+        apply_change(&mut task.assignee_id, self.assignee_id);
+        apply_change(&mut task.status, self.status);
+        apply_change(&mut task.deleted, self.deleted);
+        task
+    }
+}
