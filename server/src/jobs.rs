@@ -5,9 +5,9 @@ use std::pin::Pin;
 
 use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
-use crate::auth;
 use crate::http::ApiResult;
 use crate::state::AppState;
+use crate::{auth, iot, vineyard, website};
 
 type JobFuture = Pin<Box<dyn Future<Output = ApiResult<()>> + Send>>;
 
@@ -19,7 +19,7 @@ pub struct ScheduledJob {
 }
 
 fn list_jobs() -> impl Iterator<Item = &'static ScheduledJob> {
-    [auth::JOBS].into_iter().flatten()
+    [auth::JOBS, iot::JOBS, vineyard::JOBS, website::JOBS].into_iter().flatten()
 }
 
 pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedulerError> {

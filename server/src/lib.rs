@@ -11,6 +11,7 @@ mod database;
 mod entities;
 mod health;
 mod http;
+mod iot;
 mod jobs;
 mod live;
 mod locale;
@@ -23,7 +24,10 @@ mod server;
 mod state;
 mod tasks;
 mod time;
+mod transport;
+mod uploads;
 mod vineyard;
+mod website;
 mod write;
 
 pub use config::Config;

@@ -6,7 +6,10 @@ use axum::routing::get;
 use crate::http::{ApiRouter, apply_middleware};
 use crate::openapi::render_openapi;
 use crate::state::AppState;
-use crate::{audit, auth, companies, customers, dashboard, health, live, tasks, vineyard};
+use crate::{
+    audit, auth, companies, customers, dashboard, health, iot, live, tasks, transport, vineyard,
+    website,
+};
 
 pub fn build_api_routes() -> ApiRouter {
     ApiRouter::new()
@@ -16,9 +19,12 @@ pub fn build_api_routes() -> ApiRouter {
         .merge(customers::build_routes())
         .merge(dashboard::build_routes())
         .merge(health::build_routes())
+        .merge(iot::build_routes())
         .merge(live::build_routes())
         .merge(tasks::build_routes())
+        .merge(transport::build_routes())
         .merge(vineyard::build_routes())
+        .merge(website::build_routes())
 }
 
 pub fn build_router(state: AppState) -> Router {

@@ -13,12 +13,14 @@ use tokio_util::task::TaskTracker;
 
 use crate::config::Config;
 use crate::database::{apply_migrations, connect_database};
+use crate::iot::{self, IngestService};
 use crate::jobs;
 use crate::live::{self, LiveHub};
 use crate::mail::{self, Mailer};
 use crate::router::build_router;
 use crate::state::{AppState, Services};
 use crate::time::Clock;
+use crate::vineyard::WeatherService;
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
 
@@ -32,6 +34,8 @@ pub enum StartError {
     Bind(#[from] std::io::Error),
     #[error("SMTP_URL is invalid: {0}")]
     Smtp(#[from] lettre::transport::smtp::Error),
+    #[error("cannot build the weather client: {0}")]
+    Weather(#[from] reqwest::Error),
     #[error("cannot start the job scheduler: {0}")]
     Scheduler(#[from] JobSchedulerError),
 }
@@ -55,11 +59,14 @@ impl Server {
         let address = tcp_listener.local_addr()?;
 
         let (live, relay_receiver) = LiveHub::new();
+        let (ingest, ingest_receiver) = IngestService::new();
         let state = Arc::new(Services {
             clock,
             database,
+            ingest,
             live,
             mailer,
+            weather: WeatherService::new(&config)?,
             task_tracker: TaskTracker::new(),
             shutdown: CancellationToken::new(),
             config,
@@ -69,6 +76,7 @@ impl Server {
         workers.spawn(live::send_notifications(state.clone(), relay_receiver));
         workers.spawn(live::receive_notifications(state.clone(), notification_listener));
         workers.spawn(mail::run_outbox(state.clone()));
+        workers.spawn(iot::run_ingest_writer(state.clone(), ingest_receiver));
         let scheduler = jobs::start_scheduler(&state).await?;
         state.task_tracker.spawn(serve_requests(state.clone(), tcp_listener));
 

@@ -5,9 +5,11 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
 use crate::config::Config;
+use crate::iot::IngestService;
 use crate::live::LiveHub;
 use crate::mail::Mailer;
 use crate::time::{Clock, Timestamp};
+use crate::vineyard::WeatherService;
 
 pub type AppState = Arc<Services>;
 
@@ -15,8 +17,10 @@ pub struct Services {
     pub config: Config,
     pub clock: Arc<dyn Clock>,
     pub database: DatabaseConnection,
+    pub ingest: IngestService,
     pub live: LiveHub,
     pub mailer: Mailer,
+    pub weather: WeatherService,
     /// Tasks that graceful shutdown waits for.
     pub task_tracker: TaskTracker,
     /// Cancelled when graceful shutdown begins.

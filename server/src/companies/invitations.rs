@@ -12,7 +12,8 @@ use utoipa::ToSchema;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::profile::{Company, find_company, find_own_company};
+use super::find_company;
+use super::profile::{Company, find_own_company};
 use crate::access::{CurrentUser, Member};
 use crate::entities::membership::{self, MembershipStatus, Role};
 use crate::entities::{company, user};

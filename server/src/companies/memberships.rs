@@ -14,7 +14,7 @@ use validator::Validate;
 
 use super::directory::{BY_EMAIL, MemberNames, select_memberships};
 use super::invitations::queue_invitation_mail;
-use super::profile::lock_company;
+use super::lock_company;
 use crate::access::{Access, Member, Permission, can};
 use crate::entities::audit_entry::EntityKind;
 use crate::entities::membership::{self, Column, MembershipStatus, Role};

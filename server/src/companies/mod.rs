@@ -7,6 +7,7 @@ mod profile;
 
 pub use directory::{find_active_memberships, get_display_name, require_assignable_member};
 pub use invitations::accept_all_invitations;
+pub use profile::{find_company, lock_company};
 
 use crate::http::ApiRouter;
 

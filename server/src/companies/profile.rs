@@ -28,6 +28,7 @@ use crate::http::{
 };
 use crate::live::{Audience, Signal};
 use crate::state::AppState;
+use crate::transport::require_no_trip_in_progress;
 use crate::write::{Audited, Begun, Change, FieldChange, Write, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
@@ -254,6 +255,9 @@ async fn update_company(
     apply_change(&mut profile.time_zone, changes.time_zone);
     apply_change(&mut profile.modules, changes.modules);
 
+    if old.modules.contains(Module::Transport) && !profile.modules.contains(Module::Transport) {
+        require_no_trip_in_progress(&write).await?;
+    }
     if profile.modules != old.modules {
         write.publish(Signal::Revalidate { user_id: None });
     }

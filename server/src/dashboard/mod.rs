@@ -10,9 +10,12 @@ use utoipa_axum::routes;
 use crate::access::{Access, Member, Permission, can};
 use crate::customers::{self, CustomerSummary};
 use crate::http::{ApiResult, ApiRouter};
+use crate::iot::{self, IotSummary};
 use crate::state::AppState;
 use crate::tasks::{self, TaskSummary};
+use crate::transport::{self, TransportSummary};
 use crate::vineyard::{self, VineyardSummary};
+use crate::website::{self, WebsiteSummary};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(get_dashboard))
@@ -27,9 +30,15 @@ struct Dashboard {
     #[schema(required)]
     customers: Option<CustomerSummary>,
     #[schema(required)]
+    iot: Option<IotSummary>,
+    #[schema(required)]
     tasks: Option<TaskSummary>,
     #[schema(required)]
+    transport: Option<TransportSummary>,
+    #[schema(required)]
     vineyard: Option<VineyardSummary>,
+    #[schema(required)]
+    website: Option<WebsiteSummary>,
 }
 
 async fn load_if_permitted<T>(
@@ -45,18 +54,37 @@ async fn get_dashboard(
     State(state): State<AppState>,
     access: Access<can::ReadDashboard>,
 ) -> ApiResult<Json<Dashboard>> {
-    let (customers, tasks, vineyard) = tokio::try_join!(
+    let (customers, iot, tasks, transport, vineyard, website) = tokio::try_join!(
         load_if_permitted(
             &access,
             Permission::ManageCustomers,
             customers::load_summary(&state, &access)
         ),
+        load_if_permitted(&access, Permission::ReadDevices, iot::load_summary(&state, &access)),
         load_if_permitted(&access, Permission::UseTasks, tasks::load_summary(&state, &access)),
+        load_if_permitted(
+            &access,
+            Permission::ManageTransport,
+            transport::load_summary(&state, &access)
+        ),
         load_if_permitted(
             &access,
             Permission::UseVineyard,
             vineyard::load_summary(&state, &access)
         ),
+        load_if_permitted(
+            &access,
+            Permission::ManageWebsite,
+            website::load_summary(&state, &access)
+        ),
     )?;
-    Ok(Json(Dashboard { today: state.now().to_date(access.time_zone), customers, tasks, vineyard }))
+    Ok(Json(Dashboard {
+        today: state.now().to_date(access.time_zone),
+        customers,
+        iot,
+        tasks,
+        transport,
+        vineyard,
+        website,
+    }))
 }

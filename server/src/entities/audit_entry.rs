@@ -36,12 +36,25 @@ pub struct Model {
 #[sea_orm(rs_type = "String", db_type = "Text", rename_all = "snake_case")]
 #[serde(rename_all = "snake_case")]
 pub enum EntityKind {
+    Alert,
     Company,
     Customer,
+    Device,
+    Driver,
+    Integration,
     Membership,
+    Page,
+    Phenology,
     Plot,
+    Series,
+    Site,
+    SiteImage,
+    Stop,
+    StopReport,
     Task,
+    Trip,
     User,
+    Vehicle,
 }
 
 #[derive(

@@ -4,10 +4,13 @@
 pub mod audit_entry;
 pub mod company;
 pub mod customer;
+pub mod iot;
 pub mod membership;
 pub mod queued_mail;
 pub mod session;
 pub mod sign_in_challenge;
 pub mod task;
+pub mod transport;
 pub mod user;
 pub mod vineyard;
+pub mod website;

@@ -4,6 +4,8 @@ use uuid::Uuid;
 
 use crate::access::{Member, Permission};
 use crate::entities::audit_entry::{AuditAction, EntityKind};
+use crate::iot::ReadingEvent;
+use crate::transport::PositionEvent;
 
 /// A message from the server on `/live`.
 #[derive(Serialize, ToSchema)]
@@ -12,11 +14,29 @@ pub enum LiveEvent {
     /// The socket is authenticated and subscribed.
     Ready,
     #[serde(rename_all = "camelCase")]
-    Change { entity: EntityKind, entity_id: Uuid, action: AuditAction },
+    Change {
+        entity: EntityKind,
+        entity_id: Uuid,
+        action: AuditAction,
+    },
+    Position(PositionEvent),
+    Reading(ReadingEvent),
+    /// Data that is not audited has changed: refetch it.
+    Refresh {
+        topic: RefreshTopic,
+    },
     /// Events may have been missed, or the member's permissions changed: refetch everything.
     Resync,
     /// Sent every 30 seconds, so that a client can detect a dead connection.
     Heartbeat,
+}
+
+#[derive(Clone, Copy, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum RefreshTopic {
+    /// A device went offline or came back online.
+    DeviceStatus,
+    Weather,
 }
 
 impl LiveEvent {

@@ -12,3 +12,11 @@ use crate::http::ApiRouter;
 pub fn build_routes() -> ApiRouter {
     plots::build_routes()
 }
+
+pub const JOBS: &[crate::jobs::ScheduledJob] = &[];
+pub struct WeatherService;
+impl WeatherService {
+    pub fn new(_config: &crate::config::Config) -> Result<Self, reqwest::Error> {
+        Ok(Self)
+    }
+}

@@ -3,8 +3,11 @@
 
 mod administration;
 mod case;
+mod iot;
 mod tasks;
+mod transport;
 mod vineyard;
+mod website;
 
 use std::collections::BTreeSet;
 
@@ -24,6 +27,9 @@ async fn build_cases<'a>(app: &'a TestApp, caller_role: &'static str) -> (Fixtur
     let mut cases = Vec::new();
     cases.extend(tasks::build_cases(&fixture).await);
     cases.extend(vineyard::build_cases(&fixture).await);
+    cases.extend(iot::build_cases(&fixture).await);
+    cases.extend(transport::build_cases(&fixture).await);
+    cases.extend(website::build_cases(&fixture).await);
     // Last, because its final case signs the caller out.
     cases.extend(administration::build_cases(&fixture).await);
     (fixture, cases)

@@ -1,0 +1,1 @@
+//! Validation, processing and storage of uploaded images.
