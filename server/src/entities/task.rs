@@ -18,6 +18,9 @@ pub struct Model {
     /// A task with a device belongs to the IoT module, any other task to Vineyard.
     #[schema(required)]
     pub device_id: Option<Uuid>,
+    /// Shared by the tasks that were planned together.
+    #[schema(required)]
+    pub series_id: Option<Uuid>,
     pub r#type: TaskType,
     pub title: String,
     #[schema(required)]

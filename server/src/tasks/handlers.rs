@@ -47,8 +47,8 @@ async fn lock_task(write: &Write, member: &Member, id: Uuid) -> ApiResult<Task> 
     Ok(task)
 }
 
-/// Checks a changed assignee and derives `done_at` and an empty title. `old` is `None` for a create.
-async fn prepare_task(
+/// Checks a changed assignee and derives `done_at` and a default title. `old` is `None` for a create.
+pub(super) async fn prepare_task(
     write: &Write,
     member: &Member,
     old: Option<&Task>,
@@ -63,8 +63,15 @@ async fn prepare_task(
         TaskStatus::Done => task.done_at.or(Some(write.occurred_at)),
         _ => None,
     };
+    let locale = &member.user.locale;
+    if let Some(old) = old
+        && (old.r#type, old.plot_id) != (task.r#type, task.plot_id)
+        && task.title == build_default_title(write, old, locale).await?
+    {
+        task.title.clear();
+    }
     if task.title.is_empty() {
-        task.title = build_default_title(write, &task, &member.user.locale).await?;
+        task.title = build_default_title(write, &task, locale).await?;
     }
     Ok(task)
 }

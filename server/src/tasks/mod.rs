@@ -3,17 +3,22 @@
 mod handlers;
 mod queries;
 mod requests;
+mod series;
 mod summary;
 
-pub use handlers::build_routes;
 pub use summary::{TaskSummary, load_summary};
 use uuid::Uuid;
 
 use crate::access::Permission;
 use crate::entities::audit_entry::EntityKind;
 use crate::entities::task::Model as Task;
+use crate::http::ApiRouter;
 use crate::live::Audience;
 use crate::write::Audited;
+
+pub fn build_routes() -> ApiRouter {
+    handlers::build_routes().merge(series::build_routes())
+}
 
 /// Returns the permission that reading or changing a task with `device_id` requires.
 pub fn get_task_permission(device_id: Option<Uuid>) -> Permission {

@@ -31,6 +31,7 @@ pub fn select_visible_tasks(member: &Member) -> Select<Tasks> {
 pub struct TaskFilter {
     plot_id: Option<Uuid>,
     device_id: Option<Uuid>,
+    series_id: Option<Uuid>,
     assignee_id: Option<Uuid>,
     r#type: Option<TaskType>,
     status: Option<TaskStatus>,
@@ -51,6 +52,7 @@ impl TaskFilter {
         select
             .apply_if(self.plot_id, |select, id| select.filter(Column::PlotId.eq(id)))
             .apply_if(self.device_id, |select, id| select.filter(Column::DeviceId.eq(id)))
+            .apply_if(self.series_id, |select, id| select.filter(Column::SeriesId.eq(id)))
             .apply_if(self.assignee_id, |select, id| select.filter(Column::AssigneeId.eq(id)))
             .apply_if(self.r#type, |select, value| select.filter(Column::Type.eq(value)))
             .apply_if(self.status, |select, value| select.filter(Column::Status.eq(value)))

@@ -15,6 +15,8 @@ pub struct NewTask {
     id: Option<Uuid>,
     plot_id: Option<Uuid>,
     device_id: Option<Uuid>,
+    /// Any UUID. Tasks with the same value form a series.
+    series_id: Option<Uuid>,
     r#type: TaskType,
     /// When absent or empty, the type and the plot's name, in the caller's language.
     #[validate(length(max = 200))]
@@ -36,6 +38,7 @@ impl NewTask {
             company_id,
             plot_id: self.plot_id,
             device_id: self.device_id,
+            series_id: self.series_id,
             r#type: self.r#type,
             title: self.title.unwrap_or_default().into(),
             note: convert_optional_text(self.note),

@@ -1,22 +1,25 @@
 //! The Vineyard module.
 
-mod plot_requests;
-mod plots;
+pub mod analysis;
+#[cfg(test)]
+mod fixtures;
+mod numbers;
+pub mod outlook;
+pub mod phenology;
+pub mod plots;
 pub mod season;
 mod summary;
+mod vintage;
+pub mod weather;
 
 pub use summary::{VineyardSummary, load_summary};
+pub use weather::{JOBS, WeatherService};
 
 use crate::http::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
     plots::build_routes()
-}
-
-pub const JOBS: &[crate::jobs::ScheduledJob] = &[];
-pub struct WeatherService;
-impl WeatherService {
-    pub fn new(_config: &crate::config::Config) -> Result<Self, reqwest::Error> {
-        Ok(Self)
-    }
+        .merge(analysis::build_routes())
+        .merge(phenology::build_routes())
+        .merge(weather::build_routes())
 }

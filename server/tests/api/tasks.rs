@@ -1,4 +1,5 @@
 use serde_json::{Value, json};
+use uuid::Uuid;
 
 use crate::support::{Client, TestApp, get_id, merge_fields};
 use crate::vineyard::create_plot;
@@ -158,4 +159,81 @@ async fn vineyard_task_is_inaccessible_with_only_iot_enabled() {
         .patch(&path, json!({"status": "done"}))
         .await
         .expect_problem(403, "module_disabled");
+}
+
+#[tokio::test]
+async fn default_title_follows_a_changed_type() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let path = create_task_path(&company.admin).await;
+
+    let task = company.admin.patch(&path, json!({"type": "harvest"})).await.expect_status(200);
+
+    assert_eq!(task["title"], "Harvest");
+}
+
+#[tokio::test]
+async fn series_keeps_client_ids_and_names_each_task_after_its_plot() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let north = create_plot(&company.admin, json!({"name": "North"})).await;
+    let south = create_plot(&company.admin, json!({"name": "South"})).await;
+    let id = Uuid::new_v4().to_string();
+    let tasks = json!([
+        {"id": id, "type": "spraying", "dueDate": "2026-05-01", "plotId": north["id"]},
+        {"type": "spraying", "dueDate": "2026-05-11", "plotId": south["id"]},
+    ]);
+
+    let series = company.admin.create_record("/task-series", json!({"tasks": tasks})).await;
+
+    assert_eq!(series["tasks"][0]["id"], id);
+    assert_eq!(
+        company.admin.list_field(&format!("/tasks?seriesId={}", get_id(&series)), "title").await,
+        ["Spraying · North", "Spraying · South"]
+    );
+}
+
+#[tokio::test]
+async fn series_with_a_refused_task_creates_nothing() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let tasks = json!([
+        {"type": "spraying", "dueDate": "2026-05-01"},
+        {"type": "spraying", "dueDate": "2026-05-01", "plotId": Uuid::new_v4()},
+    ]);
+
+    company.admin.post("/task-series", json!({"tasks": tasks})).await.expect_status(422);
+
+    assert!(company.admin.list_items("/tasks").await.is_empty());
+}
+
+#[tokio::test]
+async fn replayed_series_returns_the_same_tasks() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let client = company.admin.with_header("idempotency-key", "series");
+    let body = json!({"tasks": [{"type": "spraying", "dueDate": "2026-05-01"}]});
+
+    let first = client.create_record("/task-series", body.clone()).await;
+
+    assert_eq!(client.create_record("/task-series", body).await, first);
+}
+
+#[tokio::test]
+async fn series_of_more_than_1000_tasks_is_refused() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let body = json!({"tasks": vec![json!({"type": "other", "dueDate": "2026-05-01"}); 1001]});
+
+    company.admin.post("/task-series", body).await.expect_field_error("tasks", "length");
+}
+
+#[tokio::test]
+async fn deleting_a_series_keeps_earlier_and_started_tasks() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let tasks = json!([
+        {"type": "spraying", "dueDate": "2026-05-01"},
+        {"type": "spraying", "dueDate": "2026-05-11", "status": "in_progress"},
+        {"type": "spraying", "dueDate": "2026-05-21"},
+    ]);
+    let id = get_id(&company.admin.create_record("/task-series", json!({"tasks": tasks})).await);
+
+    company.admin.delete(&format!("/task-series/{id}?from=2026-05-11")).await.expect_status(204);
+
+    assert_eq!(company.admin.list_field("/tasks", "dueDate").await, ["2026-05-01", "2026-05-11"]);
 }

@@ -1,8 +1,13 @@
+mod analysis;
+mod outlines;
+mod phenology;
 mod plots;
+pub mod provider;
+mod weather;
 
 use serde_json::{Value, json};
 
-use crate::support::{Client, merge_fields};
+use crate::support::{Client, get_id, merge_fields};
 
 pub fn build_plot_body(overrides: Value) -> Value {
     merge_fields(
@@ -13,4 +18,14 @@ pub fn build_plot_body(overrides: Value) -> Value {
 
 pub async fn create_plot(client: &Client, overrides: Value) -> Value {
     client.create_record("/plots", build_plot_body(overrides)).await
+}
+
+pub fn get_plot_path(plot: &Value) -> String {
+    format!("/plots/{}", get_id(plot))
+}
+
+/// Records `bbch` on half of the plants.
+pub async fn record_stage(client: &Client, plot: &Value, bbch: u8, date: &str) -> Value {
+    let body = json!({"plotId": plot["id"], "bbch": bbch, "date": date, "percent": 50});
+    client.create_record("/phenology", body).await
 }

@@ -7,18 +7,18 @@ use utoipa::IntoParams;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::plot_requests::{NewPlot, PlotChanges};
-use super::season::get_default_season_start;
-use crate::access::{Access, Permission, can};
-use crate::entities::audit_entry::EntityKind;
+use super::requests::{NewPlot, PlotChanges};
+use super::view::{PlotView, find_view, load_views};
+use crate::access::{Access, can};
 use crate::entities::vineyard::plot::{Column, Entity as Plots, Model as Plot};
 use crate::http::{
     ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
 };
-use crate::live::Audience;
-use crate::records::{find_record, lock_record, select_in_company};
+use crate::records::{lock_record, select_in_company};
 use crate::state::AppState;
-use crate::write::{Audited, Begun, Write, WriteMetadata, WriteRequest};
+use crate::vineyard::outlook::update_outlook;
+use crate::vineyard::weather::discard_weather;
+use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_plots, create_plot)).routes(routes!(
@@ -26,26 +26,6 @@ pub fn build_routes() -> ApiRouter {
         update_plot,
         archive_plot
     ))
-}
-
-impl Audited for Plot {
-    const ENTITY: EntityKind = EntityKind::Plot;
-
-    fn get_id(&self) -> Uuid {
-        self.id
-    }
-
-    fn get_label(&self) -> String {
-        self.name.clone()
-    }
-
-    fn get_audience(&self) -> Audience {
-        Audience::Permission(Permission::UseVineyard)
-    }
-
-    fn is_soft_deleted(&self) -> bool {
-        self.archived
-    }
 }
 
 const BY_NAME: SortKey<Plots, String> = SortKey {
@@ -64,77 +44,67 @@ struct PlotFilter {
 }
 
 /// Lists plots by name. `search` covers name and variety.
-#[utoipa::path(get, path = "/plots", tag = "plots", params(ListQuery, SearchQuery, PlotFilter), responses((status = 200, body = Paginated<Plot>)))]
+#[utoipa::path(get, path = "/plots", tag = "plots", params(ListQuery, SearchQuery, PlotFilter), responses((status = 200, body = Paginated<PlotView>)))]
 async fn list_plots(
     State(state): State<AppState>,
     access: Access<can::UseVineyard>,
     Query(list): Query<ListQuery>,
     Query(search): Query<SearchQuery>,
     Query(filter): Query<PlotFilter>,
-) -> ApiResult<Json<Paginated<Plot>>> {
+) -> ApiResult<Json<Paginated<PlotView>>> {
     let select = select_in_company(access.company_id)
         .filter(Column::Archived.eq(filter.archived))
         .apply_if(filter.variety, |select, variety| select.filter(Column::Variety.eq(variety)));
-    search.paginate(&state.database, select, BY_NAME, &list).await.map(Json)
+    let page = search.paginate(&state.database, select, BY_NAME, &list).await?;
+    let items = load_views(&state, &access, page.items).await?;
+    Ok(Json(Paginated { items, next_cursor: page.next_cursor }))
 }
 
 /// Returns a plot, also an archived one, because its history stays readable.
-#[utoipa::path(get, path = "/plots/{id}", tag = "plots", responses((status = 200, body = Plot)))]
+#[utoipa::path(get, path = "/plots/{id}", tag = "plots", responses((status = 200, body = PlotView)))]
 async fn get_plot(
     State(state): State<AppState>,
     access: Access<can::UseVineyard>,
     Path(id): Path<Uuid>,
-) -> ApiResult<Json<Plot>> {
-    find_record::<Plots>(&state.database, access.company_id, id).await.map(Json)
+) -> ApiResult<Json<PlotView>> {
+    find_view(&state, &access, id).await.map(Json)
 }
 
-#[utoipa::path(post, path = "/plots", tag = "plots", request_body = NewPlot, responses((status = 201, body = Plot)))]
+#[utoipa::path(post, path = "/plots", tag = "plots", request_body = NewPlot, responses((status = 201, body = PlotView)))]
 async fn create_plot(
     State(state): State<AppState>,
     access: Access<can::UseVineyard>,
     WriteRequest(metadata, body): WriteRequest<NewPlot>,
-) -> ApiResult<Created<Plot>> {
-    let id = body.id.unwrap_or_else(Uuid::now_v7);
-    let mut write = match Write::begin(&state, &access, metadata, id).await? {
+) -> ApiResult<Created<PlotView>> {
+    let plot = body.into_plot(&access, state.now())?;
+    let mut write = match Write::begin(&state, &access, metadata, plot.id).await? {
         Begun::New(write) => write,
-        Begun::Replay(id) => {
-            return find_record::<Plots>(&state.database, access.company_id, id).await.map(Created);
-        }
-    };
-    let today = state.now().to_date(access.time_zone);
-    let plot = Plot {
-        id,
-        company_id: access.company_id,
-        name: body.name.into(),
-        variety: body.variety.into(),
-        area_ha: body.area_ha,
-        lat: body.lat,
-        lon: body.lon,
-        season_start: body
-            .season_start
-            .unwrap_or_else(|| get_default_season_start(body.lat, today)),
-        archived: false,
-        created_at: state.now(),
+        Begun::Replay(id) => return find_view(&state, &access, id).await.map(Created),
     };
     let plot = write.insert(plot).await?;
     write.commit().await?;
-    Ok(Created(plot))
+    Ok(Created(plot.into()))
 }
 
-#[utoipa::path(patch, path = "/plots/{id}", tag = "plots", request_body = PlotChanges, responses((status = 200, body = Plot)))]
+/// Changes a plot. Moving it discards its weather, which is then fetched for the new location.
+#[utoipa::path(patch, path = "/plots/{id}", tag = "plots", request_body = PlotChanges, responses((status = 200, body = PlotView)))]
 async fn update_plot(
     State(state): State<AppState>,
     access: Access<can::UseVineyard>,
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<PlotChanges>,
-) -> ApiResult<Json<Plot>> {
+) -> ApiResult<Json<PlotView>> {
     let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
-        return find_record::<Plots>(&state.database, access.company_id, id).await.map(Json);
+        return find_view(&state, &access, id).await.map(Json);
     };
     let old = lock_record::<Plots>(&write, id).await?;
-    let plot = write.update(&old, changes.apply_to(old.clone())).await?;
+    let plot = write.update(&old, changes.apply_to(old.clone())?).await?;
+    if (plot.lat, plot.lon) != (old.lat, old.lon) {
+        discard_weather(&write, id).await?;
+    }
+    update_outlook(&mut write, &plot).await?;
     write.commit().await?;
-    Ok(Json(plot))
+    find_view(&state, &access, id).await.map(Json)
 }
 
 /// Archives a plot. Its tasks and records are kept.
