@@ -1,0 +1,4 @@
+<h1>{{ content.title }}</h1>
+{%- if let Some(description) = content.description %}
+<p class="lead">{{ description }}</p>
+{%- endif %}
