@@ -27,6 +27,24 @@ pub struct ListQuery {
     pub cursor: Option<String>,
 }
 
+impl ListQuery {
+    pub fn get_limit(&self) -> ApiResult<usize> {
+        match self.limit.unwrap_or(DEFAULT_LIMIT) {
+            0 => Err(ApiError::invalid_field("limit", "range")),
+            limit => Ok(Ord::min(limit, MAX_LIMIT)),
+        }
+    }
+
+    /// Returns the position of the previous page's last item.
+    pub fn decode_cursor<P: DeserializeOwned>(&self) -> ApiResult<Option<P>> {
+        let decode = |cursor| serde_json::from_slice(&URL_SAFE_NO_PAD.decode(cursor).ok()?).ok();
+        self.cursor
+            .as_ref()
+            .map(|cursor| decode(cursor).ok_or(ApiError::invalid_field("cursor", "invalid")))
+            .transpose()
+    }
+}
+
 #[derive(Default, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct SearchQuery {
@@ -43,6 +61,18 @@ pub struct Paginated<T> {
 }
 
 impl<T> Paginated<T> {
+    /// Builds a page from up to `limit + 1` rows. The extra row tells that another page exists.
+    pub fn from_rows<P: Serialize>(
+        mut items: Vec<T>,
+        limit: usize,
+        get_position: impl FnOnce(&T) -> P,
+    ) -> Self {
+        let next_cursor =
+            (items.len() > limit).then(|| encode_cursor(&get_position(&items[limit - 1])));
+        items.truncate(limit);
+        Self { items, next_cursor }
+    }
+
     pub fn map_items<U>(self, convert: impl FnMut(T) -> U) -> Paginated<U> {
         Paginated {
             items: self.items.into_iter().map(convert).collect(),
@@ -108,15 +138,10 @@ where
     E: EntityTrait,
     K: Serialize + DeserializeOwned + Into<Value>,
 {
-    let limit = Ord::min(query.limit.unwrap_or(DEFAULT_LIMIT), MAX_LIMIT);
-    if limit == 0 {
-        return Err(ApiError::invalid_field("limit", "range"));
-    }
+    let limit = query.get_limit()?;
     let sort_column = Expr::col((E::default(), sort_key.column));
     let id_column = Expr::col((E::default(), "id"));
-    if let Some(cursor) = &query.cursor {
-        let (value, id) = decode_cursor::<K>(cursor)
-            .ok_or_else(|| ApiError::invalid_field("cursor", "invalid"))?;
+    if let Some((value, id)) = query.decode_cursor::<(K, Uuid)>()? {
         let columns = Expr::tuple([sort_column.clone(), id_column.clone()]);
         let position = Expr::tuple([Expr::val(value), Expr::val(id)]);
         select = select.filter(match sort_key.order {
@@ -125,23 +150,15 @@ where
         });
     }
 
-    // One extra row tells whether another page exists.
-    let mut items = select
+    let rows = select
         .order_by(sort_column, sort_key.order.clone())
         .order_by(id_column, sort_key.order)
         .limit(limit as u64 + 1)
         .all(database)
         .await?;
-    let next_cursor =
-        (items.len() > limit).then(|| encode_cursor(&(sort_key.get_position)(&items[limit - 1])));
-    items.truncate(limit);
-    Ok(Paginated { items, next_cursor })
+    Ok(Paginated::from_rows(rows, limit, sort_key.get_position))
 }
 
 fn encode_cursor(position: &impl Serialize) -> String {
     URL_SAFE_NO_PAD.encode(serde_json::json!(position).to_string())
-}
-
-fn decode_cursor<K: DeserializeOwned>(cursor: &str) -> Option<(K, Uuid)> {
-    serde_json::from_slice(&URL_SAFE_NO_PAD.decode(cursor).ok()?).ok()
 }
