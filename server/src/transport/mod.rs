@@ -1,26 +1,31 @@
-//! The Transport module.
+//! The Transport module: fleet, trips, stops and positions.
+//!
+//! Every write to a stop, a stop report or a position first locks its trip. Locks are taken in
+//! the order company, trip, vehicle, driver.
 
-use serde::Serialize;
-use utoipa::ToSchema;
+mod audited;
+mod events;
+mod fleet;
+mod positions;
+mod references;
+mod state_machine;
+mod stop_reports;
+mod stops;
+mod summary;
+mod time_of_day;
+mod trips;
+mod visibility;
 
-use crate::access::Member;
-use crate::http::{ApiResult, ApiRouter};
-use crate::state::AppState;
+pub use positions::{NewPosition, PositionEvent, record_vehicle_positions};
+pub use summary::{TransportSummary, load_summary};
+pub use trips::require_no_trip_in_progress;
+
+use crate::http::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
-    ApiRouter::new()
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct TransportSummary {}
-
-pub async fn load_summary(_state: &AppState, _member: &Member) -> ApiResult<TransportSummary> {
-    Ok(TransportSummary {})
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct PositionEvent {}
-/// The caller must hold the company lock.
-pub async fn require_no_trip_in_progress(_write: &crate::write::Write) -> ApiResult<()> {
-    Ok(())
+    fleet::build_routes()
+        .merge(positions::build_routes())
+        .merge(stop_reports::build_routes())
+        .merge(stops::build_routes())
+        .merge(trips::build_routes())
 }

@@ -1,1 +1,6 @@
-
+pub mod driver;
+pub mod position;
+pub mod stop;
+pub mod stop_report;
+pub mod trip;
+pub mod vehicle;

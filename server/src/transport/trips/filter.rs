@@ -1,0 +1,120 @@
+use chrono::{NaiveDate, NaiveDateTime};
+use sea_orm::sea_query::{Expr, SelectStatement, UnionType};
+use sea_orm::{
+    ColumnTrait, Condition, EntityTrait, Order, QueryFilter, QuerySelect, QueryTrait, Select,
+};
+use serde::Deserialize;
+use utoipa::IntoParams;
+use uuid::Uuid;
+
+use crate::access::Member;
+use crate::entities::customer;
+use crate::entities::transport::trip::{Column, Entity as Trips, TripStatus};
+use crate::entities::transport::{driver, stop, vehicle};
+use crate::http::{ApiResult, SearchQuery, SortKey};
+use crate::records::select_in_company;
+use crate::transport::state_machine::OPEN_STATUSES;
+use crate::transport::stops::select_stops;
+use crate::transport::visibility::select_visible_trips;
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct TripFilter {
+    status: Option<TripStatus>,
+    /// `true` keeps planned and in-progress trips, `false` completed and cancelled ones.
+    open: Option<bool>,
+    /// Matches the customer of the trip or of any of its stops.
+    customer_id: Option<Uuid>,
+    vehicle_id: Option<Uuid>,
+    driver_id: Option<Uuid>,
+    driver_membership_id: Option<Uuid>,
+    planned_date: Option<NaiveDate>,
+    /// Inclusive lower bound of `plannedDate`.
+    from: Option<NaiveDate>,
+    /// Inclusive upper bound of `plannedDate`.
+    to: Option<NaiveDate>,
+    /// Keeps open trips and trips whose `plannedDate` is on or after this date.
+    open_or_planned_since: Option<NaiveDate>,
+    /// `true` lists the latest trips first.
+    #[serde(default)]
+    descending: bool,
+}
+
+fn select_column<E: EntityTrait>(select: Select<E>, column: E::Column) -> SelectStatement {
+    select.select_only().column(column).into_query()
+}
+
+// The date conditions use `sort_time`, so that one index serves both the filter and the order.
+fn is_planned_since(date: NaiveDate) -> Expr {
+    Expr::cust_with_values("sort_time >= $1", [date])
+}
+
+fn is_planned_until(date: NaiveDate) -> Expr {
+    Expr::cust_with_values("sort_time < $1 + 1", [date])
+}
+
+impl TripFilter {
+    pub fn get_sort_key(&self) -> SortKey<Trips, NaiveDateTime> {
+        SortKey {
+            column: Column::SortTime,
+            order: if self.descending { Order::Desc } else { Order::Asc },
+            get_position: |trip| (trip.sort_time, trip.id),
+        }
+    }
+
+    pub fn build_select(&self, member: &Member) -> Select<Trips> {
+        let is_open = || Condition::any().add(Column::Status.is_in(OPEN_STATUSES.iter().copied()));
+        let condition = Condition::all()
+            .add_option(self.status.map(|status| Column::Status.eq(status)))
+            .add_option(self.open.map(|open| if open { is_open() } else { is_open().not() }))
+            .add_option(self.customer_id.map(|id| has_customer(member.company_id, id)))
+            .add_option(self.vehicle_id.map(|id| Column::VehicleId.eq(id)))
+            .add_option(self.driver_id.map(|id| Column::DriverId.eq(id)))
+            .add_option(self.driver_membership_id.map(|id| Column::DriverMembershipId.eq(id)))
+            .add_option(self.planned_date.map(is_planned_since))
+            .add_option(self.planned_date.map(is_planned_until))
+            .add_option(self.from.map(is_planned_since))
+            .add_option(self.to.map(is_planned_until))
+            .add_option(
+                self.open_or_planned_since.map(|date| is_open().add(is_planned_since(date))),
+            );
+        select_visible_trips(member).filter(condition)
+    }
+}
+
+/// A union lets each side use its index, which an `OR` with a subquery does not.
+fn has_customer(company_id: Uuid, customer_id: Uuid) -> Expr {
+    let stops = select_stops(company_id).filter(stop::Column::CustomerId.eq(customer_id));
+    let mut trip_ids =
+        select_column(Trips::find().filter(Column::CustomerId.eq(customer_id)), Column::Id);
+    trip_ids.union(UnionType::All, select_column(stops, stop::Column::TripId));
+    Column::Id.in_subquery(trip_ids)
+}
+
+/// Keeps the trips whose vehicle, driver, customer or one of whose stops matches `search`.
+pub fn apply_search(
+    select: Select<Trips>,
+    company_id: Uuid,
+    search: &SearchQuery,
+) -> ApiResult<Select<Trips>> {
+    if search.search.as_deref().is_none_or(|text| text.trim().is_empty()) {
+        return Ok(select);
+    }
+    let vehicles = search.apply(select_in_company::<vehicle::Entity>(company_id))?;
+    let drivers = search.apply(select_in_company::<driver::Entity>(company_id))?;
+    let customers = search.apply(select_in_company::<customer::Entity>(company_id))?;
+    let customer_ids =
+        select_column(customers.filter(Expr::cust("NOT deleted")), customer::Column::Id);
+    let stops = search.apply(select_stops(company_id))?;
+    let customer_stops =
+        select_stops(company_id).filter(stop::Column::CustomerId.in_subquery(customer_ids.clone()));
+    Ok(select.filter(
+        Condition::any()
+            .add(Column::VehicleId.in_subquery(select_column(vehicles, vehicle::Column::Id)))
+            .add(Column::DriverId.in_subquery(select_column(drivers, driver::Column::Id)))
+            .add(Column::CustomerId.in_subquery(customer_ids))
+            .add(Column::Id.in_subquery(select_column(stops, stop::Column::TripId)))
+            .add(Column::Id.in_subquery(select_column(customer_stops, stop::Column::TripId))),
+    ))
+}
