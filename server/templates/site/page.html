@@ -5,6 +5,10 @@
   <meta name="viewport" content="width=device-width, initial-scale=1">
   {%- if mode == RenderMode::Preview %}
   <meta http-equiv="Content-Security-Policy" content="{{ security_policy }}">
+  {%- else if let Some(logo) = logo %}
+  <link rel="icon" href="{{ logo.get_smallest_url() }}">
+  {%- else %}
+  <link rel="icon" type="image/svg+xml" href="{{ site_url }}/icon.svg">
   {%- endif %}
   <title>{{ content.title }}{% if content.title != site.name %} · {{ site.name }}{% endif %}</title>
   {%- if mode == RenderMode::Public %}
@@ -24,11 +28,6 @@
   <meta property="og:image:height" content="{{ image.height }}">
   {%- endif %}
   <meta name="twitter:card" content="summary{% if cover.is_some() %}_large_image{% endif %}">
-  {%- if let Some(logo) = logo %}
-  <link rel="icon" href="{{ logo.get_smallest_url() }}">
-  {%- else %}
-  <link rel="icon" type="image/svg+xml" href="{{ site_url }}/icon.svg">
-  {%- endif %}
   {%- else %}
   <meta name="robots" content="noindex">
   {%- endif %}

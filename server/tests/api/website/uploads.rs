@@ -47,6 +47,20 @@ async fn metadata_is_stripped() {
 }
 
 #[tokio::test]
+async fn color_profile_is_kept() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let profile = "0000000000000000RGB Display P3";
+    let mut photo = Vec::new();
+    let mut encoder = JpegEncoder::new(&mut photo);
+    encoder.set_icc_profile(profile.into()).unwrap();
+    DynamicImage::new_rgb8(8, 8).write_with_encoder(encoder).unwrap();
+
+    let stored = upload_and_download(&company.admin, &photo, "").await;
+
+    assert!(String::from_utf8_lossy(&stored).contains(profile));
+}
+
+#[tokio::test]
 async fn transparency_is_kept() {
     let (_app, company) = TestApp::start_with_company().await;
     let signature = RgbaImage::from_fn(2, 1, |x, _| Rgba([0, 0, 0, 255 * x as u8]));
