@@ -2,19 +2,13 @@ use serde::Deserialize;
 use serde_with::rust::{double_option, unwrap_or_skip};
 use utoipa::ToSchema;
 use uuid::Uuid;
-use validator::{Validate, ValidateEmail, ValidationError};
+use validator::Validate;
 
 use crate::entities::customer::Model as Customer;
-use crate::http::{Text, apply_change, apply_text_change, convert_optional_text};
+use crate::http::{
+    Text, apply_change, apply_text_change, convert_optional_text, validate_optional_email,
+};
 use crate::time::Timestamp;
-
-fn validate_optional_email(email: &Text) -> Result<(), ValidationError> {
-    if email.is_empty() || email.to_string().validate_email() {
-        Ok(())
-    } else {
-        Err(ValidationError::new("email"))
-    }
-}
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]

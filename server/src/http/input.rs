@@ -88,3 +88,11 @@ pub fn apply_text_change(target: &mut Option<String>, change: Option<Option<Text
 pub fn validate_date(date: &NaiveDate) -> Result<(), ValidationError> {
     if (1900..=2200).contains(&date.year()) { Ok(()) } else { Err(ValidationError::new("range")) }
 }
+
+pub fn validate_optional_email(email: &Text) -> Result<(), ValidationError> {
+    if email.is_empty() || email.to_string().validate_email() {
+        Ok(())
+    } else {
+        Err(ValidationError::new("email"))
+    }
+}

@@ -4,12 +4,12 @@ use serde::Deserialize;
 use serde_with::rust::{double_option, unwrap_or_skip};
 use utoipa::ToSchema;
 use uuid::Uuid;
-use validator::{Validate, ValidateEmail, ValidationError};
+use validator::{Validate, ValidationError};
 
 use super::public::Color;
 use super::slugs::validate_slug;
 use crate::entities::website::site::{Model as SiteSettings, SiteTheme};
-use crate::http::{Text, apply_change, apply_text_change};
+use crate::http::{Text, apply_change, apply_text_change, validate_optional_email};
 
 #[derive(Default, Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -39,7 +39,7 @@ pub struct SiteChanges {
     #[serde(default, with = "double_option")]
     logo_image_id: Option<Option<Uuid>>,
     #[serde(default, with = "double_option")]
-    #[validate(custom(function = validate_contact_email))]
+    #[validate(custom(function = validate_optional_email))]
     email: Option<Option<Text>>,
     #[serde(default, with = "double_option")]
     #[validate(length(max = 40))]
@@ -80,10 +80,6 @@ impl SiteChanges {
 
 fn require_valid(is_valid: bool, code: &'static str) -> Result<(), ValidationError> {
     if is_valid { Ok(()) } else { Err(ValidationError::new(code)) }
-}
-
-fn validate_contact_email(email: &Text) -> Result<(), ValidationError> {
-    require_valid(email.is_empty() || email.to_string().validate_email(), "email")
 }
 
 fn validate_language_tag(tag: &Text) -> Result<(), ValidationError> {
