@@ -1,29 +1,36 @@
 //! The Headland server. `docs/architecture.md` describes how its modules fit together.
 
 mod access;
+mod attachments;
 mod audit;
 mod auth;
+mod comments;
 mod companies;
 mod config;
 mod customers;
 mod dashboard;
 mod database;
 mod entities;
+mod exports;
 mod health;
 mod http;
+mod imports;
 mod iot;
 mod jobs;
 mod live;
 mod locale;
 mod mail;
+mod notifications;
 mod openapi;
 mod records;
+mod reports;
 mod router;
 mod secrets;
 mod server;
 mod state;
 mod tasks;
 mod time;
+mod traceability;
 mod transport;
 mod uploads;
 mod vineyard;

@@ -36,6 +36,8 @@ pub enum LiveEvent {
 pub enum RefreshTopic {
     /// A device went offline or came back online.
     DeviceStatus,
+    /// The member's notifications or read markers changed.
+    Inbox,
     Weather,
 }
 

@@ -2,9 +2,16 @@
 //! the product's role rules and do not read the server's permission table.
 
 mod administration;
+mod attachments;
 mod case;
+mod comments;
+mod exports;
+mod imports;
 mod iot;
+mod notifications;
+mod reports;
 mod tasks;
+mod traceability;
 mod transport;
 mod vineyard;
 mod website;
@@ -30,6 +37,13 @@ async fn build_cases<'a>(app: &'a TestApp, caller_role: &'static str) -> (Fixtur
     cases.extend(iot::build_cases(&fixture).await);
     cases.extend(transport::build_cases(&fixture).await);
     cases.extend(website::build_cases(&fixture).await);
+    cases.extend(attachments::build_cases(&fixture).await);
+    cases.extend(comments::build_cases(&fixture).await);
+    cases.extend(notifications::build_cases(&fixture).await);
+    cases.extend(imports::build_cases(&fixture).await);
+    cases.extend(exports::build_cases(&fixture).await);
+    cases.extend(reports::build_cases(&fixture).await);
+    cases.extend(traceability::build_cases(&fixture).await);
     // Last, because its final case signs the caller out.
     cases.extend(administration::build_cases(&fixture).await);
     (fixture, cases)

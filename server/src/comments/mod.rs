@@ -1,0 +1,7 @@
+//! Comment threads.
+
+use crate::http::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}

@@ -1,0 +1,7 @@
+//! Imports from tables and boundary files.
+
+use crate::http::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}

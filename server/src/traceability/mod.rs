@@ -1,0 +1,7 @@
+//! Products, sprays, samples and harvest lots.
+
+use crate::http::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}
