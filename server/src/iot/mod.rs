@@ -1,30 +1,57 @@
-//! The IoT module.
+//! The IoT module: devices, ingest, charts and alerts.
+//!
+//! The row lock on a device guards its series and alerts. Every writer takes it first, and takes
+//! several of them in id order.
 
-use serde::Serialize;
-use utoipa::ToSchema;
+mod alerts;
+mod charts;
+mod devices;
+mod ingest;
+mod integration;
+mod limits;
+mod metrics;
+mod readings;
+mod series;
+mod summary;
+mod units;
 
-use crate::access::Member;
-use crate::http::{ApiResult, ApiRouter};
-use crate::state::AppState;
-pub const JOBS: &[crate::jobs::ScheduledJob] = &[];
+pub use ingest::{IngestService, ReadingEvent, run_ingest_writer};
+pub use summary::{IotSummary, load_summary};
+
+use crate::access::Permission;
+use crate::http::ApiRouter;
+use crate::jobs::ScheduledJob;
+use crate::live::Audience;
+
+const DEVICE_READERS: Audience = Audience::Permission(Permission::ReadDevices);
+
+pub const JOBS: &[ScheduledJob] = &[
+    ScheduledJob {
+        name: "report_offline_devices",
+        schedule: "*/30 * * * * *",
+        run: |state| Box::pin(devices::report_offline_devices(state)),
+    },
+    ScheduledJob {
+        name: "prune_ingest_limiters",
+        schedule: "15 * * * * *",
+        run: |state| {
+            Box::pin(async move {
+                state.ingest.prune_limiters();
+                Ok(())
+            })
+        },
+    },
+];
+
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
+        .merge(alerts::build_routes())
+        .merge(charts::build_routes())
+        .merge(devices::build_routes())
+        .merge(ingest::build_routes())
+        .merge(integration::build_routes())
+        .merge(metrics::build_routes())
+        .merge(readings::build_routes())
+        .merge(series::build_routes())
+        .merge(summary::build_routes())
 }
-
-#[derive(Serialize, ToSchema)]
-pub struct IotSummary {}
-
-pub async fn load_summary(_state: &AppState, _member: &Member) -> ApiResult<IotSummary> {
-    Ok(IotSummary {})
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct ReadingEvent {}
-pub struct IngestService;
-pub struct IngestReceiver;
-impl IngestService {
-    pub fn new() -> (Self, IngestReceiver) {
-        (Self, IngestReceiver)
-    }
-}
-pub async fn run_ingest_writer(_state: AppState, _receiver: IngestReceiver) {}

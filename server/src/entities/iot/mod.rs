@@ -1,1 +1,4 @@
-
+pub mod alert;
+pub mod device;
+pub mod integration;
+pub mod series;

@@ -1,0 +1,113 @@
+//! Lists stored readings.
+
+use axum::Json;
+use axum::extract::State;
+use sea_orm::{ColumnTrait, FromQueryResult, QueryFilter, QueryTrait};
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use utoipa_axum::routes;
+use uuid::{Builder, Uuid};
+
+use super::metrics::is_same_metric;
+use crate::access::{Access, can};
+use crate::database::build_statement;
+use crate::entities::iot::series;
+use crate::http::{ApiResult, ApiRouter, ListQuery, Paginated, Query};
+use crate::records::select_in_company;
+use crate::state::AppState;
+use crate::time::{TimeBound, Timestamp};
+
+/// Reads one page from each series' index and merges the pages.
+const READINGS_SQL: &str = "
+    SELECT series.id AS series_id, series.device_id, series.metric, series.unit, page.ts, page.value
+    FROM series CROSS JOIN LATERAL (
+        SELECT ts, value FROM readings
+        WHERE series_id = series.id
+          AND ts >= coalesce($2::timestamptz, '-infinity')
+          AND ts <= least($3::timestamptz, $4::timestamptz, 'infinity')
+          AND (ts IS DISTINCT FROM $4 OR series_id < $5)
+        ORDER BY ts DESC LIMIT $6
+    ) AS page
+    WHERE series.id = ANY($1)
+    ORDER BY page.ts DESC, series.id DESC LIMIT $6";
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new().routes(routes!(list_readings))
+}
+
+#[derive(FromQueryResult, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct Reading {
+    #[sea_orm(skip)]
+    id: Uuid,
+    #[serde(skip)]
+    series_id: i64,
+    device_id: Uuid,
+    ts: Timestamp,
+    metric: String,
+    value: f64,
+    unit: String,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
+struct ReadingFilter {
+    device_id: Option<Uuid>,
+    metric: Option<String>,
+    /// Inclusive; Unix milliseconds, or a date in the company's time zone.
+    #[param(value_type = Option<String>)]
+    from: Option<TimeBound>,
+    /// Inclusive; Unix milliseconds, or a date in the company's time zone.
+    #[param(value_type = Option<String>)]
+    to: Option<TimeBound>,
+}
+
+/// Packs the primary key into a version 8 UUID: `ts` in the first 48 bits, `series_id` in the last 62.
+fn build_reading_id(ts: Timestamp, series_id: i64) -> Uuid {
+    let bits = Uuid::from_u64_pair(i64::from(ts).cast_unsigned() << 16, series_id.cast_unsigned());
+    Builder::from_custom_bytes(bits.into_bytes()).into_uuid()
+}
+
+async fn list_series_ids(
+    state: &AppState,
+    company_id: Uuid,
+    filter: &ReadingFilter,
+) -> ApiResult<Vec<i64>> {
+    let mut series_list = select_in_company::<series::Entity>(company_id)
+        .apply_if(filter.device_id, |select, id| select.filter(series::Column::DeviceId.eq(id)))
+        .all(&state.database)
+        .await?;
+    if let Some(metric) = &filter.metric {
+        series_list.retain(|series| is_same_metric(&series.metric, metric));
+    }
+    Ok(series_list.iter().map(|series| series.id).collect())
+}
+
+/// Lists readings, newest first.
+#[utoipa::path(get, path = "/readings", tag = "devices", params(ListQuery, ReadingFilter), responses((status = 200, body = Paginated<Reading>)))]
+async fn list_readings(
+    State(state): State<AppState>,
+    access: Access<can::ReadDevices>,
+    Query(list): Query<ListQuery>,
+    Query(filter): Query<ReadingFilter>,
+) -> ApiResult<Json<Paginated<Reading>>> {
+    let limit = list.get_limit()?;
+    let (cursor_ts, cursor_series_id) = list.decode_cursor::<(Timestamp, i64)>()?.unzip();
+    let statement = build_statement(
+        READINGS_SQL,
+        [
+            list_series_ids(&state, access.company_id, &filter).await?.into(),
+            filter.from.map(|bound| bound.to_first_instant(access.time_zone)).into(),
+            filter.to.map(|bound| bound.to_last_instant(access.time_zone)).into(),
+            cursor_ts.into(),
+            cursor_series_id.into(),
+            (limit as i64 + 1).into(),
+        ],
+    );
+    let mut items = Reading::find_by_statement(statement).all(&state.database).await?;
+    for reading in &mut items {
+        reading.id = build_reading_id(reading.ts, reading.series_id);
+    }
+    Ok(Json(Paginated::from_rows(items, limit, |reading| (reading.ts, reading.series_id))))
+}
