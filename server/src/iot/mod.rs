@@ -17,6 +17,7 @@ mod units;
 
 pub use ingest::{IngestService, ReadingEvent, run_ingest_writer};
 pub use summary::{IotSummary, load_summary};
+pub use units::convert_value;
 
 use crate::access::Permission;
 use crate::http::ApiRouter;
