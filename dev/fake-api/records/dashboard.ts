@@ -1,0 +1,16 @@
+import type { Dashboard } from '@/core/api';
+
+import { getRelativeDate } from './identity';
+
+export function buildDashboard(fields: Partial<Dashboard> = {}): Dashboard {
+  return {
+    today: getRelativeDate(0),
+    customers: null,
+    iot: null,
+    tasks: null,
+    transport: null,
+    vineyard: null,
+    website: null,
+    ...fields,
+  };
+}

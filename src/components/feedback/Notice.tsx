@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTranslate } from '@/core/i18n';
+import { useIsOffline } from '@/store';
+import { type ColorName, getTint, type IconName, radius, spacing, useTheme } from '@/theme';
+
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { Inline, Stack } from '../layout/Stack';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  color?: ColorName;
+  icon?: IconName;
+  action?: ReactNode;
+}
+
+export function Notice({
+  message,
+  title,
+  color = 'error',
+  icon = 'alert-circle-outline',
+  action,
+}: NoticeProps) {
+  const backgroundColor = getTint(useTheme().colors[color]);
+  return (
+    <Inline style={[styles.notice, { backgroundColor }]}>
+      <Icon name={icon} color={color} />
+      <Stack accessible role="alert" aria-live="polite" gap="none" fills>
+        {title !== undefined && (
+          <Text variant="bodyStrong" color={color}>
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" color={color}>
+          {message}
+        </Text>
+      </Stack>
+      {action}
+    </Inline>
+  );
+}
+
+/** Explains, while offline, why an action that needs the server is disabled. */
+export function OfflineNotice({ message }: { message?: string }) {
+  const t = useTranslate();
+  return (
+    useIsOffline() && (
+      <Notice
+        color="warning"
+        icon="cloud-offline-outline"
+        message={message ?? t('sync.needsConnection')}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radius.input },
+});

@@ -1,0 +1,163 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use, useState } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppNavigation } from '@/core/features';
+import { useTranslate } from '@/core/i18n';
+import { createStyles, sizes, spacing, useTheme } from '@/theme';
+
+import { Inline, Stack } from './Stack';
+import { IconButton } from '../base/Button';
+import { Text } from '../base/Text';
+import { SyncBanner } from '../feedback/SyncBanner';
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** A line above the title. */
+  greeting?: string;
+  /** Round buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Controls that stay below the header, such as a search field or filters. */
+  toolbar?: ReactNode;
+  /** Defaults to true on stack screens and to false on top-level screens. */
+  hasBackButton?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a screen: safe areas, the sync banner and the header. */
+export function Screen({
+  title,
+  subtitle,
+  greeting,
+  actions,
+  toolbar,
+  hasBackButton,
+  children,
+}: ScreenProps) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const isTopLevel = use(BottomTabBarHeightContext) !== undefined;
+  const showsBackButton = hasBackButton ?? !isTopLevel;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <Stack style={[contentWidthStyle, styles.header]}>
+        <SyncBanner />
+        <Inline>
+          {showsBackButton && (
+            <IconButton icon="chevron-back" label={t('actions.back')} onPress={navigation.goBack} />
+          )}
+          <Stack gap="none" fills>
+            {greeting !== undefined && <Text color="textSubtle">{greeting}</Text>}
+            <Text
+              role="heading"
+              variant={showsBackButton ? 'heading' : 'title'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </Text>
+            {Boolean(subtitle) && (
+              <Text variant="caption" color="textSubtle" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
+          </Stack>
+          <Inline gap="sm">{actions}</Inline>
+        </Inline>
+        {toolbar}
+      </Stack>
+      {children}
+    </View>
+  );
+}
+
+/** Centers content and limits its width on a tablet. */
+export const contentWidthStyle = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: sizes.maxContentWidth,
+  paddingHorizontal: spacing.lg,
+} as const;
+
+/** Returns the space that scrolling content needs to clear the tab bar or the home indicator. */
+export function useBottomClearance(): number {
+  const insets = useSafeAreaInsets();
+  return (use(BottomTabBarHeightContext) ?? insets.bottom) + spacing.lg;
+}
+
+/** Returns a pull-to-refresh control that spins until `onRefresh` settles. */
+export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) {
+    return undefined;
+  }
+  const refresh = async () => {
+    setIsRefreshing(true);
+    await Promise.allSettled([onRefresh()]);
+    setIsRefreshing(false);
+  };
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}
+
+export function ScrollContent({
+  children,
+  onRefresh,
+}: {
+  children: ReactNode;
+  onRefresh?(): Promise<unknown>;
+}) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[
+        contentWidthStyle,
+        useStyles().scrollContent,
+        { paddingBottom: useBottomClearance() },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A bar of main actions that stays at the bottom of a stack screen. */
+export function ScreenFooter({ children }: { children: ReactNode }) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return (
+    <View style={[useStyles().footer, { paddingBottom }]}>
+      <Stack style={contentWidthStyle}>{children}</Stack>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { paddingVertical: spacing.md },
+  scrollContent: { flexGrow: 1, gap: spacing.md },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { useTranslate } from '@/core/i18n';
+import { type Coordinate, type MapViewProps, usePlatform } from '@/platform';
+import { showSnackbar } from '@/store';
+
+import { CanvasMap } from './CanvasMap';
+import { IconButton } from '../base/Button';
+
+/** Google Maps where the build has a key, and a blank canvas otherwise. */
+export function MapView(props: MapViewProps) {
+  const PlatformMap = usePlatform().MapView ?? CanvasMap;
+  return <PlatformMap {...props} />;
+}
+
+export function MyLocationButton({ onLocate }: { onLocate(coordinate: Coordinate): void }) {
+  const t = useTranslate();
+  const { location } = usePlatform();
+  const [isLocating, setIsLocating] = useState(false);
+
+  const locate = async () => {
+    setIsLocating(true);
+    const coordinate = await location.getCurrentPosition();
+    setIsLocating(false);
+    return coordinate ? onLocate(coordinate) : showSnackbar(t('map.locationUnavailable'));
+  };
+
+  return (
+    <IconButton
+      icon="locate-outline"
+      label={t('map.myLocation')}
+      isBusy={isLocating}
+      onPress={locate}
+    />
+  );
+}

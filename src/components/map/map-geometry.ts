@@ -1,0 +1,90 @@
+import type { Coordinate, MapRegion } from '@/platform';
+
+/** About 300 m; the span of a region around a single point. */
+const MIN_SPAN = 0.003;
+const PADDING_FACTOR = 1.5;
+
+export const WORLD_REGION: MapRegion = { lat: 20, lon: 0, latSpan: 120, lonSpan: 240 };
+
+/** Returns a region that shows all `coordinates` with a margin. */
+export function fitRegion(coordinates: Coordinate[]): MapRegion {
+  if (coordinates.length === 0) {
+    return WORLD_REGION;
+  }
+  let [south, north, west, east] = [90, -90, 180, -180];
+  for (const { lat, lon } of coordinates) {
+    [south, north, west, east] = [
+      Math.min(south, lat),
+      Math.max(north, lat),
+      Math.min(west, lon),
+      Math.max(east, lon),
+    ];
+  }
+  return {
+    lat: (south + north) / 2,
+    lon: (west + east) / 2,
+    latSpan: clamp((north - south) * PADDING_FACTOR, MIN_SPAN, 170),
+    lonSpan: clamp((east - west) * PADDING_FACTOR, MIN_SPAN, 350),
+  };
+}
+
+function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** An equirectangular projection that fits `region` into a view without distortion at its center. */
+export class Projection {
+  private readonly pixelsPerLat: number;
+  private readonly pixelsPerLon: number;
+
+  constructor(
+    private readonly region: MapRegion,
+    private readonly width: number,
+    private readonly height: number,
+  ) {
+    const lonScale = Math.cos((clamp(region.lat, -85, 85) * Math.PI) / 180);
+    this.pixelsPerLat = Math.min(height / region.latSpan, width / (region.lonSpan * lonScale));
+    this.pixelsPerLon = this.pixelsPerLat * lonScale;
+  }
+
+  toPoint({ lat, lon }: Coordinate): Point {
+    return {
+      x: this.width / 2 + (lon - this.region.lon) * this.pixelsPerLon,
+      y: this.height / 2 - (lat - this.region.lat) * this.pixelsPerLat,
+    };
+  }
+
+  toCoordinate({ x, y }: Point): Coordinate {
+    return {
+      lat: clamp(this.region.lat - (y - this.height / 2) / this.pixelsPerLat, -85, 85),
+      lon: clamp(this.region.lon + (x - this.width / 2) / this.pixelsPerLon, -180, 180),
+    };
+  }
+
+  /** Returns the SVG path through `coordinates`. */
+  toPath(coordinates: Coordinate[]): string {
+    return coordinates
+      .map((coordinate) => this.toPoint(coordinate))
+      .map(({ x, y }, index) => `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`)
+      .join('');
+  }
+
+  /** Returns the visible region after dragging by `offset` and magnifying by `zoom`. */
+  moveRegion(offset: Point, zoom: number): MapRegion {
+    const latSpan = clamp(this.height / this.pixelsPerLat / zoom, MIN_SPAN / 10, 170);
+    const center = this.toCoordinate({
+      x: this.width / 2 - offset.x,
+      y: this.height / 2 - offset.y,
+    });
+    return {
+      ...center,
+      latSpan,
+      lonSpan: (latSpan * this.width) / this.height / Math.cos((center.lat * Math.PI) / 180),
+    };
+  }
+}

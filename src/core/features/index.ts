@@ -1,0 +1,5 @@
+export * from './Extensions';
+export * from './manifest';
+export type * from './registry';
+export * from './use-app-navigation';
+export * from './use-features';

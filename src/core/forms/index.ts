@@ -1,0 +1,2 @@
+export * from './field-schemas';
+export * from './use-app-form';

@@ -1,0 +1,78 @@
+import type { EntityKind, Refusal } from '../api';
+
+/** Each lane sends one write at a time, so photos and positions never delay records. */
+export const LANES = ['records', 'photos', 'positions'] as const;
+export type Lane = (typeof LANES)[number];
+
+/** The stored form of a write. Later releases must read every `formatVersion` ever stored. */
+export interface QueuedWrite {
+  formatVersion: 1;
+  id: string;
+  sequence: number;
+  idempotencyKey: string;
+  userId: string;
+  companyId: string;
+  /** The `name` of its mutation definition. */
+  mutationName: string;
+  lane: Lane;
+  entity: EntityKind;
+  recordId: string;
+  isCreate: boolean;
+  /** Names of mutations in other lanes that must first be sent for the same record. */
+  prerequisiteNames: string[];
+  input: unknown;
+  /** The record's name, for the list of pending changes. */
+  label: string;
+  occurredAt: number;
+  madeOffline: boolean;
+  serverErrorCount: number;
+  refusal: Refusal | null;
+}
+
+function containsValue(input: unknown, value: string): boolean {
+  if (typeof input === 'object' && input !== null) {
+    return Object.values(input).some((field) => containsValue(field, value));
+  }
+  return input === value;
+}
+
+/** True when `later` cannot succeed without the record that `earlier` creates. */
+export function refersToCreate(later: QueuedWrite, earlier: QueuedWrite): boolean {
+  return (
+    earlier.isCreate &&
+    (later.recordId === earlier.recordId || containsValue(later.input, earlier.recordId))
+  );
+}
+
+export function dependsOn(later: QueuedWrite, earlier: QueuedWrite): boolean {
+  if (earlier.sequence >= later.sequence) {
+    return false;
+  }
+  const isOrdered =
+    (later.lane === 'records' && earlier.lane === 'records') ||
+    later.prerequisiteNames.includes(earlier.mutationName);
+  return (isOrdered && later.recordId === earlier.recordId) || refersToCreate(later, earlier);
+}
+
+/** Returns the oldest write of `lane` that is not refused and depends on no unsent write. */
+export function findSendableWrite(writes: QueuedWrite[], lane: Lane): QueuedWrite | undefined {
+  return writes.find(
+    (write) =>
+      write.lane === lane && !write.refusal && !writes.some((earlier) => dependsOn(write, earlier)),
+  );
+}
+
+/** Returns the writes that are linked to one of `roots` by `isLinked`, directly or through others. */
+export function findDependents(
+  writes: QueuedWrite[],
+  roots: QueuedWrite[],
+  isLinked: (later: QueuedWrite, earlier: QueuedWrite) => boolean,
+): QueuedWrite[] {
+  const linkedWrites = [...roots];
+  for (const write of writes) {
+    if (!roots.includes(write) && linkedWrites.some((earlier) => isLinked(write, earlier))) {
+      linkedWrites.push(write);
+    }
+  }
+  return linkedWrites.slice(roots.length);
+}

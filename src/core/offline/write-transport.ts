@@ -1,0 +1,75 @@
+import { getSession } from '@/store';
+
+import { findMutation, type Identified } from './mutations';
+import { applyWrite } from './overlay';
+import { writeStorage } from './pending-writes';
+import type { QueuedWrite } from './queued-write';
+import { WriteSender } from './write-sender';
+import { ApiError, buildAccessHeaders } from '../api';
+import { cachePersister } from '../queries/cache-persistence';
+import { invalidation } from '../queries/invalidation';
+import { getScope } from '../queries/query-client';
+import { findCachedRecord, storeRecord } from '../queries/record-cache';
+
+function sendWrite(write: QueuedWrite): Promise<unknown> {
+  const session = getSession();
+  if (session?.user.id !== write.userId) {
+    throw new ApiError(
+      { status: 401, code: 'unauthenticated', fieldErrors: [] },
+      `user ${write.userId} is not signed in`,
+    );
+  }
+  const mutation = findMutation(write.mutationName);
+  if (!mutation) {
+    throw new Error(`mutation ${write.mutationName} is not defined`);
+  }
+  return mutation.send(write.recordId, write.input, {
+    headers: {
+      ...buildAccessHeaders(session.token, write.companyId),
+      'Idempotency-Key': write.idempotencyKey,
+      'X-Occurred-At': String(write.occurredAt),
+      'X-Made-Offline': String(write.madeOffline),
+    },
+  });
+}
+
+function isRecord(response: unknown, recordId: string): response is Identified {
+  return (
+    typeof response === 'object' &&
+    response !== null &&
+    'id' in response &&
+    response.id === recordId
+  );
+}
+
+async function acknowledgeWrite(write: QueuedWrite, response: unknown): Promise<void> {
+  const scope = getScope();
+  if (
+    write.lane === 'positions' ||
+    scope?.userId !== write.userId ||
+    scope.companyId !== write.companyId
+  ) {
+    return;
+  }
+  const record = isRecord(response, write.recordId)
+    ? response
+    : applyWrite(findCachedRecord(write.entity, write.recordId)?.record, write);
+  if (record) {
+    await storeRecord(scope, write.entity, record);
+    await cachePersister.flush();
+  }
+  invalidation.scheduleTopic(write.entity, write.recordId);
+}
+
+export const writeSender = new WriteSender({
+  storage: writeStorage,
+  getUserId: () => getSession()?.user.id,
+  sendWrite,
+  acknowledgeWrite,
+});
+
+writeSender.subscribe((write, outcome) => {
+  if (outcome.status === 'acknowledged') {
+    findMutation(write.mutationName)?.releaseInput?.(write.input);
+  }
+});

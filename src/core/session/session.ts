@@ -1,0 +1,116 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import type { SecureStorage } from '@/platform';
+import { type ActiveSession, getSession, useCompanyStore, useSessionStore } from '@/store';
+
+import {
+  buildAccessHeaders,
+  fetchAllPages,
+  listCompanies,
+  signOut,
+  toApiError,
+  type User,
+} from '../api';
+import { cachePersister, queryClient } from '../queries';
+import { SerialExecutor } from '../serial-executor';
+
+const SESSION_KEY = 'session';
+
+/** Loads the stored session and mirrors later changes. Returns the function that stops mirroring. */
+export async function restoreSession(storage: SecureStorage): Promise<() => void> {
+  // An unreadable keychain entry is equivalent to being signed out.
+  const json = await storage.getItem(SESSION_KEY).catch(() => null);
+  useSessionStore.setState(json ? JSON.parse(json) : useSessionStore.getInitialState());
+  await useCompanyStore.persist.rehydrate();
+  if (useCompanyStore.getState().userId !== getSession()?.user.id) {
+    useCompanyStore.setState(useCompanyStore.getInitialState());
+  }
+
+  const executor = new SerialExecutor();
+  return useSessionStore.subscribe((state) => {
+    executor
+      .run(() => storage.setItem(SESSION_KEY, JSON.stringify(state)))
+      .catch((error) => console.warn('cannot store the session', error));
+  });
+}
+
+export function beginSession(session: ActiveSession): void {
+  useSessionStore.setState({ session, expiredEmail: null });
+}
+
+export function storeUser(user: User): void {
+  useSessionStore.setState(({ session }) =>
+    session?.user.id === user.id ? { session: { ...session, user } } : {},
+  );
+}
+
+/** Removes the user's data from the device. Unsent writes stay until that user signs in again. */
+function clearUserData(): void {
+  useCompanyStore.setState(useCompanyStore.getInitialState());
+  queryClient.clear();
+  void cachePersister.clearStorage();
+}
+
+/** Handles the server's refusal of `token`; a refusal of an earlier session is ignored. */
+export function expireSession(token: string): void {
+  const session = getSession();
+  if (session?.token === token) {
+    useSessionStore.setState({ session: null, expiredEmail: session.user.email });
+    clearUserData();
+  }
+}
+
+/** Signs out at once. Offline, the server revokes the token when the connection returns. */
+export function endSession(): void {
+  useSessionStore.setState(({ session, tokensToRevoke }) => ({
+    session: null,
+    tokensToRevoke: session ? [...tokensToRevoke, session.token] : tokensToRevoke,
+  }));
+  clearUserData();
+  void revokeEndedSessions();
+}
+
+export async function revokeEndedSessions(): Promise<void> {
+  for (const token of useSessionStore.getState().tokensToRevoke) {
+    const isRevoked = await signOut({ headers: buildAccessHeaders(token) }).then(
+      () => true,
+      (error) => toApiError(error).code === 'unauthenticated',
+    );
+    if (isRevoked) {
+      useSessionStore.setState(({ tokensToRevoke }) => ({
+        tokensToRevoke: tokensToRevoke.filter((pending) => pending !== token),
+      }));
+    }
+  }
+}
+
+/** Reloads the user's companies with their permissions, and selects the only one. */
+export async function refreshCompanies(): Promise<void> {
+  const session = getSession();
+  if (!session) {
+    return;
+  }
+  const previous = useCompanyStore.getState().companies;
+  const fetched = await fetchAllPages((page) => listCompanies(page));
+  if (getSession()?.token !== session.token) {
+    return;
+  }
+  const { companies: current, selectedCompanyId } = useCompanyStore.getState();
+  const companies = replaceEqualDeep(current, fetched);
+  if (current !== previous && companies !== current) {
+    // The list changed during the request, so this response may be the older one.
+    return refreshCompanies();
+  }
+  const selected =
+    companies.length === 1 ? companies[0] : companies.find(({ id }) => id === selectedCompanyId);
+  useCompanyStore.setState({
+    userId: session.user.id,
+    companies,
+    selectedCompanyId: selected?.id ?? null,
+  });
+}
+
+/** For background refreshes, where the next reconnect repeats a failed one. */
+export function refreshCompaniesSilently(): Promise<void> {
+  return refreshCompanies().catch(() => undefined);
+}

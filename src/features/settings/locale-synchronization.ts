@@ -1,0 +1,22 @@
+import { updateProfile } from '@/core/api';
+import { getLanguage } from '@/core/i18n';
+import { subscribeToLiveEvent } from '@/core/live';
+import { storeUser } from '@/core/session';
+import { getSession, useSettingsStore } from '@/store';
+
+function sendLocale(): void {
+  const user = getSession()?.user;
+  if (user && user.locale !== getLanguage()) {
+    // After a failure, the next connection sends it again.
+    updateProfile({ locale: getLanguage() }).then(storeUser, () => undefined);
+  }
+}
+
+/** Keeps the language of the user's e-mails equal to the app's. Returns its cleanup. */
+export function synchronizeLocale(): () => void {
+  const unsubscribers = [
+    useSettingsStore.subscribe(sendLocale),
+    subscribeToLiveEvent('ready', sendLocale),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,51 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { ErrorBoundary, FeedbackHost } from '@/components';
+import { DRAWER_ROUTE, useAppStage, useAvailableScreens, useFeatures } from '@/core/features';
+import { useSelectedCompany } from '@/store';
+import { useTheme } from '@/theme';
+
+import { buildLinkingOptions } from './linking';
+import { MainNavigator } from './MainNavigator';
+
+const Stack = createNativeStackNavigator();
+
+export function RootNavigator() {
+  const features = useFeatures();
+  const linking = useMemo(() => buildLinkingOptions(features), [features]);
+  const stage = useAppStage();
+  const companyId = useSelectedCompany()?.id;
+  const stackScreens = useAvailableScreens().filter((screen) => !screen.tab);
+
+  return (
+    <NavigationContainer
+      theme={useTheme().navigation}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      {/* Inside the container, so that the content of a sheet can navigate. */}
+      <Portal.Host>
+        <Stack.Navigator
+          // Opens a link that arrived before sign-in as soon as its screen becomes available.
+          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+        >
+          {/* A new key closes the screens of the previous stage or company. */}
+          <Stack.Group navigationKey={stage === 'inCompany' ? companyId : stage}>
+            {stage === 'inCompany' && (
+              <Stack.Screen name={DRAWER_ROUTE} component={MainNavigator} />
+            )}
+            {stackScreens.map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+        <FeedbackHost />
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

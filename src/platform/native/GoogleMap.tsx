@@ -1,0 +1,128 @@
+import Constants from 'expo-constants';
+import { memo, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, {
+  type LatLng,
+  Marker,
+  Polygon,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type Region,
+} from 'react-native-maps';
+
+import type { Coordinate, MapMarker, MapRegion, MapViewProps } from '..';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const MARKER_SNAPSHOT_DELAY_MS = 500;
+
+/** Android crashes when a `MapView` mounts without a key, and iOS links Google Maps only with one. */
+export function hasGoogleMapsKey(): boolean {
+  return Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS] === true;
+}
+
+function toLatLng({ lat, lon }: Coordinate): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+function toCoordinate({ latitude, longitude }: LatLng): Coordinate {
+  return { lat: latitude, lon: longitude };
+}
+
+function toNativeRegion(region: MapRegion): Region {
+  return { ...toLatLng(region), latitudeDelta: region.latSpan, longitudeDelta: region.lonSpan };
+}
+
+export function GoogleMap({
+  ref,
+  label,
+  initialRegion,
+  markers,
+  polygons,
+  polylines,
+  isSatellite,
+  isStatic,
+  onPress,
+  onRegionChange,
+}: MapViewProps) {
+  const mapRef = useRef<MapView>(null);
+  useImperativeHandle(ref, () => ({
+    showRegion: (region) => mapRef.current?.animateToRegion(toNativeRegion(region)),
+  }));
+
+  return (
+    <MapView
+      ref={mapRef}
+      accessibilityLabel={label}
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      mapType={isSatellite ? 'hybrid' : 'standard'}
+      initialRegion={toNativeRegion(initialRegion)}
+      scrollEnabled={!isStatic}
+      zoomEnabled={!isStatic}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') {
+          onPress?.(toCoordinate(nativeEvent.coordinate));
+        }
+      }}
+      onRegionChangeComplete={(region) =>
+        onRegionChange?.({
+          ...toCoordinate(region),
+          latSpan: region.latitudeDelta,
+          lonSpan: region.longitudeDelta,
+        })
+      }
+    >
+      {polygons?.map((polygon) => (
+        <Polygon
+          key={polygon.id}
+          coordinates={polygon.outline.map(toLatLng)}
+          holes={polygon.holes?.map((hole) => hole.map(toLatLng))}
+          strokeColor={polygon.strokeColor}
+          strokeWidth={2}
+          fillColor={polygon.fillColor}
+          tappable={Boolean(polygon.onPress)}
+          onPress={polygon.onPress}
+        />
+      ))}
+      {polylines?.map((line) => (
+        <Polyline
+          key={line.id}
+          coordinates={line.coordinates.map(toLatLng)}
+          strokeColor={line.color}
+          strokeWidth={4}
+          lineDashPattern={line.isDashed ? [4, 8] : undefined}
+        />
+      ))}
+      {markers?.map((marker) => (
+        <GoogleMarker key={marker.id} marker={marker} />
+      ))}
+    </MapView>
+  );
+}
+
+const GoogleMarker = memo(function GoogleMarker({ marker }: { marker: MapMarker }) {
+  // Google Maps redraws a tracked marker on every frame, so tracking stops once `content` is drawn.
+  const [drawnContent, setDrawnContent] = useState<ReactNode>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawnContent(marker.content), MARKER_SNAPSHOT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [marker.content]);
+
+  return (
+    <Marker
+      accessibilityLabel={marker.label}
+      coordinate={toLatLng(marker.coordinate)}
+      anchor={CENTER_ANCHOR}
+      tracksViewChanges={drawnContent !== marker.content}
+      draggable={Boolean(marker.onDragEnd)}
+      onPress={marker.onPress}
+      onDragEnd={({ nativeEvent }) => marker.onDragEnd?.(toCoordinate(nativeEvent.coordinate))}
+    >
+      {marker.content}
+    </Marker>
+  );
+});

@@ -1,0 +1,19 @@
+import { modelName } from 'expo-device';
+
+import type { PlatformServices } from '..';
+import { GoogleMap, hasGoogleMapsKey } from './GoogleMap';
+import { HtmlView } from './HtmlView';
+import { location } from './location';
+import { photos } from './photos';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { secureStorage } from './secure-storage';
+
+export const nativeServices: PlatformServices = {
+  deviceName: modelName,
+  secureStorage,
+  location,
+  photos,
+  HtmlView,
+  DateTimePicker: NativeDateTimePicker,
+  MapView: hasGoogleMapsKey() ? GoogleMap : null,
+};

@@ -1,0 +1,17 @@
+/** An image kept on the device until it is uploaded. It survives `JSON.stringify` and restarts. */
+export interface LocalImage {
+  fileName: string;
+  mimeType: 'image/jpeg' | 'image/png';
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface PhotoService {
+  /** Lets the user take or choose a photo, and stores it as a resized JPEG. */
+  pickPhoto(source: PhotoSource): Promise<LocalImage | 'cancelled' | 'denied'>;
+  storePng(base64: string): Promise<LocalImage>;
+  getUri(image: LocalImage): string;
+  /** Returns the value for a multipart `file` field. */
+  toFormPart(image: LocalImage): Promise<Blob>;
+  deleteImage(image: LocalImage): void;
+}

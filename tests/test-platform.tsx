@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Text, TextInput } from 'react-native';
+
+import type { PlatformServices } from '@/platform';
+
+/** Inert device capabilities. A test passes its own for the one that it exercises. */
+export const testPlatform: PlatformServices = {
+  deviceName: 'Test phone',
+  secureStorage: {
+    getItem: (key) => AsyncStorage.getItem(`secure:${key}`),
+    setItem: (key, value) => AsyncStorage.setItem(`secure:${key}`, value),
+  },
+  location: { getCurrentPosition: async () => null },
+  photos: {
+    pickPhoto: async () => ({ fileName: 'photo.jpg', mimeType: 'image/jpeg' }),
+    storePng: async () => ({ fileName: 'drawing.png', mimeType: 'image/png' }),
+    getUri: ({ fileName }) => `file:///${fileName}`,
+    toFormPart: async () => new Blob([]),
+    deleteImage: () => undefined,
+  },
+  HtmlView: ({ html, label }) => <Text aria-label={label}>{html}</Text>,
+  DateTimePicker: ({ value, onConfirm }) => (
+    <TextInput aria-label="Picker" value={value} onChangeText={onConfirm} />
+  ),
+  MapView: null,
+};
