@@ -1,0 +1,6 @@
+import { captureScreen } from '../support/capture-screen';
+
+captureScreen('dashboard', {
+  path: '/dashboard',
+  states: ['loading', 'empty', 'error', 'offline'],
+});
