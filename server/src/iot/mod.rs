@@ -16,7 +16,8 @@ mod summary;
 mod units;
 
 pub use ingest::{IngestService, ReadingEvent, run_ingest_writer};
-pub use summary::{IotSummary, load_summary};
+pub use metrics::get_metric_label;
+pub use summary::{IotSummary, list_offline_devices, load_summary};
 pub use units::convert_value;
 
 use crate::access::Permission;

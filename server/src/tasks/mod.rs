@@ -6,6 +6,7 @@ mod requests;
 mod series;
 mod summary;
 
+pub use queries::{IS_OPEN_SQL, select_visible_tasks};
 pub use summary::{TaskSummary, load_summary};
 use uuid::Uuid;
 
