@@ -16,7 +16,8 @@ mod time_of_day;
 mod trips;
 mod visibility;
 
-pub use positions::{NewPosition, PositionEvent, record_vehicle_positions};
+pub use events::publish_trip_change;
+pub use positions::{NewPosition, PositionEvent, TripTrack, load_track, record_vehicle_positions};
 pub use summary::{TransportSummary, load_summary};
 pub use trips::require_no_trip_in_progress;
 

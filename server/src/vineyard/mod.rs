@@ -3,7 +3,7 @@
 pub mod analysis;
 #[cfg(test)]
 mod fixtures;
-mod numbers;
+pub mod numbers;
 pub mod outlook;
 pub mod phenology;
 pub mod plots;

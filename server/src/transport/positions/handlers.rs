@@ -12,6 +12,7 @@ use super::storage::{PositionReceipt, load_points, record_positions, select_posi
 use super::track::simplify_track;
 use crate::access::{Access, can};
 use crate::entities::transport::position::{Column, Entity as Positions, TrackPoint};
+use crate::entities::transport::trip;
 use crate::http::{ApiError, ApiResult, ApiRouter, ListQuery, Paginated, Path, Query, ValidJson};
 use crate::state::AppState;
 use crate::time::Timestamp;
@@ -92,7 +93,7 @@ async fn list_positions(
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct TripTrack {
+pub struct TripTrack {
     /// The earliest first. A longer track is simplified to at most 2,000 points.
     points: Vec<TrackPoint>,
     /// The length of the full track in metres.
@@ -107,9 +108,13 @@ async fn get_trip_track(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<TripTrack>> {
     let trip = find_visible_trip(&state.database, &access, id).await?;
-    let track = load_points(&state.database, select_track(id)).await?;
+    load_track(&state, &trip).await.map(Json)
+}
+
+pub async fn load_track(state: &AppState, trip: &trip::Model) -> ApiResult<TripTrack> {
+    let track = load_points(&state.database, select_track(trip.id)).await?;
     let points = tokio::task::spawn_blocking(|| simplify_track(track, MAX_TRACK_POINT_COUNT))
         .await
         .map_err(ApiError::internal)?;
-    Ok(Json(TripTrack { points, distance_m: trip.distance_m.round() }))
+    Ok(TripTrack { points, distance_m: trip.distance_m.round() })
 }

@@ -5,6 +5,6 @@ mod screening;
 mod storage;
 mod track;
 
-pub use handlers::build_routes;
+pub use handlers::{TripTrack, build_routes, load_track};
 pub use screening::NewPosition;
 pub use storage::{PositionEvent, record_vehicle_positions, trim_track};
