@@ -32,3 +32,8 @@ export * from './map/map-geometry';
 export * from './sheets/ActionMenu';
 export * from './sheets/OptionSheet';
 export * from './sheets/Sheet';
+export type { ChartValue } from './charts/chart-scale';
+export type * from './charts/chart-types';
+export * from './charts/ChartCard';
+export * from './charts/Sparkline';
+export * from './charts/TimeSeriesChart';

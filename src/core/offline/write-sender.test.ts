@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { QueuedWrite } from './queued-write';
 import { WriteSender } from './write-sender';
