@@ -6,13 +6,13 @@ use std::collections::BTreeMap;
 
 use axum::Json;
 use axum::extract::State;
-use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait};
+use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait, Select};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use crate::access::{Access, can};
+use crate::access::{Access, Member, can};
 use crate::entities::audit_entry::{self, AuditAction, Column, EntityKind};
 use crate::http::{ApiResult, ApiRouter, ListQuery, Paginated, Query, SortKey, paginate};
 use crate::records::select_in_company;
@@ -37,7 +37,7 @@ struct AuditEntry {
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-struct AuditFilter {
+pub struct AuditFilter {
     entity: Option<EntityKind>,
     entity_id: Option<Uuid>,
     user_id: Option<Uuid>,
@@ -50,6 +50,20 @@ struct AuditFilter {
     to: Option<TimeBound>,
 }
 
+impl AuditFilter {
+    pub fn build_select(self, member: &Member) -> Select<audit_entry::Entity> {
+        let from = self.from.map(|bound| bound.to_first_instant(member.time_zone));
+        let to = self.to.map(|bound| bound.to_last_instant(member.time_zone));
+        select_in_company(member.company_id)
+            .apply_if(self.entity, |select, entity| select.filter(Column::Entity.eq(entity)))
+            .apply_if(self.entity_id, |select, id| select.filter(Column::EntityId.eq(id)))
+            .apply_if(self.user_id, |select, id| select.filter(Column::UserId.eq(id)))
+            .apply_if(self.action, |select, action| select.filter(Column::Action.eq(action)))
+            .apply_if(from, |select, from| select.filter(Column::At.gte(from)))
+            .apply_if(to, |select, to| select.filter(Column::At.lte(to)))
+    }
+}
+
 /// Lists audit entries, newest first.
 #[utoipa::path(get, path = "/audit", tag = "audit", params(ListQuery, AuditFilter), responses((status = 200, body = Paginated<AuditEntry>)))]
 async fn list_audit_entries(
@@ -58,15 +72,7 @@ async fn list_audit_entries(
     Query(list): Query<ListQuery>,
     Query(filter): Query<AuditFilter>,
 ) -> ApiResult<Json<Paginated<AuditEntry>>> {
-    let from = filter.from.map(|bound| bound.to_first_instant(access.time_zone));
-    let to = filter.to.map(|bound| bound.to_last_instant(access.time_zone));
-    let select = select_in_company(access.company_id)
-        .apply_if(filter.entity, |select, entity| select.filter(Column::Entity.eq(entity)))
-        .apply_if(filter.entity_id, |select, id| select.filter(Column::EntityId.eq(id)))
-        .apply_if(filter.user_id, |select, id| select.filter(Column::UserId.eq(id)))
-        .apply_if(filter.action, |select, action| select.filter(Column::Action.eq(action)))
-        .apply_if(from, |select, from| select.filter(Column::At.gte(from)))
-        .apply_if(to, |select, to| select.filter(Column::At.lte(to)));
+    let select = filter.build_select(&access);
     let page = paginate(&state.database, select, NEWEST_FIRST, &list).await?;
     let names = names::load_names(&state.database, access.company_id, &page.items).await?;
     Ok(Json(page.map_items(|fields| {

@@ -4,7 +4,7 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::TimeDelta;
-use sea_orm::{ColumnTrait, PaginatorTrait, QueryFilter, QueryTrait};
+use sea_orm::{ColumnTrait, PaginatorTrait, QueryFilter, QueryTrait, Select};
 use serde::{Deserialize, Serialize};
 use serde_with::rust::unwrap_or_skip;
 use utoipa::{IntoParams, ToSchema};
@@ -75,9 +75,17 @@ async fn load_membership(state: &AppState, member: &Member, id: Uuid) -> ApiResu
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-struct MembershipFilter {
+pub struct MembershipFilter {
     role: Option<Role>,
     status: Option<MembershipStatus>,
+}
+
+impl MembershipFilter {
+    pub fn build_select(self, company_id: Uuid) -> Select<membership::Entity> {
+        select_memberships(company_id)
+            .apply_if(self.role, |select, role| select.filter(Column::Role.eq(role)))
+            .apply_if(self.status, |select, status| select.filter(Column::Status.eq(status)))
+    }
 }
 
 #[utoipa::path(get, path = "/memberships", tag = "memberships", params(ListQuery, MembershipFilter), responses((status = 200, body = Paginated<Membership>)))]
@@ -87,9 +95,7 @@ async fn list_memberships(
     Query(list): Query<ListQuery>,
     Query(filter): Query<MembershipFilter>,
 ) -> ApiResult<Json<Paginated<Membership>>> {
-    let select = select_memberships(access.company_id)
-        .apply_if(filter.role, |select, role| select.filter(Column::Role.eq(role)))
-        .apply_if(filter.status, |select, status| select.filter(Column::Status.eq(status)));
+    let select = filter.build_select(access.company_id);
     let page = paginate(&state.database, select, BY_EMAIL, &list).await?;
     let names = MemberNames::load(&state.database, &page.items).await?;
     Ok(Json(page.map_items(|fields| Membership { name: names.get_name(&fields), fields })))

@@ -2,7 +2,7 @@
 
 mod directory;
 mod invitations;
-mod memberships;
+pub mod memberships;
 mod profile;
 
 pub use directory::{find_active_memberships, get_display_name, require_assignable_member};

@@ -5,6 +5,7 @@ use axum::http::StatusCode;
 use axum::http::header::{CONTENT_TYPE, RETRY_AFTER};
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
+use serde_json::{Value, json};
 use utoipa::ToSchema;
 
 pub type ApiResult<T> = Result<T, ApiError>;
@@ -22,6 +23,14 @@ pub struct Problem {
     errors: Vec<FieldError>,
 }
 
+#[derive(Serialize)]
+struct ExtendedProblem {
+    #[serde(flatten)]
+    problem: Problem,
+    #[serde(flatten)]
+    extensions: Option<Box<Value>>,
+}
+
 #[derive(Clone, Debug, Serialize, ToSchema)]
 pub struct FieldError {
     /// Path of the field in the request, such as `stops[0].address`.
@@ -37,6 +46,7 @@ pub struct ApiError {
     detail: String,
     field_errors: Vec<FieldError>,
     retry_after_seconds: Option<u64>,
+    extensions: Option<Box<Value>>,
 }
 
 impl ApiError {
@@ -47,6 +57,7 @@ impl ApiError {
             detail: detail.into(),
             field_errors: Vec::new(),
             retry_after_seconds: None,
+            extensions: None,
         }
     }
 
@@ -108,6 +119,16 @@ impl ApiError {
         self
     }
 
+    /// Adds the fields of the struct `extensions` to the problem document.
+    pub fn with_extensions(mut self, extensions: &impl Serialize) -> Self {
+        self.extensions = Some(Box::new(json!(extensions)));
+        self
+    }
+
+    pub fn get_field_errors(&self) -> &[FieldError] {
+        &self.field_errors
+    }
+
     fn with_retry_after(mut self, seconds: u64) -> Self {
         self.retry_after_seconds = Some(seconds.max(1));
         self
@@ -126,6 +147,7 @@ impl IntoResponse for ApiError {
         };
         let retry_after = self.retry_after_seconds.map(|seconds| [(RETRY_AFTER, seconds)]);
         let content_type = [(CONTENT_TYPE, "application/problem+json")];
-        (self.status, content_type, retry_after, Json(problem)).into_response()
+        let body = ExtendedProblem { problem, extensions: self.extensions };
+        (self.status, content_type, retry_after, Json(body)).into_response()
     }
 }

@@ -3,15 +3,15 @@
 //! The row lock on a device guards its series and alerts. Every writer takes it first, and takes
 //! several of them in id order.
 
-mod alerts;
-mod charts;
-mod devices;
+pub mod alerts;
+pub mod charts;
+pub mod devices;
 mod ingest;
 mod integration;
-mod limits;
-mod metrics;
-mod readings;
-mod series;
+pub mod limits;
+pub mod metrics;
+pub mod readings;
+pub mod series;
 mod summary;
 mod units;
 

@@ -52,15 +52,15 @@ struct Reading {
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 #[serde(rename_all = "camelCase")]
-struct ReadingFilter {
+pub struct ReadingFilter {
     device_id: Option<Uuid>,
     metric: Option<String>,
     /// Inclusive; Unix milliseconds, or a date in the company's time zone.
     #[param(value_type = Option<String>)]
-    from: Option<TimeBound>,
+    pub from: Option<TimeBound>,
     /// Inclusive; Unix milliseconds, or a date in the company's time zone.
     #[param(value_type = Option<String>)]
-    to: Option<TimeBound>,
+    pub to: Option<TimeBound>,
 }
 
 /// Packs the primary key into a version 8 UUID: `ts` in the first 48 bits, `series_id` in the last 62.
@@ -69,7 +69,7 @@ fn build_reading_id(ts: Timestamp, series_id: i64) -> Uuid {
     Builder::from_custom_bytes(bits.into_bytes()).into_uuid()
 }
 
-async fn list_series_ids(
+pub async fn list_series_ids(
     state: &AppState,
     company_id: Uuid,
     filter: &ReadingFilter,

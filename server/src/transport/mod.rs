@@ -5,16 +5,16 @@
 
 mod audited;
 mod events;
-mod fleet;
-mod positions;
+pub mod fleet;
+pub mod positions;
 mod references;
 mod state_machine;
 mod stop_reports;
-mod stops;
+pub mod stops;
 mod summary;
 mod time_of_day;
-mod trips;
-mod visibility;
+pub mod trips;
+pub mod visibility;
 
 pub use events::publish_trip_change;
 pub use positions::{NewPosition, PositionEvent, TripTrack, load_track, record_vehicle_positions};

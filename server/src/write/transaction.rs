@@ -15,8 +15,8 @@ use crate::mail::{self, Mail};
 use crate::state::AppState;
 use crate::time::Timestamp;
 
-/// Keeps an insert of audit entries below PostgreSQL's limit of 65,535 parameters.
-const AUDIT_BATCH_SIZE: usize = 1000;
+/// Keeps an insert of many rows below PostgreSQL's limit of 65,535 parameters.
+const INSERT_BATCH_SIZE: usize = 1000;
 
 type ActiveModelOf<M> = <<M as ModelTrait>::Entity as EntityTrait>::ActiveModel;
 
@@ -144,6 +144,26 @@ impl Write {
         Ok(record)
     }
 
+    /// Inserts and audits `records` in batches. The audience of the first record, which all must
+    /// share, receives one `resync` instead of an event per record.
+    pub async fn insert_many<M>(&mut self, records: &[M]) -> ApiResult<()>
+    where
+        M: Audited + ModelTrait + IntoActiveModel<ActiveModelOf<M>>,
+    {
+        for batch in records.chunks(INSERT_BATCH_SIZE) {
+            M::Entity::insert_many(batch.iter().cloned().map(M::into_active_model))
+                .exec_without_returning(&self.transaction)
+                .await?;
+            let changes =
+                batch.iter().map(|record| (self.company_id, Change::from_insert(record))).collect();
+            self.insert_audit_entries(changes).await?;
+        }
+        if let Some(record) = records.first() {
+            self.publish(Signal::from_event(record.get_audience(), &LiveEvent::Resync));
+        }
+        Ok(())
+    }
+
     /// Stores the columns in which `new` differs from `old`, which must have been read with a
     /// row lock inside this transaction.
     pub async fn update<M>(&mut self, old: &M, new: M) -> ApiResult<M>
@@ -189,7 +209,16 @@ impl Write {
     }
 
     pub async fn commit(mut self) -> ApiResult<()> {
-        self.insert_audit_entries().await?;
+        let changes = std::mem::take(&mut self.changes);
+        for (company_id, change) in &changes {
+            let event = LiveEvent::Change {
+                entity: change.entity,
+                entity_id: change.entity_id,
+                action: change.action,
+            };
+            self.publish_in(*company_id, Signal::from_event(change.audience, &event));
+        }
+        self.insert_audit_entries(changes).await?;
         // axum drops a handler when its client disconnects. The spawned task guarantees that a
         // committed change is also published.
         let task_tracker = self.state.task_tracker.clone();
@@ -206,17 +235,11 @@ impl Write {
         task.await.map_err(ApiError::internal)?
     }
 
-    async fn insert_audit_entries(&mut self) -> ApiResult<()> {
+    async fn insert_audit_entries(&self, changes: Vec<(Uuid, Change)>) -> ApiResult<()> {
         // Read while the row locks are held, so that `at` orders the entries of one record.
         let at = self.state.now();
-        let mut entries = Vec::with_capacity(self.changes.len());
-        for (company_id, change) in self.changes.drain(..) {
-            let event = LiveEvent::Change {
-                entity: change.entity,
-                entity_id: change.entity_id,
-                action: change.action,
-            };
-            self.signals.push((company_id, Signal::from_event(change.audience, &event)));
+        let mut entries = Vec::with_capacity(changes.len());
+        for (company_id, change) in changes {
             entries.push(audit_entry::ActiveModel::from(audit_entry::Model {
                 id: Uuid::now_v7(),
                 company_id,
@@ -232,7 +255,7 @@ impl Write {
             }));
         }
         while !entries.is_empty() {
-            let batch = entries.split_off(entries.len().saturating_sub(AUDIT_BATCH_SIZE));
+            let batch = entries.split_off(entries.len().saturating_sub(INSERT_BATCH_SIZE));
             audit_entry::Entity::insert_many(batch)
                 .exec_without_returning(&self.transaction)
                 .await?;

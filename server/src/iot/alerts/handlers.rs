@@ -70,7 +70,7 @@ async fn find_alert_view(state: &AppState, member: &Member, id: Uuid) -> ApiResu
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 #[serde(rename_all = "camelCase")]
-struct AlertFilter {
+pub struct AlertFilter {
     device_id: Option<Uuid>,
     metric: Option<String>,
     state: Option<AlertState>,
@@ -80,7 +80,7 @@ struct AlertFilter {
 }
 
 impl AlertFilter {
-    fn into_condition(self) -> Condition {
+    pub fn into_condition(self) -> Condition {
         let excludes_closed =
             self.unresolved || self.state.is_some_and(|state| state != AlertState::Closed);
         Condition::all()

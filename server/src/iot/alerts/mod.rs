@@ -1,7 +1,7 @@
 //! Alerts. A device and metric have at most one unresolved (open or acknowledged) alert.
 
 mod evaluation;
-mod handlers;
+pub mod handlers;
 mod store;
 
 pub use handlers::{AlertView, build_alert_views, build_routes};

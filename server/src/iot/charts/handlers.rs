@@ -6,7 +6,7 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::buckets::ChartRange;
+use super::buckets::{Buckets, ChartRange};
 use super::{SeriesChart, build_chart};
 use crate::access::{Access, Member, Permission, can};
 use crate::entities::iot::device::{self, Model as Device};
@@ -60,9 +60,8 @@ async fn build_charts(
     for device in devices {
         for series in &series_list {
             if series.device_id == device.id && items.len() < MAX_CHART_COUNT {
-                let series = series.clone();
-                items
-                    .push(build_chart(state, device, series, query.range, member.time_zone).await?);
+                let buckets = Buckets::new(query.range, series.kind, state.now(), member.time_zone);
+                items.push(build_chart(state, device, series.clone(), &buckets).await?);
             }
         }
     }

@@ -5,14 +5,13 @@ mod handlers;
 mod queries;
 mod totals;
 
+pub use buckets::Buckets;
 use chrono::TimeDelta;
-use chrono_tz::Tz;
 pub use handlers::build_routes;
 use serde::Serialize;
 pub use totals::compute_increase;
 use utoipa::ToSchema;
 
-use self::buckets::{Buckets, ChartRange};
 use self::queries::{BucketStatistics, load_segments, load_statistics};
 use self::totals::{BucketTotals, compute_totals};
 use super::limits::Limits;
@@ -52,7 +51,7 @@ struct SeriesChartPoint {
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct SeriesChart {
+pub struct SeriesChart {
     series: Series,
     device_name: String,
     /// The lower limit, in the unit of the series.
@@ -89,22 +88,20 @@ fn build_point(
     }
 }
 
-async fn build_chart(
+pub async fn build_chart(
     state: &AppState,
     device: &Device,
     series: Series,
-    range: ChartRange,
-    time_zone: Tz,
+    buckets: &Buckets,
 ) -> ApiResult<SeriesChart> {
     let now = state.now();
-    let buckets = Buckets::new(range, series.kind, now, time_zone);
-    let statistics = load_statistics(state, series.id, &buckets).await?;
+    let statistics = load_statistics(state, series.id, buckets).await?;
     let segments = match series.kind {
         SeriesKind::Gauge => Vec::new(),
-        _ => load_segments(state, series.id, &buckets, now).await?,
+        _ => load_segments(state, series.id, buckets, now).await?,
     };
     let offline_timeout = TimeDelta::minutes(device.offline_timeout_minutes.into());
-    let totals = compute_totals(&segments, &buckets, offline_timeout, now);
+    let totals = compute_totals(&segments, buckets, offline_timeout, now);
 
     let points = (0..buckets.get_count()).map(|index| {
         let interval = buckets.get_interval(index);

@@ -1,7 +1,7 @@
 //! Devices. A device has history, so it is archived and never erased.
 
 mod handlers;
-mod queries;
+pub mod queries;
 mod requests;
 mod status;
 mod views;

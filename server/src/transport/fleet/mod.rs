@@ -1,7 +1,7 @@
 //! Vehicles and drivers. Both are archived instead of deleted, because old trips name them.
 
 mod drivers;
-mod requests;
+pub mod requests;
 mod vehicles;
 
 use std::collections::HashMap;
@@ -26,7 +26,7 @@ pub fn build_routes() -> ApiRouter {
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-struct FleetFilter {
+pub struct FleetFilter {
     active: Option<bool>,
     /// `true` keeps the records with a trip in progress, `false` the others.
     on_trip: Option<bool>,
@@ -37,7 +37,7 @@ struct FleetFilter {
 
 impl FleetFilter {
     /// `trip_column` is the column by which a trip refers to `E`.
-    fn build_select<E: EntityTrait>(
+    pub fn build_select<E: EntityTrait>(
         self,
         company_id: Uuid,
         trip_column: trip::Column,

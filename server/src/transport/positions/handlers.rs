@@ -28,7 +28,7 @@ pub fn build_routes() -> ApiRouter {
         .routes(routes!(get_trip_track))
 }
 
-fn select_track(trip_id: Uuid) -> Select<Positions> {
+pub fn select_track(trip_id: Uuid) -> Select<Positions> {
     select_positions(trip_id).filter(Column::IsOutlier.eq(false))
 }
 

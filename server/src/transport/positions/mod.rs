@@ -1,6 +1,6 @@
 //! Positions from drivers' phones and vehicle trackers. They are measurements and are not audited.
 
-mod handlers;
+pub mod handlers;
 mod screening;
 mod storage;
 mod track;

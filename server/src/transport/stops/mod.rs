@@ -1,7 +1,7 @@
 //! Stops. Managers plan them and drivers record their results, each by id, so that neither
 //! overwrites the other's work.
 
-mod queries;
+pub mod queries;
 mod requests;
 mod sequence;
 mod view;

@@ -12,7 +12,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::view::{Stop, find_visible_stop, load_stops};
-use crate::access::{Access, can};
+use crate::access::{Access, Member, can};
 use crate::entities::transport::stop::{self, Column, Entity as Stops, StopStatus};
 use crate::entities::transport::trip;
 use crate::http::{
@@ -62,10 +62,20 @@ const BY_CREATION: SortKey<Stops, Timestamp> = SortKey {
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-struct StopFilter {
+pub struct StopFilter {
     trip_id: Option<Uuid>,
     plot_id: Option<Uuid>,
     status: Option<StopStatus>,
+}
+
+impl StopFilter {
+    pub fn build_select(&self, member: &Member) -> Select<Stops> {
+        select_stops(member.company_id)
+            .filter(is_in_trips(select_visible_trips(member)))
+            .apply_if(self.trip_id, |select, id| select.filter(Column::TripId.eq(id)))
+            .apply_if(self.plot_id, |select, id| select.filter(Column::PlotId.eq(id)))
+            .apply_if(self.status, |select, status| select.filter(Column::Status.eq(status)))
+    }
 }
 
 /// Lists stops: by `seq` with `tripId`, otherwise the newest first. `search` covers the address.
@@ -77,11 +87,7 @@ async fn list_stops(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<StopFilter>,
 ) -> ApiResult<Json<Paginated<Stop>>> {
-    let select = select_stops(access.company_id)
-        .filter(is_in_trips(select_visible_trips(&access)))
-        .apply_if(filter.trip_id, |select, id| select.filter(Column::TripId.eq(id)))
-        .apply_if(filter.plot_id, |select, id| select.filter(Column::PlotId.eq(id)))
-        .apply_if(filter.status, |select, status| select.filter(Column::Status.eq(status)));
+    let select = filter.build_select(&access);
     let page = match filter.trip_id {
         Some(_) => search.paginate(&state.database, select, BY_SEQ, &list).await?,
         None => search.paginate(&state.database, select, BY_CREATION, &list).await?,

@@ -3,7 +3,7 @@
 mod actions;
 mod active;
 mod assignment;
-mod filter;
+pub mod filter;
 mod handlers;
 mod requests;
 mod view;

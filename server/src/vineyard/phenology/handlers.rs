@@ -3,7 +3,7 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::NaiveDate;
 use sea_orm::sea_query::Expr;
-use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait};
+use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait, Select};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_axum::routes;
@@ -38,13 +38,24 @@ const BY_DATE: SortKey<PhenologyRecords, NaiveDate> = SortKey {
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-struct PhenologyFilter {
+pub struct PhenologyFilter {
     plot_id: Option<Uuid>,
     bbch: Option<i16>,
     /// Inclusive lower bound of `date`.
     from: Option<NaiveDate>,
     /// Inclusive upper bound of `date`.
     to: Option<NaiveDate>,
+}
+
+impl PhenologyFilter {
+    pub fn build_select(self, company_id: Uuid) -> Select<PhenologyRecords> {
+        select_in_company(company_id)
+            .filter(Expr::cust("NOT deleted"))
+            .apply_if(self.plot_id, |select, id| select.filter(Column::PlotId.eq(id)))
+            .apply_if(self.bbch, |select, bbch| select.filter(Column::Bbch.eq(bbch)))
+            .apply_if(self.from, |select, date| select.filter(Column::Date.gte(date)))
+            .apply_if(self.to, |select, date| select.filter(Column::Date.lte(date)))
+    }
 }
 
 async fn find_phenology_record(
@@ -70,12 +81,7 @@ async fn list_phenology_records(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<PhenologyFilter>,
 ) -> ApiResult<Json<Paginated<PhenologyRecord>>> {
-    let select = select_in_company(access.company_id)
-        .filter(Expr::cust("NOT deleted"))
-        .apply_if(filter.plot_id, |select, id| select.filter(Column::PlotId.eq(id)))
-        .apply_if(filter.bbch, |select, bbch| select.filter(Column::Bbch.eq(bbch)))
-        .apply_if(filter.from, |select, date| select.filter(Column::Date.gte(date)))
-        .apply_if(filter.to, |select, date| select.filter(Column::Date.lte(date)));
+    let select = filter.build_select(access.company_id);
     search.paginate(&state.database, select, BY_DATE, &list).await.map(Json)
 }
 

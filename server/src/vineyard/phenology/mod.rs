@@ -1,6 +1,6 @@
 //! Observations of a plot's BBCH growth stage.
 
-mod handlers;
+pub mod handlers;
 mod queries;
 pub mod requests;
 

@@ -1,7 +1,7 @@
 use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
-use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait};
+use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait, Select};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_axum::routes;
@@ -36,11 +36,19 @@ const BY_NAME: SortKey<Plots, String> = SortKey {
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-struct PlotFilter {
+pub struct PlotFilter {
     variety: Option<String>,
     /// `true` lists the archived plots instead of the current ones.
     #[serde(default)]
     archived: bool,
+}
+
+impl PlotFilter {
+    pub fn build_select(self, company_id: Uuid) -> Select<Plots> {
+        select_in_company(company_id)
+            .filter(Column::Archived.eq(self.archived))
+            .apply_if(self.variety, |select, variety| select.filter(Column::Variety.eq(variety)))
+    }
 }
 
 /// Lists plots by name. `search` covers name and variety.
@@ -52,9 +60,7 @@ async fn list_plots(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<PlotFilter>,
 ) -> ApiResult<Json<Paginated<PlotView>>> {
-    let select = select_in_company(access.company_id)
-        .filter(Column::Archived.eq(filter.archived))
-        .apply_if(filter.variety, |select, variety| select.filter(Column::Variety.eq(variety)));
+    let select = filter.build_select(access.company_id);
     let page = search.paginate(&state.database, select, BY_NAME, &list).await?;
     let items = load_views(&state, &access, page.items).await?;
     Ok(Json(Paginated { items, next_cursor: page.next_cursor }))

@@ -1,4 +1,4 @@
-mod handlers;
+pub mod handlers;
 pub mod outline;
 pub mod requests;
 pub mod view;
