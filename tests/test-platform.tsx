@@ -10,7 +10,14 @@ export const testPlatform: PlatformServices = {
     getItem: (key) => AsyncStorage.getItem(`secure:${key}`),
     setItem: (key, value) => AsyncStorage.setItem(`secure:${key}`, value),
   },
-  location: { getCurrentPosition: async () => null },
+  location: {
+    getCurrentPosition: async () => null,
+    getAccess: async () => 'blocked',
+    requestAccess: async () => 'blocked',
+    startTracking: async () => undefined,
+    stopTracking: async () => undefined,
+    setTrackingListener: () => () => undefined,
+  },
   photos: {
     pickPhoto: async () => ({ fileName: 'photo.jpg', mimeType: 'image/jpeg' }),
     storePng: async () => ({ fileName: 'drawing.png', mimeType: 'image/png' }),
