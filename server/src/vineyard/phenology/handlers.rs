@@ -11,6 +11,7 @@ use uuid::Uuid;
 
 use super::requests::{NewPhenologyRecord, PhenologyRecordChanges};
 use crate::access::{Access, Member, can};
+use crate::entities::audit_entry::{AuditAction, EntityKind};
 use crate::entities::vineyard::phenology_record::{
     Column, Entity as PhenologyRecords, Model as PhenologyRecord,
 };
@@ -18,10 +19,11 @@ use crate::entities::vineyard::plot::Entity as Plots;
 use crate::http::{
     ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
 };
+use crate::live::{LiveEvent, Signal};
 use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
 use crate::state::AppState;
 use crate::vineyard::outlook::update_outlook;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{Audited, Begun, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -69,6 +71,13 @@ async fn find_phenology_record(
 async fn commit_with_outlook(mut write: Write, plot_id: Uuid) -> ApiResult<()> {
     let plot = lock_record::<Plots>(&write, plot_id).await?;
     update_outlook(&mut write, &plot).await?;
+    // A plot embeds its current stage and its risks.
+    let event = LiveEvent::Change {
+        entity: EntityKind::Plot,
+        entity_id: plot.id,
+        action: AuditAction::Update,
+    };
+    write.publish(Signal::from_event(plot.get_audience(), &event));
     write.commit().await
 }
 
