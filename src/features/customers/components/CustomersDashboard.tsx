@@ -1,0 +1,50 @@
+import { Chip, StatTile } from '@/components';
+import type { CustomerSummary } from '@/core/api';
+import { useAppNavigation } from '@/core/features';
+import { useFormatter } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
+import { type DashboardProps, HeroFigure } from '@/features/dashboard';
+
+function useCustomerFigure(summary: CustomerSummary | null) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  return (
+    summary && {
+      label: t('customers.title'),
+      value: formatter.formatNumber(summary.customerCount) + (summary.isCountCapped ? '+' : ''),
+      caption: t(summary.customerCount > 0 ? 'customers.countCaption' : 'customers.noneYet'),
+    }
+  );
+}
+
+export function CustomersHero({ dashboard }: DashboardProps) {
+  const figure = useCustomerFigure(dashboard.customers);
+  return figure && <HeroFigure {...figure} />;
+}
+
+export function CustomersTile({ dashboard }: DashboardProps) {
+  const navigation = useAppNavigation();
+  const figure = useCustomerFigure(dashboard.customers);
+  return (
+    figure && (
+      <StatTile
+        {...figure}
+        icon="people-outline"
+        color="sensor"
+        onPress={() => navigation.navigate('Customers')}
+      />
+    )
+  );
+}
+
+export function AddCustomerAction() {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  return (
+    <Chip
+      icon="people-outline"
+      label={t('customers.newCustomer')}
+      onPress={() => navigation.navigate('CustomerForm')}
+    />
+  );
+}
