@@ -1,5 +1,5 @@
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 40_000,
   workerIdleMemoryLimit: '1500MB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

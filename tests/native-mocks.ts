@@ -31,3 +31,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+// react-native-drawer-layout reads this deprecated export on import, which logs a warning.
+Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', {
+  value: undefined,
+});

@@ -16,7 +16,7 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress?.()}
+      onPress={() => void onPress?.()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

@@ -47,7 +47,7 @@ export function ChartPlot({
   const { width, height } = scale;
   return (
     <View aria-hidden style={styles.plot}>
-      <Svg width={width} height={height + 1}>
+      <Svg width={width} height={height + 1} style={styles.background}>
         {scale.axis.ticks.map((tick) => (
           <Rect key={tick} y={scale.getY(tick)} width={width} height={1} fill={colors.border} />
         ))}
@@ -127,6 +127,7 @@ export function ChartPlot({
 
 const styles = StyleSheet.create({
   plot: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  background: { flexShrink: 0 },
   limitLabel: { position: 'absolute', left: spacing.sm },
   marker: {
     position: 'absolute',

@@ -6,8 +6,6 @@ import { useTheme } from '@/theme';
 import { type ChartScale, findRuns } from './chart-scale';
 import type { ChartSeries } from './chart-types';
 
-/** The library leaves this much space above its plot area. */
-const LIBRARY_TOP_INSET = 10;
 const MAX_BAR_WIDTH = 22;
 
 /** Draws one series exactly over the plot area; the axes belong to `TimeSeriesChart`. */
@@ -16,6 +14,7 @@ export function ChartSeriesLayer({ series, scale }: { series: ChartSeries; scale
   const { axis, slotWidth, width, height } = scale;
   const data = series.values.map((value) => ({ value: (value ?? axis.minimum) - axis.minimum }));
   const runs = findRuns(series.values);
+  const isBar = series.style === 'bar';
   const barWidth = Math.min(slotWidth * 0.66, MAX_BAR_WIDTH);
   const frame = {
     width,
@@ -45,15 +44,22 @@ export function ChartSeriesLayer({ series, scale }: { series: ChartSeries; scale
 
   return (
     runs.length > 0 && (
-      <View style={{ position: 'absolute', top: -LIBRARY_TOP_INSET, width }}>
-        {series.style === 'bar' ? (
+      <View
+        style={{
+          position: 'absolute',
+          top: 1,
+          left: isBar ? (slotWidth - barWidth) / 2 : 0,
+          width,
+        }}
+      >
+        {isBar ? (
           <BarChart
             {...frame}
             data={data}
             frontColor={color}
             barWidth={barWidth}
             spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
+            initialSpacing={0}
             barBorderTopLeftRadius={3}
             barBorderTopRightRadius={3}
             disablePress
