@@ -22,6 +22,11 @@ export interface MutationDefinition<Item extends Identified, Input> {
   send(recordId: string, input: Input, options: RequestOptions): Promise<unknown>;
   /** Marks a create, and returns the record to show until the server has answered. */
   buildRecord?(input: Input, write: QueuedWrite): Item;
+  /**
+   * Makes a create a batch. `buildRecord` is then called with each of these ids as
+   * `write.recordId`, and `send` resolves to the array of stored records.
+   */
+  listBatchRecordIds?(input: Input): string[];
   /** Returns `record` with the pending change. The record may already contain that change. */
   applyChange?(record: Item, input: Input, write: QueuedWrite): Item;
   /** Says in the user's words what the write does, such as "Marked done". */

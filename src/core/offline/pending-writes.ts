@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getSession, useCompanyStore, useUser } from '@/store';
 
-import type { QueuedWrite } from './queued-write';
+import { listRecordIds, type QueuedWrite } from './queued-write';
 import { WriteStorage } from './write-storage';
 import type { EntityKind } from '../api';
 
@@ -34,14 +35,23 @@ export function usePendingChanges(): QueuedWrite[] {
   return useOwnWrites(isUserChange);
 }
 
-/** Returns the unsent writes to `entity` in the selected company. */
+/** Returns the unsent writes to `entity` in the selected company, one for each record. */
 export function useEntityWrites(entity: EntityKind | undefined): QueuedWrite[] {
   const companyId = useCompanyStore((state) => state.selectedCompanyId);
-  return useOwnWrites((write) => write.entity === entity && write.companyId === companyId);
+  const writes = useOwnWrites((write) => write.entity === entity && write.companyId === companyId);
+  return useMemo(
+    () =>
+      writes.flatMap(
+        (write) => write.batchRecordIds?.map((recordId) => ({ ...write, recordId })) ?? write,
+      ),
+    [writes],
+  );
 }
 
 export function useSyncStatus(recordId: string): 'synced' | 'pending' | 'refused' {
-  const writes = useOwnWrites((write) => write.recordId === recordId && isUserChange(write));
+  const writes = useOwnWrites(
+    (write) => listRecordIds(write).includes(recordId) && isUserChange(write),
+  );
   if (writes.length === 0) {
     return 'synced';
   }

@@ -18,6 +18,8 @@ export interface QueuedWrite {
   entity: EntityKind;
   recordId: string;
   isCreate: boolean;
+  /** The records that a batch creates; `recordId` then identifies the batch. */
+  batchRecordIds?: string[];
   /** Names of mutations in other lanes that must first be sent for the same record. */
   prerequisiteNames: string[];
   input: unknown;
@@ -36,11 +38,15 @@ function containsValue(input: unknown, value: string): boolean {
   return input === value;
 }
 
-/** True when `later` cannot succeed without the record that `earlier` creates. */
+export function listRecordIds(write: QueuedWrite): string[] {
+  return [write.recordId, ...(write.batchRecordIds ?? [])];
+}
+
+/** True when `later` cannot succeed without a record that `earlier` creates. */
 export function refersToCreate(later: QueuedWrite, earlier: QueuedWrite): boolean {
   return (
     earlier.isCreate &&
-    (later.recordId === earlier.recordId || containsValue(later.input, earlier.recordId))
+    listRecordIds(earlier).some((id) => later.recordId === id || containsValue(later.input, id))
   );
 }
 

@@ -59,6 +59,7 @@ function appendWrite(
     entity: mutation.entity,
     recordId: request.recordId,
     isCreate: Boolean(mutation.buildRecord),
+    batchRecordIds: mutation.listBatchRecordIds?.(request.input),
     prerequisiteNames: mutation.prerequisiteNames ?? [],
     // The round trip drops `undefined` fields, so the write behaves the same after a restart.
     input: JSON.parse(JSON.stringify(request.input)),

@@ -3,13 +3,13 @@ import { getSession } from '@/store';
 import { findMutation, type Identified } from './mutations';
 import { applyWrite } from './overlay';
 import { writeStorage } from './pending-writes';
-import type { QueuedWrite } from './queued-write';
+import { listRecordIds, type QueuedWrite } from './queued-write';
 import { WriteSender } from './write-sender';
 import { ApiError, buildAccessHeaders } from '../api';
 import { cachePersister } from '../queries/cache-persistence';
 import { invalidation } from '../queries/invalidation';
 import { getScope } from '../queries/query-client';
-import { findCachedRecord, storeRecord } from '../queries/record-cache';
+import { findCachedRecord, storeRecords } from '../queries/record-cache';
 
 function sendWrite(write: QueuedWrite): Promise<unknown> {
   const session = getSession();
@@ -42,6 +42,16 @@ function isRecord(response: unknown, recordId: string): response is Identified {
   );
 }
 
+function listStoredRecords(write: QueuedWrite, response: unknown): Identified[] {
+  if (write.batchRecordIds) {
+    return response as Identified[];
+  }
+  const record = isRecord(response, write.recordId)
+    ? response
+    : applyWrite(findCachedRecord(write.entity, write.recordId)?.record, write);
+  return record ? [record] : [];
+}
+
 async function acknowledgeWrite(write: QueuedWrite, response: unknown): Promise<void> {
   const scope = getScope();
   if (
@@ -51,14 +61,10 @@ async function acknowledgeWrite(write: QueuedWrite, response: unknown): Promise<
   ) {
     return;
   }
-  const record = isRecord(response, write.recordId)
-    ? response
-    : applyWrite(findCachedRecord(write.entity, write.recordId)?.record, write);
-  if (record) {
-    await storeRecord(scope, write.entity, record);
-    await cachePersister.flush();
-  }
-  invalidation.scheduleTopic(write.entity, write.recordId);
+  const records = listStoredRecords(write, response);
+  await storeRecords(scope, write.entity, records);
+  await cachePersister.flush();
+  listRecordIds(write).forEach((id) => invalidation.scheduleTopic(write.entity, id));
 }
 
 export const writeSender = new WriteSender({

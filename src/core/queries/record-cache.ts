@@ -101,19 +101,28 @@ function storeRecordInQuery(query: Query, record: Identified): void {
   }
 }
 
-/** Puts the server's current `record` into every cached query that it belongs to. */
-export async function storeRecord(
+/** Puts the server's current `records` into every cached query that they belong to. */
+export async function storeRecords(
   scope: Scope,
   entity: EntityKind,
-  record: Identified,
+  records: Identified[],
 ): Promise<void> {
-  const queries = findEntityQueries(scope, entity).filter(({ queryKey }) => {
+  const selectRecords = ({ queryKey }: Query) => {
     const { definition, params } = parseQueryKey(queryKey);
-    return definition?.kind !== 'record' || params === record.id;
-  });
-  // A response that is in flight may predate the record, so its request starts again.
+    return definition?.kind === 'record' ? records.filter(({ id }) => id === params) : records;
+  };
+  const queries = findEntityQueries(scope, entity).filter(
+    (query) => selectRecords(query).length > 0,
+  );
+  // A response that is in flight may predate the records, so its request starts again.
   const fetchingQueries = queries.filter((query) => query.state.fetchStatus === 'fetching');
   await Promise.all(fetchingQueries.map((query) => query.cancel({ revert: true })));
-  queries.forEach((query) => storeRecordInQuery(query, record));
+  queries.forEach((query) =>
+    selectRecords(query).forEach((record) => storeRecordInQuery(query, record)),
+  );
   void queryClient.refetchQueries({ predicate: (query) => fetchingQueries.includes(query) });
+}
+
+export function storeRecord(scope: Scope, entity: EntityKind, record: Identified): Promise<void> {
+  return storeRecords(scope, entity, [record]);
 }

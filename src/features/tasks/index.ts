@@ -1,6 +1,7 @@
 import type { Task } from '@/core/api';
 import type { FeatureManifest } from '@/core/features';
 
+import { PlotTasks } from './components/PlotTasks';
 import { AddTaskAction, TasksTile } from './components/TasksDashboard';
 import { translations } from './locales';
 import { TaskDetailScreen } from './screens/TaskDetailScreen';
@@ -12,7 +13,7 @@ declare module '@/core/features/registry' {
     tasks: typeof translations.en;
   }
   interface AppRoutes {
-    Tasks: undefined;
+    Tasks: { plotId?: string } | undefined;
     TaskDetail: { taskId: string };
     /** Without `taskId`, the other parameters prefill a new task. */
     TaskForm:
@@ -44,6 +45,7 @@ export const tasksFeature: FeatureManifest = {
     { name: 'TaskDetail', component: TaskDetailScreen, path: 'tasks/:taskId', permission },
   ],
   extensions: [
+    { point: 'plotDetail', order: 30, permission, component: PlotTasks },
     { point: 'dashboardTile', order: 20, permission, component: TasksTile },
     { point: 'dashboardAction', order: 10, permission, component: AddTaskAction },
   ],

@@ -1,4 +1,5 @@
-import type { TaskType } from '@/core/api';
+import { TaskStatus, TaskType } from '@/core/api';
+import type { Translate } from '@/core/i18n';
 import type { ColorName, IconName } from '@/theme';
 
 export const TYPE_APPEARANCE: Record<TaskType, { icon: IconName; color: ColorName }> = {
@@ -7,3 +8,25 @@ export const TYPE_APPEARANCE: Record<TaskType, { icon: IconName; color: ColorNam
   harvest: { icon: 'mdi:fruit-grapes-outline', color: 'ripening' },
   other: { icon: 'construct-outline', color: 'textMuted' },
 };
+
+export const STATUS_COLORS: Record<TaskStatus, ColorName> = {
+  planned: 'textMuted',
+  in_progress: 'transport',
+  done: 'success',
+  cancelled: 'warning',
+};
+
+export function listTypeOptions(t: Translate) {
+  return Object.values(TaskType).map((type) => ({
+    value: type,
+    label: t(`values.task.type.${type}`),
+    ...TYPE_APPEARANCE[type],
+  }));
+}
+
+export function listStatusOptions(t: Translate) {
+  return Object.values(TaskStatus).map((status) => ({
+    value: status,
+    label: t(`values.task.status.${status}`),
+  }));
+}

@@ -1,5 +1,6 @@
 import {
   createTask,
+  createTaskSeries,
   deleteTask,
   getTask,
   listTasks,
@@ -9,15 +10,18 @@ import {
   updateTask,
 } from '@/core/api';
 import { translate } from '@/core/i18n';
-import { defineRecordMutations, getRecordIdentity } from '@/core/offline';
+import {
+  defineMutation,
+  defineRecordMutations,
+  getRecordIdentity,
+  type QueuedWrite,
+} from '@/core/offline';
 import { defineCollectionQuery, defineRecordQuery } from '@/core/queries';
+
+import { compareTasks, type DateRange } from './task-agenda';
 
 /** A task that was done stays in the list for this long. */
 const RECENTLY_DONE_MS = 12 * 3_600_000;
-
-export function isOpen(task: Task): boolean {
-  return task.status === 'planned' || task.status === 'in_progress';
-}
 
 export const currentTasksQuery = defineCollectionQuery<Task>({
   name: 'currentTasks',
@@ -26,9 +30,18 @@ export const currentTasksQuery = defineCollectionQuery<Task>({
   prefetch: [undefined],
   fetchPage: (_, page, options) =>
     listTasks({ ...page, openOrDoneSince: Date.now() - RECENTLY_DONE_MS }, options),
-  includesRecord: (task) => !task.deleted && task.status !== 'cancelled',
-  compareRecords: (left, right) =>
-    Date.parse(left.dueDate) - Date.parse(right.dueDate) || left.createdAt - right.createdAt,
+  includesRecord: (task) => !task.deleted,
+  compareRecords: compareTasks,
+});
+
+/** Done and cancelled tasks accumulate, so they are fetched for the visible period only. */
+export const closedTasksQuery = defineCollectionQuery<Task, DateRange>({
+  name: 'closedTasks',
+  entity: 'task',
+  permission: 'use_tasks',
+  fetchPage: (range, page, options) => listTasks({ ...range, ...page, open: false }, options),
+  includesRecord: (task, { from, to }) =>
+    !task.deleted && task.dueDate >= from && task.dueDate <= to,
 });
 
 export const taskQuery = defineRecordQuery<Task>({
@@ -38,13 +51,8 @@ export const taskQuery = defineRecordQuery<Task>({
   fetch: getTask,
 });
 
-export const taskMutations = defineRecordMutations<Task, NewTask, TaskChanges>({
-  entity: 'task',
-  create: createTask,
-  update: updateTask,
-  remove: deleteTask,
-  removedFields: { deleted: true },
-  buildRecord: (body, write) => ({
+function buildTask(body: NewTask, write: QueuedWrite): Task {
+  return {
     plotId: null,
     deviceId: null,
     seriesId: null,
@@ -56,7 +64,29 @@ export const taskMutations = defineRecordMutations<Task, NewTask, TaskChanges>({
     status: body.status ?? 'planned',
     doneAt: null,
     deleted: false,
-  }),
+  };
+}
+
+export const taskMutations = defineRecordMutations<Task, NewTask, TaskChanges>({
+  entity: 'task',
+  create: createTask,
+  update: updateTask,
+  remove: deleteTask,
+  removedFields: { deleted: true },
+  buildRecord: buildTask,
   describeChanges: ({ status }) => (status === 'done' ? translate('tasks.markedDone') : undefined),
   getEditRoute: (taskId) => ['TaskForm', { taskId }],
+});
+
+export const createSeriesMutation = defineMutation<Task, Record<string, NewTask>>({
+  name: 'task.createSeries',
+  entity: 'task',
+  async send(id, tasksById, options) {
+    const tasks = Object.entries(tasksById).map(([taskId, task]) => ({ ...task, id: taskId }));
+    return (await createTaskSeries({ id, tasks }, options)).tasks;
+  },
+  listBatchRecordIds: Object.keys,
+  buildRecord: (tasksById, write) => buildTask(tasksById[write.recordId]!, write),
+  describe: (tasksById) =>
+    translate('tasks.seriesPlanned', { count: Object.keys(tasksById).length }),
 });

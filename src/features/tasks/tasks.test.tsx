@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Task } from '@/core/api';
+import { MEMBERSHIP_ID } from '@dev/fake-api/records/accounts';
 import { getRelativeDate } from '@dev/fake-api/records/identity';
 import { buildTask } from '@dev/fake-api/records/tasks';
 import { fillField, pressControl, TestApp } from '@tests/render-app';
@@ -77,4 +78,60 @@ test('leaving an edited form asks first', async () => {
   await pressControl('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('another day of the calendar lists only its tasks', async () => {
+  await launchWithTasks('tasks', [
+    { title: 'Task for today' },
+    { title: 'Task for next week', dueDate: getRelativeDate(7) },
+  ]);
+
+  await pressControl('Next week');
+
+  expect(screen.getByText(/^Task for/)).toHaveTextContent('Task for next week');
+});
+
+test('the Mine filter keeps the tasks assigned to the user', async () => {
+  await launchWithTasks('tasks', [
+    { title: 'Task for nobody' },
+    { title: 'Task for Marta', assigneeId: MEMBERSHIP_ID },
+  ]);
+
+  await pressControl('Mine', 'checkbox');
+
+  expect(screen.getByText(/^Task for/)).toHaveTextContent('Task for Marta');
+});
+
+test('a task of an unsent series can be completed, and is sent after the series', async () => {
+  const { app, tasks } = await launchWithTasks('tasks');
+  app.api.respond('POST /task-series', ({ body }) => {
+    tasks.push(...(body.tasks as Partial<Task>[]).map((fields) => buildTask(fields)));
+    return { id: body.id, tasks };
+  });
+  await pressControl('Add a task');
+  await app.setOffline(true);
+  await fireEvent(screen.getByLabelText('Repeat'), 'valueChange', true);
+  await pressControl('Plan 5 tasks');
+  await pressControl('Done: Task', 'checkbox');
+  await screen.findByText(/2 changes will send later/);
+
+  await app.setOffline(false);
+
+  await waitFor(() =>
+    expect(tasks.map(({ status }) => status)).toEqual([
+      'planned',
+      'planned',
+      'planned',
+      'planned',
+      'done',
+    ]),
+  );
+});
+
+test('a planned task is started from its detail screen', async () => {
+  await launchWithTasks('tasks/task-1', [{ id: 'task-1' }]);
+
+  await pressControl('Start');
+
+  expect(await screen.findByText('In progress')).toBeOnTheScreen();
 });

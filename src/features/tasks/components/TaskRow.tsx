@@ -18,29 +18,29 @@ import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { spacing } from '@/theme';
 
-import { useToggleDone } from '../hooks/use-toggle-done';
+import { useTaskStatus } from '../hooks/use-task-status';
 import { TYPE_APPEARANCE } from '../task-appearance';
 
 interface TaskRowProps {
   task: Task;
-  isOverdue: boolean;
+  showsDueDate: boolean;
   plotName?: string;
   assigneeName?: string;
 }
 
 export const TaskRow = memo(function TaskRow({
   task,
-  isOverdue,
+  showsDueDate,
   plotName,
   assigneeName,
 }: TaskRowProps) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const toggleDone = useToggleDone(task);
+  const setStatus = useTaskStatus(task);
   const isDone = task.status === 'done';
   const { icon, color } = TYPE_APPEARANCE[task.type];
-  const details = isOverdue
+  const details = showsDueDate
     ? joinDetails(plotName, t('tasks.due', { date: formatter.formatDate(task.dueDate) }))
     : joinDetails(t(`values.task.type.${task.type}`), plotName);
 
@@ -50,7 +50,7 @@ export const TaskRow = memo(function TaskRow({
         role="checkbox"
         aria-checked={isDone}
         aria-label={t('tasks.doneCheckbox', { title: task.title })}
-        onPress={toggleDone}
+        onPress={() => setStatus(isDone ? 'planned' : 'done')}
         style={styles.checkbox}
       >
         <CheckMark isChecked={isDone} />

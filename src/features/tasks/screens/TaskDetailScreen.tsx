@@ -1,26 +1,41 @@
+import { StyleSheet } from 'react-native';
+
 import {
-  ActionMenu,
-  ActionMenuItem,
+  Avatar,
+  Badge,
   Button,
-  DetailRow,
+  Card,
+  IconBox,
+  Inline,
   QueryView,
+  Row,
   RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
+  Skeleton,
+  Stack,
   SyncBadge,
+  Text,
 } from '@/components';
 import type { Task } from '@/core/api';
-import { Extensions, useAppNavigation, useRouteParams } from '@/core/features';
-import { useFormatter, useToday } from '@/core/format';
+import {
+  Extensions,
+  useAppNavigation,
+  useEntityPresentation,
+  useRouteParams,
+} from '@/core/features';
+import { countDaysBetween, useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
 import { useDirectory } from '@/features/members';
 import { plotQuery } from '@/features/vineyard';
 
-import { useToggleDone } from '../hooks/use-toggle-done';
-import { taskMutations, taskQuery } from '../tasks.api';
+import { TaskMenu } from '../components/TaskMenu';
+import { useTaskStatus } from '../hooks/use-task-status';
+import { isOpen } from '../task-agenda';
+import { STATUS_COLORS, TYPE_APPEARANCE } from '../task-appearance';
+import { taskQuery } from '../tasks.api';
 
 export function TaskDetailScreen() {
   const t = useTranslate();
@@ -34,96 +49,146 @@ export function TaskDetailScreen() {
       actions={task && <TaskMenu task={task} />}
     >
       <ScrollContent onRefresh={result.refetch}>
-        <QueryView result={result}>{(loadedTask) => <TaskDetails task={loadedTask} />}</QueryView>
+        <QueryView result={result} skeleton={<Skeleton blockHeights={[120]} rowCount={2} />}>
+          {(loadedTask) => (
+            <>
+              <TaskSummary task={loadedTask} />
+              <TaskRelations task={loadedTask} />
+              <Extensions point="taskDetail" props={{ task: loadedTask }} />
+            </>
+          )}
+        </QueryView>
       </ScrollContent>
       {task && <TaskFooter task={task} />}
     </Screen>
   );
 }
 
-function TaskDetails({ task }: { task: Task }) {
+function TaskSummary({ task }: { task: Task }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const today = useToday();
-  const plot = useRecord(plotQuery, task.plotId).data;
-  const assignee = useDirectory().get(task.assigneeId ?? '');
+  const { icon, color } = TYPE_APPEARANCE[task.type];
+  const overdueDayCount = isOpen(task) ? countDaysBetween(task.dueDate, today) : 0;
 
   return (
-    <>
-      <RowGroup>
-        <DetailRow
-          label={t('fields.task.status')}
-          value={t(`values.task.status.${task.status}`)}
-          trailing={<SyncBadge recordId={task.id} />}
+    <Card>
+      <Inline>
+        <Stack gap="none" fills>
+          <Text variant="overline" color="textSubtle">
+            {t('fields.task.dueDate')}
+          </Text>
+          <Text variant="headline">{formatter.formatDay(task.dueDate, today)}</Text>
+        </Stack>
+        <IconBox name={icon} color={color} size={48} />
+      </Inline>
+      <Inline wraps gap="sm">
+        <Badge
+          hasDot
+          color={STATUS_COLORS[task.status]}
+          label={t(`values.task.status.${task.status}`)}
         />
-        <DetailRow
-          label={t('fields.task.dueDate')}
-          value={formatter.formatDay(task.dueDate, today)}
-        />
-        {task.status === 'done' && task.doneAt !== null && (
-          <DetailRow
-            label={t('fields.task.doneAt')}
-            value={formatter.formatDateTime(task.doneAt)}
-          />
+        {overdueDayCount > 0 && (
+          <Badge color="error" label={t('tasks.daysOverdue', { count: overdueDayCount })} />
         )}
-        {plot && <DetailRow label={t('fields.task.plotId')} value={plot.name} />}
-        <DetailRow
-          label={t('fields.task.assigneeId')}
-          value={assignee?.name ?? t('tasks.unassigned')}
-        />
-        {task.note !== null && <DetailRow label={t('fields.task.note')} value={task.note} />}
-      </RowGroup>
-      <Extensions point="taskDetail" props={{ task }} />
-    </>
+        {task.status === 'done' && task.doneAt !== null && (
+          <Text variant="caption" color="textSubtle">
+            {formatter.formatDateTime(task.doneAt)}
+          </Text>
+        )}
+        <SyncBadge recordId={task.id} />
+      </Inline>
+      {task.note !== null && (
+        <Text color="textMuted" selectable>
+          {task.note}
+        </Text>
+      )}
+    </Card>
   );
 }
 
-function TaskMenu({ task }: { task: Task }) {
+function TaskRelations({ task }: { task: Task }) {
   const t = useTranslate();
-  const navigation = useAppNavigation();
-  const removeTask = useWrite(taskMutations.remove);
-  const updateTask = useWrite(taskMutations.update);
-  const record = { recordId: task.id, label: task.title };
-
-  const deleteTask = async () => {
-    const onUndo = () => updateTask.enqueue({ ...record, input: { deleted: false } });
-    if (await removeTask.enqueue({ ...record, input: null, message: t('tasks.deleted'), onUndo })) {
-      navigation.goBack();
-    }
-  };
-
+  const plot = useRecord(plotQuery, task.plotId).data;
+  const assignee = useDirectory().get(task.assigneeId ?? '');
   return (
-    <ActionMenu title={task.title} record={{ entity: 'task', recordId: task.id }}>
-      <ActionMenuItem
-        icon="create-outline"
-        label={t('actions.edit')}
-        onPress={() => navigation.navigate('TaskForm', { taskId: task.id })}
+    <RowGroup>
+      {plot && (
+        <LinkedRecordRow
+          entity="plot"
+          recordId={plot.id}
+          title={plot.name}
+          subtitle={t('fields.task.plotId')}
+        />
+      )}
+      {task.deviceId !== null && (
+        <LinkedRecordRow entity="device" recordId={task.deviceId} title={t('tasks.openDevice')} />
+      )}
+      <Row
+        icon="person-outline"
+        iconColor="textMuted"
+        leading={assignee && <Avatar name={assignee.name} />}
+        title={assignee?.name ?? t('tasks.unassigned')}
+        subtitle={t('fields.task.assigneeId')}
       />
-      <ActionMenuItem
-        icon="trash-outline"
-        label={t('actions.delete')}
-        isDestructive
-        onPress={deleteTask}
-      />
-    </ActionMenu>
+    </RowGroup>
+  );
+}
+
+function LinkedRecordRow({
+  entity,
+  recordId,
+  ...text
+}: {
+  entity: 'plot' | 'device';
+  recordId: string;
+  title: string;
+  subtitle?: string;
+}) {
+  const navigation = useAppNavigation();
+  const { icon, color, getRoute } = useEntityPresentation(entity);
+  return (
+    <Row
+      {...text}
+      icon={icon}
+      iconColor={color}
+      onPress={getRoute && (() => navigation.navigate(...getRoute(recordId)))}
+    />
   );
 }
 
 function TaskFooter({ task }: { task: Task }) {
   const t = useTranslate();
-  const toggleDone = useToggleDone(task);
+  const setStatus = useTaskStatus(task);
   return (
     <ScreenFooter>
-      {task.status === 'done' ? (
+      {isOpen(task) ? (
+        <Inline>
+          {task.status === 'planned' && (
+            <Button
+              variant="secondary"
+              icon="play-outline"
+              label={t('tasks.start')}
+              onPress={() => setStatus('in_progress')}
+            />
+          )}
+          <Button
+            icon="checkmark"
+            label={t('tasks.markDone')}
+            onPress={() => setStatus('done')}
+            style={styles.mainAction}
+          />
+        </Inline>
+      ) : (
         <Button
           variant="secondary"
           icon="arrow-undo-outline"
           label={t('tasks.reopen')}
-          onPress={toggleDone}
+          onPress={() => setStatus('planned')}
         />
-      ) : (
-        <Button icon="checkmark" label={t('tasks.markDone')} onPress={toggleDone} />
       )}
     </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({ mainAction: { flex: 1 } });

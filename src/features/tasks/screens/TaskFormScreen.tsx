@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import {
+  Button,
   ChipField,
   DateField,
   FormLoader,
@@ -9,18 +10,20 @@ import {
   SelectField,
   TextField,
 } from '@/components';
-import { type Task, TaskStatus, TaskType } from '@/core/api';
+import type { Task } from '@/core/api';
 import { useRouteParams } from '@/core/features';
-import { joinDetails, useToday } from '@/core/format';
+import { useFormatter, useToday } from '@/core/format';
 import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
-import { generateId, useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
 import { useMemberOptions } from '@/features/members';
 import { usePlotOptions } from '@/features/vineyard';
 
-import { TYPE_APPEARANCE } from '../task-appearance';
-import { taskMutations, taskQuery } from '../tasks.api';
+import { buildRecurrenceDefaults, RecurrenceFields } from '../components/RecurrenceFields';
+import { buildDefaultTitle, useSaveTask } from '../hooks/use-save-task';
+import { listStatusOptions, listTypeOptions } from '../task-appearance';
+import { countOccurrences } from '../task-series';
+import { taskQuery } from '../tasks.api';
 import { taskSchema } from '../tasks.schema';
 
 export function TaskFormScreen() {
@@ -38,17 +41,11 @@ export function TaskFormScreen() {
 
 function TaskForm({ task }: { task: Partial<Task> }) {
   const t = useTranslate();
+  const formatter = useFormatter();
   const today = useToday();
   const plotOptions = usePlotOptions();
   const assigneeOptions = useMemberOptions(['admin', 'manager', 'field'], task.assigneeId);
-  const createTask = useWrite(taskMutations.create);
-  const updateTask = useWrite(taskMutations.update);
-
-  const buildDefaultTitle = (type: TaskType, plotId: string | null) =>
-    joinDetails(
-      t(type === 'other' ? 'entities.task' : `values.task.type.${type}`),
-      plotOptions.find(({ value }) => value === plotId)?.label,
-    );
+  const isNew = task.id === undefined;
 
   const form = useAppForm({
     schema: taskSchema,
@@ -56,62 +53,74 @@ function TaskForm({ task }: { task: Partial<Task> }) {
       type: task.type ?? 'other',
       title: task.title ?? '',
       plotId: task.plotId ?? null,
+      plotIds: task.plotId ? [task.plotId] : [],
       dueDate: task.dueDate ?? today,
       assigneeId: task.assigneeId ?? null,
       status: task.status ?? 'planned',
       note: task.note ?? '',
+      repeats: false,
+      ...buildRecurrenceDefaults(today),
     },
-    onSubmit(values, changes) {
-      const title = values.title || buildDefaultTitle(values.type, values.plotId);
-      const feedback = { label: title, message: t('tasks.saved') };
-      return task.id
-        ? updateTask.submit({
-            recordId: task.id,
-            input: 'title' in changes ? { ...changes, title } : changes,
-            ...feedback,
-          })
-        : createTask.submit({
-            recordId: generateId(),
-            input: { ...values, title, deviceId: task.deviceId },
-            ...feedback,
-          });
-    },
+    onSubmit: useSaveTask(task),
   });
   const { control } = form;
-  const defaultTitle = buildDefaultTitle(...useWatch({ control, name: ['type', 'plotId'] }));
-  const typeOptions = Object.values(TaskType).map((type) => ({
-    value: type,
-    label: t(`values.task.type.${type}`),
-    ...TYPE_APPEARANCE[type],
-  }));
-  const statusOptions = Object.values(TaskStatus).map((status) => ({
-    value: status,
-    label: t(`values.task.status.${status}`),
-  }));
+  const values = useWatch({ control, compute: (current) => current });
+  const taskCount = countOccurrences({
+    ...values,
+    intervalDays: formatter.parseNumber(values.intervalDays),
+  });
+  const firstPlotId = isNew ? values.plotIds[0] : values.plotId;
+  const selectAllPlots = () =>
+    form.setValue(
+      'plotIds',
+      plotOptions.map(({ value }) => value),
+      { shouldDirty: true },
+    );
 
   return (
-    <FormScreen form={form} title={t(task.id ? 'tasks.editTask' : 'tasks.newTask')}>
+    <FormScreen
+      form={form}
+      title={t(isNew ? 'tasks.newTask' : 'tasks.editTask')}
+      submitLabel={taskCount > 1 ? t('tasks.planSeries', { count: taskCount }) : undefined}
+    >
       <ChipField
         control={control}
         name="type"
         label={t('fields.task.type')}
-        options={typeOptions}
+        options={listTypeOptions(t)}
       />
       <TextField
         control={control}
         name="title"
         label={t('fields.task.title')}
-        placeholder={defaultTitle}
+        placeholder={buildDefaultTitle(
+          values.type,
+          plotOptions.find(({ value }) => value === firstPlotId)?.label,
+        )}
       />
-      {plotOptions.length > 0 && (
-        <SelectField
-          control={control}
-          name="plotId"
-          label={t('fields.task.plotId')}
-          options={plotOptions}
-          noneLabel={t('tasks.noPlot')}
-        />
-      )}
+      {plotOptions.length > 0 &&
+        (isNew ? (
+          <SelectField
+            control={control}
+            name="plotIds"
+            label={t('tasks.plots')}
+            hint={t('tasks.plotsHint')}
+            options={plotOptions}
+            noneLabel={t('tasks.noPlot')}
+            isMultiple
+            footer={
+              <Button variant="text" label={t('tasks.selectAllPlots')} onPress={selectAllPlots} />
+            }
+          />
+        ) : (
+          <SelectField
+            control={control}
+            name="plotId"
+            label={t('fields.task.plotId')}
+            options={plotOptions}
+            noneLabel={t('tasks.noPlot')}
+          />
+        ))}
       <DateField control={control} name="dueDate" label={t('fields.task.dueDate')} />
       <SelectField
         control={control}
@@ -120,13 +129,14 @@ function TaskForm({ task }: { task: Partial<Task> }) {
         options={assigneeOptions}
         noneLabel={t('tasks.unassigned')}
       />
-      <MoreDetails isExpanded={Boolean(task.id ?? task.note)}>
+      {isNew && <RecurrenceFields form={form} />}
+      <MoreDetails isExpanded={!isNew || Boolean(task.note)}>
         <TextField control={control} name="note" label={t('fields.task.note')} multiline />
         <ChipField
           control={control}
           name="status"
           label={t('fields.task.status')}
-          options={statusOptions}
+          options={listStatusOptions(t)}
         />
       </MoreDetails>
     </FormScreen>

@@ -1,106 +1,104 @@
 import { useState } from 'react';
 
-import {
-  Button,
-  Chip,
-  ChipBar,
-  EmptyState,
-  FilterChip,
-  IconButton,
-  type ListSection,
-  RecordList,
-  Screen,
-} from '@/components';
+import { Button, EmptyState, IconButton, type ListSection, RecordList, Screen } from '@/components';
 import type { Task } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { useCollection } from '@/core/queries';
-import { useCompany } from '@/core/session';
 import { useDirectory } from '@/features/members';
-import { usePlotOptions, usePlots } from '@/features/vineyard';
+import { usePlots } from '@/features/vineyard';
 
+import { TaskCalendar } from '../components/TaskCalendar';
+import { TaskFilterBar } from '../components/TaskFilterBar';
 import { TaskRow } from '../components/TaskRow';
-import { currentTasksQuery, isOpen } from '../tasks.api';
-
-type TaskFilter = Pick<Task, 'assigneeId' | 'plotId'>;
-
-const NO_FILTER: TaskFilter = { assigneeId: null, plotId: null };
-
-function matchesFilter(task: Task, { assigneeId, plotId }: TaskFilter): boolean {
-  return (!assigneeId || task.assigneeId === assigneeId) && (!plotId || task.plotId === plotId);
-}
+import { useAgenda, useTaskFilter } from '../hooks/use-agenda';
+import { type CalendarMode, isOpen, NO_FILTER } from '../task-agenda';
 
 export function TaskListScreen() {
   const t = useTranslate();
   const formatter = useFormatter();
   const today = useToday();
   const navigation = useAppNavigation();
-  const { membershipId } = useCompany();
   const plots = usePlots();
-  const plotOptions = usePlotOptions();
   const members = useDirectory();
-  const result = useCollection(currentTasksQuery, undefined);
-  const [filter, setFilter] = useState(NO_FILTER);
-  const hasTasks = Boolean(result.data?.length);
+  const [filter, setFilter] = useTaskFilter();
+  const [mode, setMode] = useState<CalendarMode>('week');
+  // `null` follows today across midnight.
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const selectedDate = chosenDate ?? today;
+  const { result, hasTasks, calendarTasks, listedTasks, groupsOverdue } = useAgenda(
+    selectedDate,
+    today,
+    filter,
+  );
 
-  const addTask = () => navigation.navigate('TaskForm');
-  const getSection = ({ dueDate }: Task): ListSection =>
-    dueDate < today
+  const addTask = () =>
+    navigation.navigate('TaskForm', { dueDate: selectedDate, plotId: filter.plotId ?? undefined });
+  const isOverdue = (task: Task) => groupsOverdue && task.dueDate < today;
+  const getSection = (task: Task): ListSection =>
+    isOverdue(task)
       ? { title: t('tasks.overdue'), color: 'error' }
-      : { title: formatter.formatDay(dueDate, today) };
+      : { title: formatter.formatDay(task.dueDate, today) };
+  const showsCalendar = hasTasks || mode === 'month' || chosenDate !== null;
 
   return (
     <Screen
       title={t('tasks.title')}
-      subtitle={result.data && t('tasks.openCount', { count: result.data.filter(isOpen).length })}
+      subtitle={result.data && t('tasks.openCount', { count: calendarTasks.filter(isOpen).length })}
       actions={
-        hasTasks && (
-          <IconButton variant="primary" icon="add" label={t('tasks.addTask')} onPress={addTask} />
-        )
-      }
-      toolbar={
-        hasTasks && (
-          <ChipBar>
-            <Chip
-              label={t('tasks.mine')}
-              isSelected={filter.assigneeId !== null}
-              onPress={() => setFilter({ ...filter, assigneeId: membershipId })}
-            />
-            <Chip
-              label={t('tasks.everyone')}
-              isSelected={filter.assigneeId === null}
-              onPress={() => setFilter({ ...filter, assigneeId: null })}
-            />
-            <FilterChip
-              label={t('fields.task.plotId')}
-              anyLabel={t('tasks.anyPlot')}
-              options={plotOptions}
-              value={filter.plotId}
-              onChange={(plotId) => setFilter({ ...filter, plotId })}
-            />
-          </ChipBar>
-        )
+        <>
+          <IconButton
+            variant={mode === 'month' ? 'inverse' : 'secondary'}
+            icon="calendar-outline"
+            label={t(mode === 'week' ? 'tasks.calendar.showMonth' : 'tasks.calendar.showWeek')}
+            onPress={() => setMode(mode === 'week' ? 'month' : 'week')}
+          />
+          <IconButton variant="primary" icon="add" label={t('tasks.newTask')} onPress={addTask} />
+        </>
       }
     >
       <RecordList
         result={result}
-        items={result.data?.filter((task) => matchesFilter(task, filter))}
+        items={listedTasks}
         getSection={getSection}
-        activeFilter={hasTasks && { onClear: () => setFilter(NO_FILTER) }}
+        header={
+          showsCalendar && (
+            <>
+              <TaskCalendar
+                mode={mode}
+                selectedDate={selectedDate}
+                tasks={calendarTasks}
+                onSelect={(date) => setChosenDate(date === today ? null : date)}
+              />
+              <TaskFilterBar filter={filter} onChange={setFilter} />
+            </>
+          )
+        }
+        activeFilter={
+          Object.values(filter).some(Boolean) && { onClear: () => setFilter(NO_FILTER) }
+        }
         renderItem={(task) => (
           <TaskRow
             task={task}
-            isOverdue={task.dueDate < today}
+            showsDueDate={isOverdue(task)}
             plotName={plots.get(task.plotId ?? '')?.name}
             assigneeName={members.get(task.assigneeId ?? '')?.name}
           />
         )}
         emptyState={
           <EmptyState
-            icon="checkbox-outline"
-            title={t('tasks.emptyTitle')}
-            message={t('tasks.emptyMessage')}
+            {...(showsCalendar
+              ? {
+                  title: t('tasks.nothingDueTitle'),
+                  message: t('tasks.nothingDueMessage', {
+                    date: formatter.formatDate(selectedDate),
+                  }),
+                }
+              : {
+                  icon: 'checkbox-outline',
+                  title: t('tasks.emptyTitle'),
+                  message: t('tasks.emptyMessage'),
+                })}
           >
             <Button icon="add" label={t('tasks.addTask')} onPress={addTask} />
           </EmptyState>

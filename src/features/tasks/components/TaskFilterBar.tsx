@@ -1,0 +1,56 @@
+import { Chip, ChipBar, FilterChip } from '@/components';
+import { useTranslate } from '@/core/i18n';
+import { useCompany } from '@/core/session';
+import { usePlotOptions } from '@/features/vineyard';
+
+import type { TaskFilter } from '../task-agenda';
+import { listStatusOptions, listTypeOptions } from '../task-appearance';
+
+export function TaskFilterBar({
+  filter,
+  onChange,
+}: {
+  filter: TaskFilter;
+  onChange(filter: TaskFilter): void;
+}) {
+  const t = useTranslate();
+  const { membershipId } = useCompany();
+  const plotOptions = usePlotOptions();
+  return (
+    <ChipBar>
+      <Chip
+        label={t('tasks.mine')}
+        isSelected={filter.assigneeId !== null}
+        onPress={() => onChange({ ...filter, assigneeId: membershipId })}
+      />
+      <Chip
+        label={t('tasks.everyone')}
+        isSelected={filter.assigneeId === null}
+        onPress={() => onChange({ ...filter, assigneeId: null })}
+      />
+      {plotOptions.length > 0 && (
+        <FilterChip
+          label={t('fields.task.plotId')}
+          anyLabel={t('tasks.anyPlot')}
+          options={plotOptions}
+          value={filter.plotId}
+          onChange={(plotId) => onChange({ ...filter, plotId })}
+        />
+      )}
+      <FilterChip
+        label={t('fields.task.type')}
+        anyLabel={t('tasks.anyType')}
+        options={listTypeOptions(t)}
+        value={filter.type}
+        onChange={(type) => onChange({ ...filter, type })}
+      />
+      <FilterChip
+        label={t('fields.task.status')}
+        anyLabel={t('tasks.anyStatus')}
+        options={listStatusOptions(t)}
+        value={filter.status}
+        onChange={(status) => onChange({ ...filter, status })}
+      />
+    </ChipBar>
+  );
+}

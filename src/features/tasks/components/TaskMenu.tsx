@@ -1,0 +1,80 @@
+import { ActionMenu, ActionMenuItem } from '@/components';
+import { deleteTaskSeries, type Task } from '@/core/api';
+import { useAppNavigation } from '@/core/features';
+import { useFormatter } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
+import { useOnlineAction, useWrite } from '@/core/offline';
+import { requestConfirmation } from '@/store';
+
+import { useTaskStatus } from '../hooks/use-task-status';
+import { isOpen } from '../task-agenda';
+import { taskMutations } from '../tasks.api';
+
+export function TaskMenu({ task }: { task: Task }) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  const setStatus = useTaskStatus(task);
+  const removeTask = useWrite(taskMutations.remove);
+  const updateTask = useWrite(taskMutations.update);
+  const removeSeries = useOnlineAction(
+    (id: string) => deleteTaskSeries(id, { from: task.dueDate }).then(navigation.goBack),
+    { topics: ['task'], message: t('tasks.seriesDeleted') },
+  );
+  const record = { recordId: task.id, label: task.title };
+  const { seriesId } = task;
+
+  const deleteTask = async () => {
+    const onUndo = () => updateTask.enqueue({ ...record, input: { deleted: false } });
+    if (await removeTask.enqueue({ ...record, input: null, message: t('tasks.deleted'), onUndo })) {
+      navigation.goBack();
+    }
+  };
+
+  const deleteSeries = async (id: string) => {
+    const message = t('tasks.deleteSeriesMessage', { date: formatter.formatDate(task.dueDate) });
+    if (
+      await requestConfirmation({
+        title: t('tasks.deleteSeries'),
+        message,
+        confirmLabel: t('actions.delete'),
+        isDestructive: true,
+      })
+    ) {
+      await removeSeries.run(id);
+    }
+  };
+
+  return (
+    <ActionMenu title={task.title} record={{ entity: 'task', recordId: task.id }}>
+      <ActionMenuItem
+        icon="create-outline"
+        label={t('actions.edit')}
+        onPress={() => navigation.navigate('TaskForm', { taskId: task.id })}
+      />
+      {isOpen(task) && (
+        <ActionMenuItem
+          icon="close-circle-outline"
+          label={t('tasks.cancel')}
+          onPress={() => setStatus('cancelled')}
+        />
+      )}
+      <ActionMenuItem
+        icon="trash-outline"
+        label={t('actions.delete')}
+        isDestructive
+        onPress={deleteTask}
+      />
+      {seriesId !== null && (
+        <ActionMenuItem
+          icon="repeat"
+          label={t('tasks.deleteSeries')}
+          description={removeSeries.isOffline ? t('sync.needsConnection') : undefined}
+          isDestructive
+          isDisabled={removeSeries.isOffline}
+          onPress={() => deleteSeries(seriesId)}
+        />
+      )}
+    </ActionMenu>
+  );
+}
