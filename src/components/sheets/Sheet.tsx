@@ -116,11 +116,11 @@ function OpenSheet({ onClose, title, children, isTall }: Omit<SheetProps, 'isOpe
 }
 
 /** The library's own background and handle announce themselves in English. */
-function SheetBackground() {
+export function SheetBackground() {
   return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
 }
 
-function SheetHandle() {
+export function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
 
