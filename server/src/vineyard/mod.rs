@@ -1,12 +1,15 @@
 //! The Vineyard module.
 
+mod advice;
 pub mod analysis;
 #[cfg(test)]
 mod fixtures;
+mod forecast;
 pub mod numbers;
 pub mod outlook;
 pub mod phenology;
 pub mod plots;
+pub mod risks;
 pub mod season;
 mod summary;
 mod vintage;
@@ -19,7 +22,9 @@ use crate::http::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
     plots::build_routes()
+        .merge(advice::build_routes())
         .merge(analysis::build_routes())
+        .merge(forecast::build_routes())
         .merge(phenology::build_routes())
         .merge(weather::build_routes())
 }

@@ -5,6 +5,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::outlook::CURVE_STEP_COUNT;
+use super::risks::{RiskGroup, list_current_risks};
 use crate::access::Member;
 use crate::database::build_statement;
 use crate::http::ApiResult;
@@ -30,6 +31,9 @@ pub struct VineyardSummary {
     gdd_curve: Vec<f64>,
     /// The previous season at the same steps, or empty.
     previous_gdd_curve: Vec<f64>,
+    /// The moderate and high risks, the most urgent first.
+    #[sea_orm(skip)]
+    pub risks: Vec<RiskGroup>,
 }
 
 static SUMMARY_SQL: LazyLock<String> = LazyLock::new(|| {
@@ -70,8 +74,9 @@ fn build_curve_sql(column: &str, guard_column: &str) -> String {
 pub async fn load_summary(state: &AppState, member: &Member) -> ApiResult<VineyardSummary> {
     let today = state.now().to_date(member.time_zone);
     let statement = build_statement(&SUMMARY_SQL, [member.company_id.into(), today.into()]);
-    Ok(VineyardSummary::find_by_statement(statement)
-        .one(&state.database)
-        .await?
-        .unwrap_or_default())
+    let (summary, risks) = tokio::try_join!(
+        async { Ok(VineyardSummary::find_by_statement(statement).one(&state.database).await?) },
+        list_current_risks(&state.database, member.company_id, &member.user.locale),
+    )?;
+    Ok(VineyardSummary { risks, ..summary.unwrap_or_default() })
 }

@@ -69,7 +69,7 @@ pub fn compute_winkler_index(
     latitude: f64,
     season: DateRange,
 ) -> ClimateIndex {
-    let period = Vintage::from_season(latitude, season).get_growing_months(7);
+    let period = Vintage::from_season(latitude, season).get_growing_season();
     sum_index(series, period, WeatherDay::get_gdd, |value| {
         find_by_limit(&WINKLER_CLASSES, value).filter(|_| value >= MIN_WINKLER_INDEX)
     })

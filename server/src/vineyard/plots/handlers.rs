@@ -123,7 +123,8 @@ async fn archive_plot(
 ) -> ApiResult<StatusCode> {
     if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Plots>(&write, id).await?;
-        write.update(&old, Plot { archived: true, ..old.clone() }).await?;
+        let plot = write.update(&old, Plot { archived: true, ..old.clone() }).await?;
+        update_outlook(&mut write, &plot).await?;
         write.commit().await?;
     }
     Ok(StatusCode::NO_CONTENT)

@@ -17,6 +17,7 @@ use crate::http::ApiResult;
 use crate::records::find_record;
 use crate::state::AppState;
 use crate::vineyard::phenology::load_current_stages;
+use crate::vineyard::risks::{Risk, load_risks};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -33,6 +34,8 @@ pub struct PlotView {
     /// Null while the season has no weather.
     #[schema(required)]
     pub season: Option<PlotSeason>,
+    /// The moderate and high risks, the most urgent first.
+    pub risks: Vec<Risk>,
 }
 
 /// The figures of the current season by which plots are compared; see `PlotAnalysis`.
@@ -59,7 +62,7 @@ pub struct PlotSeason {
 impl From<PlotFields> for PlotView {
     fn from(plot: PlotFields) -> Self {
         let polygon = plot.geometry.as_ref().and_then(find_largest_outer_ring).cloned();
-        Self { plot, polygon, current_stage: None, season: None }
+        Self { plot, polygon, current_stage: None, season: None, risks: Vec::new() }
     }
 }
 
@@ -75,13 +78,15 @@ pub async fn load_views(
 ) -> ApiResult<Vec<PlotView>> {
     let today = state.now().to_date(member.time_zone);
     let plot_ids: Vec<Uuid> = plots.iter().map(|plot| plot.id).collect();
-    let (mut stages, mut seasons) = tokio::try_join!(
+    let (mut stages, mut seasons, mut risks) = tokio::try_join!(
         load_current_stages(&state.database, &plots, today),
         load_seasons(state, &plot_ids, today),
+        load_risks(&state.database, &plot_ids),
     )?;
     let views = plots.into_iter().map(|plot| PlotView {
         current_stage: stages.remove(&plot.id),
         season: seasons.remove(&plot.id),
+        risks: risks.remove(&plot.id).unwrap_or_default(),
         ..plot.into()
     });
     Ok(views.collect())

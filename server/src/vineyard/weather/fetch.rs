@@ -28,7 +28,7 @@ pub fn plan_requests(
     now: Timestamp,
 ) -> Vec<WeatherRequest> {
     let mut requests = Vec::new();
-    if cache.failed_at.is_some_and(|failed_at| now - failed_at < RETRY_DELAY) {
+    if is_retry_delayed(cache, now) {
         return requests;
     }
     let is_expired = cache.expires_at.is_none_or(|expires_at| expires_at <= now);
@@ -54,6 +54,10 @@ pub fn plan_requests(
         }
     }
     requests
+}
+
+fn is_retry_delayed(cache: &WeatherCache, now: Timestamp) -> bool {
+    cache.failed_at.is_some_and(|failed_at| now - failed_at < RETRY_DELAY)
 }
 
 fn get_last_settled_date(now: Timestamp) -> NaiveDate {
@@ -106,7 +110,7 @@ impl Fetch {
         }
         if self.has_failure {
             cache.failed_at = Some(write.state.now());
-        } else if !self.replies.is_empty() {
+        } else if !is_retry_delayed(&cache, self.started_at) {
             cache.failed_at = None;
         }
         save_cache(write, cache).await

@@ -11,7 +11,6 @@ use crate::entities::vineyard::plot::{Entity as Plots, Model as Plot};
 use crate::http::ApiResult;
 use crate::jobs::ScheduledJob;
 use crate::state::AppState;
-use crate::vineyard::season::get_comparison_range;
 
 pub const JOBS: &[ScheduledJob] = &[ScheduledJob {
     name: "refresh_weather",
@@ -66,9 +65,8 @@ async fn refresh_batch(state: &AppState, plots: Vec<Plot>) {
 }
 
 async fn refresh_unless_leased(state: &AppState, plot: &Plot) -> ApiResult<bool> {
-    let first_date = get_comparison_range(plot.season_start, state.now()).start;
     match acquire_lease(state, plot.id).await? {
-        Some(cache) => refresh_plot(state, plot, cache, first_date).await,
+        Some(cache) => refresh_plot(state, plot, cache, None).await,
         None => Ok(false),
     }
 }

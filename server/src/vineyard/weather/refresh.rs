@@ -21,15 +21,18 @@ use crate::http::{ApiError, ApiResult};
 use crate::live::{Audience, LiveEvent, RefreshTopic, Signal};
 use crate::records::lock_record;
 use crate::state::AppState;
-use crate::vineyard::outlook::update_outlook;
-use crate::vineyard::season::{DateRange, get_comparison_range};
+use crate::vineyard::outlook::{get_outlook_range, update_outlook};
+use crate::vineyard::phenology::load_plot_records;
+use crate::vineyard::season::DateRange;
 use crate::write::Write;
 
 pub const JOB_RETRY_DELAY: TimeDelta = TimeDelta::minutes(5);
 const LEASE_DURATION: Duration = REQUEST_TIMEOUT.saturating_add(Duration::from_secs(10));
 const LEASE_POLL_INTERVAL: Duration = Duration::from_millis(100);
 /// How long a request waits for a fetch. The fetch continues afterwards and ends in a live event.
-const RESPONSE_TIMEOUT: Duration = Duration::from_secs(8);
+const RESPONSE_TIMEOUT: Duration = Duration::from_secs(12);
+/// The same, when an expired cache can answer the request.
+const CACHED_RESPONSE_TIMEOUT: Duration = Duration::from_secs(4);
 
 const ACQUIRE_LEASE_SQL: &str = "
     UPDATE weather_caches SET leased_until = now() + make_interval(secs => $2)
@@ -61,10 +64,13 @@ pub async fn load_current_weather(
     plot: &Plot,
     range: DateRange,
 ) -> ApiResult<CurrentWeather> {
-    let first_date = range.start.min(get_comparison_range(plot.season_start, state.now()).start);
+    let first_date = range.start;
     let mut cache = load_cache(&state.database, plot.id).await?;
     if needs_fetch(state, &cache, first_date) {
-        wait_for_refresh(state.clone(), plot.clone(), first_date).await?;
+        let is_cached =
+            cache.archive_start.is_some_and(|archive_start| archive_start <= first_date);
+        let timeout = if is_cached { CACHED_RESPONSE_TIMEOUT } else { RESPONSE_TIMEOUT };
+        wait_for_refresh(state.clone(), plot.clone(), first_date, timeout).await?;
         cache = load_cache(&state.database, plot.id).await?;
     }
     let status = if !state.weather.has_forecast() && !state.weather.has_archive() {
@@ -76,7 +82,8 @@ pub async fn load_current_weather(
     } else {
         WeatherStatus::Current
     };
-    let series = load_series(&state.database, &cache, range, member.time_zone, state.now()).await?;
+    let series =
+        load_series(&state.database, plot, &cache, range, member.time_zone, state.now()).await?;
     Ok(CurrentWeather { status, cache, series })
 }
 
@@ -84,12 +91,17 @@ fn needs_fetch(state: &AppState, cache: &WeatherCache, first_date: NaiveDate) ->
     !plan_requests(&state.weather, cache, first_date, state.now()).is_empty()
 }
 
-async fn wait_for_refresh(state: AppState, plot: Plot, first_date: NaiveDate) -> ApiResult<()> {
+async fn wait_for_refresh(
+    state: AppState,
+    plot: Plot,
+    first_date: NaiveDate,
+    timeout: Duration,
+) -> ApiResult<()> {
     // Spawned, so that neither the timeout nor a client's disconnect abandons the lease.
     let task = tokio::spawn(async move {
         while needs_fetch(&state, &load_cache(&state.database, plot.id).await?, first_date) {
             if let Some(cache) = acquire_lease(&state, plot.id).await? {
-                if refresh_plot(&state, &plot, cache, first_date).await? {
+                if refresh_plot(&state, &plot, cache, Some(first_date)).await? {
                     publish_refresh(&state, plot.company_id);
                 }
                 break;
@@ -98,7 +110,7 @@ async fn wait_for_refresh(state: AppState, plot: Plot, first_date: NaiveDate) ->
         }
         Ok(())
     });
-    match tokio::time::timeout(RESPONSE_TIMEOUT, task).await {
+    match tokio::time::timeout(timeout, task).await {
         Ok(result) => result.map_err(ApiError::internal)?,
         Err(_elapsed) => Ok(()),
     }
@@ -111,15 +123,18 @@ pub async fn acquire_lease(state: &AppState, plot_id: Uuid) -> ApiResult<Option<
     Ok(weather_cache::Entity::find().from_raw_sql(statement).one(&state.database).await?)
 }
 
-/// Fetches what the leased `cache` lacks, updates the outlook and ends the lease. Returns whether
-/// anything that clients see has changed.
+/// Fetches what the leased `cache` lacks for the outlook and from `first_date` on, updates the
+/// outlook and ends the lease. Returns whether anything that clients see has changed.
 pub async fn refresh_plot(
     state: &AppState,
     plot: &Plot,
     cache: WeatherCache,
-    first_date: NaiveDate,
+    first_date: Option<NaiveDate>,
 ) -> ApiResult<bool> {
     let now = state.now();
+    let records = load_plot_records(&state.database, plot.id).await?;
+    let outlook_start = get_outlook_range(plot, &records, now).start;
+    let first_date = first_date.map_or(outlook_start, |date| date.min(outlook_start));
     let requests = plan_requests(&state.weather, &cache, first_date, now);
     let fetch = Fetch::send_requests(&state.weather, plot, requests, now).await;
 
@@ -131,6 +146,7 @@ pub async fn refresh_plot(
         write.commit().await?;
         return Ok(false);
     }
+    let had_failed = cache.failed_at.is_some();
     let cache = fetch.save_replies(&write, cache).await?;
     let has_new_outlook = update_outlook(&mut write, &locked_plot).await?;
     let due_at = match cache.failed_at {
@@ -139,7 +155,7 @@ pub async fn refresh_plot(
     };
     schedule_refresh(&write, plot.id, due_at).await?;
     write.commit().await?;
-    Ok(has_new_outlook || !fetch.replies.is_empty())
+    Ok(has_new_outlook || !fetch.replies.is_empty() || had_failed != cache.failed_at.is_some())
 }
 
 pub fn publish_refresh(state: &AppState, company_id: Uuid) {

@@ -1,5 +1,7 @@
 //! An Open-Meteo reply. Any variable can be absent and any value null.
 
+use std::collections::HashMap;
+
 use chrono::{NaiveDate, NaiveDateTime, TimeDelta};
 use serde::Deserialize;
 use uuid::Uuid;
@@ -7,6 +9,7 @@ use uuid::Uuid;
 use crate::entities::vineyard::hourly_forecast::WeatherHour;
 use crate::entities::vineyard::weather_day::{Model as WeatherDay, WeatherSource};
 use crate::time::Timestamp;
+use crate::vineyard::risks::powdery_mildew::count_favourable_hours;
 
 pub const DAILY_VARIABLES: &str = "temperature_2m_max,temperature_2m_min,precipitation_sum,\
     relative_humidity_2m_mean,et0_fao_evapotranspiration,weather_code";
@@ -62,6 +65,7 @@ impl Reply {
     /// Returns the days that have both temperatures. `fetched_at` is when the request began.
     pub fn list_days(&self, plot_id: Uuid, fetched_at: Timestamp) -> Vec<WeatherDay> {
         let today = to_local_time(fetched_at, self.utc_offset_seconds).date();
+        let mildew_hours = self.count_powdery_mildew_hours();
         let daily = &self.daily;
         let days = daily.time.iter().enumerate().filter_map(|(index, &date)| {
             Some(WeatherDay {
@@ -73,12 +77,24 @@ impl Reply {
                 humidity: daily.relative_humidity_2m_mean.get(index),
                 et0_mm: daily.et0_fao_evapotranspiration.get(index),
                 weather_code: daily.weather_code.get(index).map(|code| code as i16),
-                powdery_mildew_hours: None,
+                powdery_mildew_hours: mildew_hours.get(&date).copied(),
                 source: if date < today { WeatherSource::Grid } else { WeatherSource::Forecast },
                 fetched_at,
             })
         });
         days.collect()
+    }
+
+    /// Covers the days that have all 24 temperatures.
+    fn count_powdery_mildew_hours(&self) -> HashMap<NaiveDate, i16> {
+        let hours = self.list_hours();
+        let days = hours.chunk_by(|earlier, later| earlier.time.date() == later.time.date());
+        let counts = days.filter_map(|day| {
+            let temperatures: Vec<f64> = day.iter().filter_map(|hour| hour.temperature).collect();
+            (temperatures.len() == 24)
+                .then(|| (day[0].time.date(), count_favourable_hours(&temperatures)))
+        });
+        counts.collect()
     }
 
     pub fn list_hours(&self) -> Vec<WeatherHour> {

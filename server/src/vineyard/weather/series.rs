@@ -26,7 +26,6 @@ pub struct WeatherSeries {
 }
 
 impl WeatherSeries {
-    /// Of several `days` with the same date, the last is kept.
     pub fn new(days: impl IntoIterator<Item = WeatherDay>, today: NaiveDate) -> Self {
         Self { days: days.into_iter().map(|day| (day.date, day)).collect(), today }
     }
@@ -38,6 +37,15 @@ impl WeatherSeries {
     /// Returns the observation of a past `date`, and the forecast from today on.
     pub fn get_day(&self, date: NaiveDate) -> Option<&WeatherDay> {
         if date < self.today { self.get_observed(date) } else { self.days.get(&date) }
+    }
+
+    /// Iterates over the days from `start` on for which `get_day` has a value.
+    pub fn iter_days_from(&self, start: NaiveDate) -> impl Iterator<Item = &WeatherDay> {
+        self.days.range(start..).filter_map(|(date, _)| self.get_day(*date))
+    }
+
+    pub fn insert_day(&mut self, day: WeatherDay) {
+        self.days.insert(day.date, day);
     }
 
     pub fn into_days(self) -> Vec<WeatherDay> {

@@ -1,6 +1,6 @@
 //! Reads and writes the cached weather. Writers hold the lock of the plot's row.
 
-use chrono::NaiveDate;
+use chrono::{NaiveDate, NaiveDateTime};
 use chrono_tz::Tz;
 use sea_orm::sea_query::OnConflict;
 use sea_orm::{
@@ -10,9 +10,11 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::WeatherSeries;
+use super::devices::apply_device_days;
 use super::reply::to_local_time;
 use crate::database::build_statement;
 use crate::entities::vineyard::hourly_forecast::{self, WeatherHour, WeatherHours};
+use crate::entities::vineyard::plot::Model as Plot;
 use crate::entities::vineyard::weather_cache::{self, Model as WeatherCache};
 use crate::entities::vineyard::weather_day::{self, Model as WeatherDay};
 use crate::http::{ApiError, ApiResult};
@@ -40,24 +42,35 @@ pub async fn load_cache(database: &impl ConnectionTrait, plot_id: Uuid) -> ApiRe
     cache.ok_or_else(|| ApiError::not_found("plot", plot_id))
 }
 
-/// Returns the cached days in `range`. `company_time_zone` applies until a reply gives the plot's.
+impl WeatherCache {
+    /// `company_time_zone` applies until a reply has given the plot's own offset.
+    pub fn get_local_time(&self, now: Timestamp, company_time_zone: Tz) -> NaiveDateTime {
+        match self.utc_offset_seconds {
+            Some(offset) => to_local_time(now, offset),
+            None => now.0.with_timezone(&company_time_zone).naive_local(),
+        }
+    }
+}
+
+/// Returns the cached days in `range`, with those of the plot's weather devices applied.
 pub async fn load_series(
     database: &impl ConnectionTrait,
+    plot: &Plot,
     cache: &WeatherCache,
     range: DateRange,
     company_time_zone: Tz,
     now: Timestamp,
 ) -> ApiResult<WeatherSeries> {
-    let today = match cache.utc_offset_seconds {
-        Some(offset) => to_local_time(now, offset).date(),
-        None => now.to_date(company_time_zone),
-    };
     let days = weather_day::Entity::find()
-        .filter(weather_day::Column::PlotId.eq(cache.plot_id))
+        .filter(weather_day::Column::PlotId.eq(plot.id))
         .filter(weather_day::Column::Date.between(range.start, range.end))
         .all(database)
         .await?;
-    Ok(WeatherSeries::new(days, today))
+    let mut series = WeatherSeries::new(days, cache.get_local_time(now, company_time_zone).date());
+    let time_zone = cache.time_zone.as_ref().and_then(|name| name.parse().ok());
+    apply_device_days(database, plot, &mut series, range, time_zone.unwrap_or(company_time_zone))
+        .await?;
+    Ok(series)
 }
 
 pub async fn save_cache(write: &Write, cache: WeatherCache) -> ApiResult<WeatherCache> {
@@ -114,6 +127,20 @@ pub async fn save_hours(
 pub async fn schedule_refresh(write: &Write, plot_id: Uuid, due_at: Timestamp) -> ApiResult<()> {
     let sql = "UPDATE weather_caches SET due_at = $2, leased_until = NULL WHERE plot_id = $1";
     write.transaction.execute_raw(build_statement(sql, [plot_id.into(), due_at.into()])).await?;
+    Ok(())
+}
+
+/// Makes the plot due for the scheduled job when its fetched history starts after `first_date`.
+pub async fn request_history(
+    write: &Write,
+    cache: &WeatherCache,
+    first_date: NaiveDate,
+) -> ApiResult<()> {
+    if cache.archive_start.is_some_and(|archive_start| archive_start > first_date) {
+        let sql = "UPDATE weather_caches SET due_at = least(due_at, $2) WHERE plot_id = $1";
+        let values = [cache.plot_id.into(), write.state.now().into()];
+        write.transaction.execute_raw(build_statement(sql, values)).await?;
+    }
     Ok(())
 }
 

@@ -18,6 +18,8 @@ pub async fn build_cases(fixture: &Fixture<'_>) -> Vec<Case> {
         VINEYARD.get("get_plot", &plot_path),
         VINEYARD.get("get_plot_weather", format!("{plot_path}/weather")),
         VINEYARD.get("get_plot_analysis", format!("{plot_path}/analysis")),
+        VINEYARD.get("get_plot_forecast", format!("{plot_path}/forecast")),
+        VINEYARD.get("get_plot_advice", format!("{plot_path}/advice")),
         VINEYARD.get("list_phenology_records", format!("/phenology?plotId={plot_id}")),
         VINEYARD.get("get_phenology_record", &record_path),
         VINEYARD.post("create_phenology_record", "/phenology", record_body),

@@ -61,7 +61,7 @@ async fn southern_season_crosses_the_new_year_and_a_leap_day() {
 #[tokio::test]
 async fn day_counts_once_it_has_ended_in_the_plots_time_zone() {
     let weather = WeatherApp::start_at("2026-01-02T13:20:00Z").await;
-    weather.data.lock().unwrap().utc_offset_seconds = 37_800;
+    weather.set_time_zone("Australia/Adelaide", 37_800);
     weather.set_days("2026-01-01", "2026-01-10", TEN_GDD);
     let plot = weather.create_plot(json!({})).await;
 
@@ -148,6 +148,7 @@ async fn dashboard_weights_plots_by_area() {
         "gddDifference": 56.0,
         "daysAhead": 5,
         "missingDayCount": 0,
+        "risks": [],
         "gddCurve": [0.0, 42.0, 84.0, 126.0, 168.0, 210.0, 252.0, 294.0, 336.0],
         "previousGddCurve": [0.0, 35.0, 70.0, 105.0, 140.0, 175.0, 210.0, 245.0, 280.0],
     });

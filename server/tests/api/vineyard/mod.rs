@@ -1,4 +1,7 @@
+mod advice;
 mod analysis;
+mod devices;
+mod forecast;
 mod outlines;
 mod phenology;
 mod plots;

@@ -32,7 +32,8 @@ impl Day {
 #[derive(Default)]
 pub struct ProviderData {
     pub days: BTreeMap<NaiveDate, Day>,
-    pub utc_offset_seconds: i64,
+    time_zone: Option<&'static str>,
+    utc_offset_seconds: i64,
     /// The `hourly` member of every reply.
     pub hourly: Value,
     overrides: HashMap<&'static str, ResponseTemplate>,
@@ -76,6 +77,11 @@ impl WeatherApp {
 
     pub fn set_day(&self, date: &str, day: Day) {
         self.set_days(date, date, day);
+    }
+
+    pub fn set_time_zone(&self, name: &'static str, utc_offset_seconds: i64) {
+        let mut data = self.data.lock().unwrap();
+        (data.time_zone, data.utc_offset_seconds) = (Some(name), utc_offset_seconds);
     }
 
     pub fn override_response(&self, endpoint: &'static str, response: ResponseTemplate) {
@@ -132,6 +138,7 @@ fn build_response(data: &ProviderData, clock: &dyn Clock, request: &Request) -> 
         dates.iter().map(|date| data.days.get(date).map(get_value)).collect()
     };
     ResponseTemplate::new(200).set_body_json(json!({
+        "timezone": data.time_zone,
         "utc_offset_seconds": data.utc_offset_seconds,
         "daily": {
             "time": dates,

@@ -174,3 +174,16 @@ async fn scheduled_refresh_skips_an_archived_plot() {
 
     assert!(weather.list_requests("/forecast").await.is_empty());
 }
+
+#[tokio::test]
+async fn stalled_provider_does_not_block_the_last_cache() {
+    let (weather, plot) = start_with_plot().await;
+    let cached = weather.read_plot(&plot, "/weather").await;
+    let stalled_response = ResponseTemplate::new(503).set_delay(Duration::from_secs(60));
+    weather.override_response("/forecast", stalled_response);
+    weather.app.clock.advance(TimeDelta::hours(4));
+
+    let reply = weather.read_plot(&plot, "/weather").await;
+
+    assert_eq!((&reply["weatherStatus"], &reply["days"]), (&json!("loading"), &cached["days"]));
+}
