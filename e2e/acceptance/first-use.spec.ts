@@ -38,7 +38,9 @@ test('a new user sets up a company, and a second device sees a task turn done', 
     await getButton(page, 'Add a plot').click();
     await getField(page, 'Name').fill('North Slope');
     await getField(page, 'Area').fill('2,5');
+    await getButton(page, 'Drop a pin').click();
     await page.getByRole('img', { name: /Tap to place the plot/ }).click();
+    await getButton(page, 'Done').click();
     await getButton(page, 'Save').click();
     await expect(getButton(page, /North Slope.*2\.5 ha/)).toBeVisible();
   });

@@ -34,3 +34,22 @@ export function MyLocationButton({ onLocate }: { onLocate(coordinate: Coordinate
     />
   );
 }
+
+interface SatelliteButtonProps {
+  isSatellite: boolean;
+  onChange(isSatellite: boolean): void;
+}
+
+/** Renders nothing on the blank canvas, which has no imagery. */
+export function SatelliteButton({ isSatellite, onChange }: SatelliteButtonProps) {
+  const t = useTranslate();
+  return (
+    usePlatform().MapView && (
+      <IconButton
+        icon={isSatellite ? 'map-outline' : 'earth-outline'}
+        label={t(isSatellite ? 'map.showStreets' : 'map.showSatellite')}
+        onPress={() => onChange(!isSatellite)}
+      />
+    )
+  );
+}

@@ -6,8 +6,12 @@ const PADDING_FACTOR = 1.5;
 
 export const WORLD_REGION: MapRegion = { lat: 20, lon: 0, latSpan: 120, lonSpan: 240 };
 
-/** Returns a region that shows all `coordinates` with a margin. */
-export function fitRegion(coordinates: Coordinate[]): MapRegion {
+/** Returns a region that is `paddingFactor` times the extent of `coordinates`. */
+export function fitRegion(
+  coordinates: Coordinate[],
+  paddingFactor = PADDING_FACTOR,
+  minSpan = MIN_SPAN,
+): MapRegion {
   if (coordinates.length === 0) {
     return WORLD_REGION;
   }
@@ -23,9 +27,16 @@ export function fitRegion(coordinates: Coordinate[]): MapRegion {
   return {
     lat: (south + north) / 2,
     lon: (west + east) / 2,
-    latSpan: clamp((north - south) * PADDING_FACTOR, MIN_SPAN, 170),
-    lonSpan: clamp((east - west) * PADDING_FACTOR, MIN_SPAN, 350),
+    latSpan: clamp((north - south) * paddingFactor, minSpan, 170),
+    lonSpan: clamp((east - west) * paddingFactor, minSpan, 350),
   };
+}
+
+export function isInRegion({ lat, lon }: Coordinate, region: MapRegion): boolean {
+  return (
+    Math.abs(lat - region.lat) <= region.latSpan / 2 &&
+    Math.abs(lon - region.lon) <= region.lonSpan / 2
+  );
 }
 
 function clamp(value: number, minimum: number, maximum: number): number {

@@ -1,6 +1,3 @@
-import { useMemo } from 'react';
-
-import type { Option } from '@/components';
 import {
   archivePlot,
   createPlot,
@@ -11,26 +8,49 @@ import {
   type PlotChanges,
   updatePlot,
 } from '@/core/api';
-import { compareNames } from '@/core/format';
+import { compareNames, getFormatter } from '@/core/format';
+import { translate } from '@/core/i18n';
 import { defineRecordMutations, getRecordIdentity } from '@/core/offline';
-import { defineCollectionQuery, defineRecordQuery, useCollection } from '@/core/queries';
+import { defineCollectionQuery, defineRecordQuery } from '@/core/queries';
+
+import { getDefaultSeasonStart } from './season';
+
+function comparePlots(left: Plot, right: Plot): number {
+  return compareNames(left.name, right.name);
+}
 
 export const plotsQuery = defineCollectionQuery<Plot>({
   name: 'plots',
   entity: 'plot',
   permission: 'use_vineyard',
+  topics: ['weather'],
   prefetch: [undefined],
   fetchPage: (_, page, options) => listPlots(page, options),
   includesRecord: (plot) => !plot.archived,
-  compareRecords: (left, right) => compareNames(left.name, right.name),
+  compareRecords: comparePlots,
+});
+
+export const archivedPlotsQuery = defineCollectionQuery<Plot>({
+  name: 'archivedPlots',
+  entity: 'plot',
+  permission: 'use_vineyard',
+  fetchPage: (_, page, options) => listPlots({ ...page, archived: true }, options),
+  includesRecord: (plot) => plot.archived,
+  compareRecords: comparePlots,
 });
 
 export const plotQuery = defineRecordQuery<Plot>({
   name: 'plot',
   entity: 'plot',
   permission: 'use_vineyard',
+  topics: ['weather'],
   fetch: getPlot,
 });
+
+/** The center of a concave outline can lie outside it, so the server chooses the position. */
+function omitDerivedPosition<Body extends NewPlot | PlotChanges>(body: Body): Body {
+  return body.geometry ? { ...body, lat: undefined, lon: undefined } : body;
+}
 
 export const plotMutations = defineRecordMutations<
   Plot,
@@ -38,8 +58,8 @@ export const plotMutations = defineRecordMutations<
   PlotChanges
 >({
   entity: 'plot',
-  create: createPlot,
-  update: updatePlot,
+  create: (body, options) => createPlot(omitDerivedPosition(body), options),
+  update: (id, changes, options) => updatePlot(id, omitDerivedPosition(changes), options),
   remove: archivePlot,
   removedFields: { archived: true },
   buildRecord: (body, write) => ({
@@ -49,26 +69,14 @@ export const plotMutations = defineRecordMutations<
     outlineAreaHa: null,
     currentStage: null,
     season: null,
+    risks: [],
     ...body,
     ...getRecordIdentity(write),
     seasonStart:
-      body.seasonStart ??
-      `${new Date(write.occurredAt).getFullYear()}-${body.lat < 0 ? '07' : '01'}-01`,
+      body.seasonStart ?? getDefaultSeasonStart(body.lat, getFormatter().toDate(write.occurredAt)),
     archived: false,
   }),
+  describeChanges: ({ archived }) =>
+    archived === false ? translate('vineyard.plotRestored') : undefined,
   getEditRoute: (plotId) => ['PlotForm', { plotId }],
 });
-
-/** Returns the current plots by id, in name order. */
-export function usePlots(): Map<string, Plot> {
-  const { data } = useCollection(plotsQuery, undefined);
-  return useMemo(() => new Map(data?.map((plot) => [plot.id, plot])), [data]);
-}
-
-export function usePlotOptions(): Option<string>[] {
-  return [...usePlots().values()].map(({ id, name, variety }) => ({
-    value: id,
-    label: name,
-    description: variety,
-  }));
-}

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { memo, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   type LatLng,
   Marker,
@@ -30,6 +30,12 @@ function toCoordinate({ latitude, longitude }: LatLng): Coordinate {
 
 function toNativeRegion(region: MapRegion): Region {
   return { ...toLatLng(region), latitudeDelta: region.latSpan, longitudeDelta: region.lonSpan };
+}
+
+/** The press of a marker or a polygon would otherwise bubble to the map's `onPress`. */
+function consumePress(event: { stopPropagation(): void }, onPress: (() => void) | undefined): void {
+  event.stopPropagation();
+  onPress?.();
 }
 
 export function GoogleMap({
@@ -64,7 +70,8 @@ export function GoogleMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') {
+        // Android also reports the press of a polygon or a line here, with another `action`.
+        if ((nativeEvent.action ?? 'press') === 'press') {
           onPress?.(toCoordinate(nativeEvent.coordinate));
         }
       }}
@@ -85,7 +92,7 @@ export function GoogleMap({
           strokeWidth={2}
           fillColor={polygon.fillColor}
           tappable={Boolean(polygon.onPress)}
-          onPress={polygon.onPress}
+          onPress={(event) => consumePress(event, polygon.onPress)}
         />
       ))}
       {polylines?.map((line) => (
@@ -110,7 +117,7 @@ const GoogleMarker = memo(function GoogleMarker({ marker }: { marker: MapMarker 
   useEffect(() => {
     const timer = setTimeout(() => setDrawnContent(marker.content), MARKER_SNAPSHOT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [marker.content]);
+  }, [marker.content, drawnContent]);
 
   return (
     <Marker
@@ -119,10 +126,13 @@ const GoogleMarker = memo(function GoogleMarker({ marker }: { marker: MapMarker 
       anchor={CENTER_ANCHOR}
       tracksViewChanges={drawnContent !== marker.content}
       draggable={Boolean(marker.onDragEnd)}
-      onPress={marker.onPress}
+      onPress={(event) => consumePress(event, marker.onPress)}
       onDragEnd={({ nativeEvent }) => marker.onDragEnd?.(toCoordinate(nativeEvent.coordinate))}
     >
-      {marker.content}
+      {/* `content` can change by itself, as when a badge loads, and then needs a new snapshot. */}
+      <View collapsable={false} onLayout={() => setDrawnContent(null)}>
+        {marker.content}
+      </View>
     </Marker>
   );
 });

@@ -1,18 +1,6 @@
-import { useRef } from 'react';
-import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
 
-import {
-  fitRegion,
-  FormLoader,
-  FormScreen,
-  Icon,
-  MapView,
-  MyLocationButton,
-  NumberField,
-  SectionTitle,
-  TextField,
-} from '@/components';
+import { DateField, fitRegion, FormLoader, FormScreen, MoreDetails, TextField } from '@/components';
 import type { Plot } from '@/core/api';
 import { useRouteParams } from '@/core/features';
 import { useFormatter } from '@/core/format';
@@ -20,10 +8,15 @@ import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { generateId, useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
-import type { Coordinate, MapHandle } from '@/platform';
-import { radius, spacing } from '@/theme';
 
-import { plotMutations, plotQuery, usePlots } from '../plots.api';
+import { type EditorKind, LocationFields } from '../components/form/LocationFields';
+import { OutlineEditor } from '../components/form/OutlineEditor';
+import { PinEditor } from '../components/form/PinEditor';
+import { VarietyField } from '../components/form/VarietyField';
+import { listExtent } from '../geometry';
+import { type PlotLocation, usePlotLocation } from '../hooks/use-plot-location';
+import { usePlotList } from '../hooks/use-plots';
+import { plotMutations, plotQuery } from '../plots.api';
 import { plotSchema } from '../plots.schema';
 
 export function PlotFormScreen() {
@@ -39,14 +32,14 @@ export function PlotFormScreen() {
   );
 }
 
-function PlotForm({ plot }: { plot?: Plot }) {
+function usePlotForm(plot: Plot | undefined) {
   const t = useTranslate();
   const formatter = useFormatter();
-  const plots = usePlots();
-  const mapRef = useRef<MapHandle>(null);
   const createPlot = useWrite(plotMutations.create);
   const updatePlot = useWrite(plotMutations.update);
-  const form = useAppForm({
+  const [initialGeometry] = useState(plot?.geometry ?? null);
+
+  return useAppForm({
     schema: plotSchema,
     defaultValues: {
       name: plot?.name ?? '',
@@ -54,29 +47,44 @@ function PlotForm({ plot }: { plot?: Plot }) {
       areaHa: formatter.formatNumberInput(plot?.areaHa),
       lat: formatter.formatNumberInput(plot?.lat),
       lon: formatter.formatNumberInput(plot?.lon),
+      geometry: initialGeometry,
+      seasonStart: plot?.seasonStart ?? null,
     },
     onSubmit(values, changes) {
       const feedback = { label: values.name, message: t('vineyard.plotSaved') };
-      return plot
-        ? updatePlot.submit({ recordId: plot.id, input: changes, ...feedback })
-        : createPlot.submit({ recordId: generateId(), input: values, ...feedback });
+      if (!plot) {
+        return createPlot.submit({ recordId: generateId(), input: values, ...feedback });
+      }
+      // A new outline is sent with the area on screen, which the server could otherwise replace.
+      const { geometry, areaHa } = values;
+      const hasNewOutline = JSON.stringify(geometry) !== JSON.stringify(initialGeometry);
+      const outlineChanges = hasNewOutline ? { geometry, areaHa } : { geometry: undefined };
+      const input = { ...changes, ...outlineChanges };
+      return updatePlot.submit({ recordId: plot.id, input, ...feedback });
     },
   });
+}
+
+function PlotForm({ plot }: { plot?: Plot }) {
+  const t = useTranslate();
+  const form = usePlotForm(plot);
   const { control } = form;
-  const [lat, lon] = useWatch({ control, name: ['lat', 'lon'] }).map((text) =>
-    formatter.parseNumber(text),
-  );
-  const pin = typeof lat === 'number' && typeof lon === 'number' && { lat, lon };
+  const location = usePlotLocation(form, plot);
+  const [editorKind, setEditorKind] = useState<EditorKind | null>(null);
+  const plots = usePlotList().data;
+  const plotId = plot?.id;
+  const otherPlots = useMemo(() => plots?.filter(({ id }) => id !== plotId) ?? [], [plots, plotId]);
 
-  const movePin = (coordinate: Coordinate) => {
-    for (const name of ['lat', 'lon'] as const) {
-      form.setValue(name, formatter.formatNumberInput(Number(coordinate[name].toFixed(6))), {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
-    }
-  };
-
+  if (editorKind) {
+    return (
+      <LocationEditor
+        kind={editorKind}
+        location={location}
+        otherPlots={otherPlots}
+        onClose={() => setEditorKind(null)}
+      />
+    );
+  }
   return (
     <FormScreen form={form} title={t(plot ? 'vineyard.editPlot' : 'vineyard.newPlot')}>
       <TextField
@@ -85,52 +93,50 @@ function PlotForm({ plot }: { plot?: Plot }) {
         label={t('fields.plot.name')}
         autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="variety"
-        label={t('fields.plot.variety')}
-        autoCapitalize="words"
-      />
-      <NumberField
-        control={control}
-        name="areaHa"
-        label={t('fields.plot.areaHa')}
-        suffix={t('units.plot.areaHa')}
-      />
-      <SectionTitle title={t('vineyard.location')} />
-      <View style={styles.map}>
-        <MapView
-          ref={mapRef}
-          label={t('vineyard.locationMap')}
-          initialRegion={fitRegion(plot ? [plot] : [...plots.values()])}
-          markers={
-            pin
-              ? [
-                  {
-                    id: 'pin',
-                    coordinate: pin,
-                    label: t('vineyard.location'),
-                    content: <Icon name="radio-button-on" size={30} color="primary" />,
-                    onDragEnd: movePin,
-                  },
-                ]
-              : []
-          }
-          onPress={movePin}
+      <VarietyField form={form} otherPlots={otherPlots} />
+      <LocationFields control={control} location={location} onOpenEditor={setEditorKind} />
+      <MoreDetails isExpanded={Boolean(form.formState.errors.seasonStart)}>
+        <DateField
+          control={control}
+          name="seasonStart"
+          label={t('fields.plot.seasonStart')}
+          hint={t('vineyard.seasonStartHint')}
+          isOptional={!plot}
         />
-        <MyLocationButton
-          onLocate={(coordinate) => {
-            movePin(coordinate);
-            mapRef.current?.showRegion(fitRegion([coordinate]));
-          }}
-        />
-      </View>
-      <NumberField control={control} name="lat" label={t('fields.plot.lat')} allowsNegative />
-      <NumberField control={control} name="lon" label={t('fields.plot.lon')} allowsNegative />
+      </MoreDetails>
     </FormScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  map: { height: 240, overflow: 'hidden', padding: spacing.md, borderRadius: radius.card },
-});
+interface LocationEditorProps {
+  kind: EditorKind;
+  location: PlotLocation;
+  otherPlots: Plot[];
+  onClose(): void;
+}
+
+function LocationEditor({ kind, location, otherPlots, onClose }: LocationEditorProps) {
+  const [initialRegion] = useState(() =>
+    fitRegion(location.extent.length > 0 ? location.extent : otherPlots.flatMap(listExtent)),
+  );
+  const editor = { initialRegion, otherPlots, onClose };
+  return kind === 'pin' ? (
+    <PinEditor
+      {...editor}
+      initialPin={location.pin}
+      onConfirm={(pin) => {
+        location.setPin(pin);
+        onClose();
+      }}
+    />
+  ) : (
+    <OutlineEditor
+      {...editor}
+      initialGeometry={location.geometry}
+      onConfirm={(geometry) => {
+        location.setOutline(geometry);
+        onClose();
+      }}
+    />
+  );
+}

@@ -1,74 +1,129 @@
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  RecordList,
-  Row,
-  Screen,
-  SyncBadge,
-  useHeaderSearch,
-} from '@/components';
-import { useAppNavigation } from '@/core/features';
-import { joinDetails, matchesSearch, useFormatter } from '@/core/format';
-import { useTranslate } from '@/core/i18n';
-import { useCollection } from '@/core/queries';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { plotsQuery } from '../plots.api';
+import {
+  ActionMenu,
+  ActionMenuItem,
+  IconButton,
+  Inline,
+  RecordList,
+  Screen,
+  SegmentedControl,
+  Stack,
+} from '@/components';
+import type { Plot } from '@/core/api';
+import { Extensions, useAppNavigation } from '@/core/features';
+import { joinDetails, useFormatter } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
+import { sizes, spacing } from '@/theme';
+
+import { NoPlotsState } from '../components/list/NoPlotsState';
+import { PlotCard } from '../components/list/PlotCard';
+import { PlotMap } from '../components/list/PlotMap';
+import { usePlotFilters } from '../hooks/use-plot-filters';
+import { usePlotList } from '../hooks/use-plots';
+import { formatArea } from '../vineyard-format';
+
+const NO_PLOTS: Plot[] = [];
+const VIEWS = ['list', 'map'] as const;
+type PlotView = (typeof VIEWS)[number];
 
 export function PlotListScreen() {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const result = useCollection(plotsQuery, undefined);
-  const search = useHeaderSearch(t('vineyard.search'));
-  const plotCount = result.data?.length ?? 0;
-  const addPlot = () => navigation.navigate('PlotForm');
+  const isTablet = useWindowDimensions().width >= sizes.tabletWidth;
+  const [view, setView] = useState<PlotView>('list');
+  const result = usePlotList();
+  const plots = result.data ?? NO_PLOTS;
+  const { search, chips, matchingPlots, activeFilter, filterKey } = usePlotFilters(plots);
+
+  const hasPlots = plots.length > 0;
+  const showsMap = matchingPlots.length > 0 && (isTablet || view === 'map');
+  const areaHa = plots.reduce((sum, plot) => sum + plot.areaHa, 0);
+  const summary = hasPlots
+    ? joinDetails(t('vineyard.plotCount', { count: plots.length }), formatArea(areaHa, formatter))
+    : t('vineyard.noPlots');
 
   return (
     <Screen
       title={t('vineyard.title')}
-      subtitle={
-        result.data &&
-        t(plotCount > 0 ? 'vineyard.plotCount' : 'vineyard.noPlots', { count: plotCount })
-      }
+      subtitle={result.data && summary}
       actions={
-        plotCount > 0 && (
+        (hasPlots || result.error) && (
           <>
-            {search.button}
+            {isTablet && <PlotListMenu />}
+            {hasPlots && search.button}
             <IconButton
               variant="primary"
               icon="add"
               label={t('vineyard.addPlot')}
-              onPress={addPlot}
+              onPress={() => navigation.navigate('PlotForm')}
             />
           </>
         )
       }
-      toolbar={search.field}
+      toolbar={
+        hasPlots && (
+          <>
+            {search.field}
+            {!isTablet && (
+              <Inline gap="sm">
+                <Stack fills>
+                  <SegmentedControl<PlotView>
+                    options={VIEWS.map((value) => ({ value, label: t(`vineyard.views.${value}`) }))}
+                    value={view}
+                    onChange={setView}
+                  />
+                </Stack>
+                <PlotListMenu />
+              </Inline>
+            )}
+            {chips}
+          </>
+        )
+      }
     >
-      <RecordList
-        result={result}
-        items={result.data?.filter((plot) => matchesSearch(search.text, [plot.name, plot.variety]))}
-        activeFilter={search.text !== '' && { search: search.text, onClear: search.clear }}
-        renderItem={(plot) => (
-          <Row
-            icon="leaf-outline"
-            title={plot.name}
-            subtitle={joinDetails(plot.variety, `${formatter.formatNumber(plot.areaHa, 2)} ha`)}
-            trailing={<SyncBadge recordId={plot.id} />}
-            onPress={() => navigation.navigate('PlotForm', { plotId: plot.id })}
-          />
+      <Inline fills gap="none" align="stretch">
+        {(isTablet || !showsMap) && (
+          <View style={showsMap ? styles.sideList : styles.list}>
+            <RecordList
+              variant="cards"
+              result={result}
+              items={matchingPlots}
+              activeFilter={hasPlots && activeFilter}
+              renderItem={(plot) => <PlotCard plot={plot} />}
+              emptyState={<NoPlotsState />}
+            />
+          </View>
         )}
-        emptyState={
-          <EmptyState
-            icon="leaf-outline"
-            title={t('vineyard.emptyTitle')}
-            message={t('vineyard.emptyMessage')}
-          >
-            <Button icon="add" label={t('vineyard.addPlot')} onPress={addPlot} />
-          </EmptyState>
-        }
-      />
+        {showsMap && <PlotMap plots={matchingPlots} filterKey={filterKey} />}
+      </Inline>
     </Screen>
   );
 }
+
+function PlotListMenu() {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  return (
+    <ActionMenu title={t('vineyard.title')}>
+      <ActionMenuItem
+        icon="podium-outline"
+        label={t('comparison.title')}
+        onPress={() => navigation.navigate('PlotComparison')}
+      />
+      <Extensions point="plotListAction" props={{}} />
+      <ActionMenuItem
+        icon="archive-outline"
+        label={t('vineyard.archivedPlots')}
+        onPress={() => navigation.navigate('ArchivedPlots')}
+      />
+    </ActionMenu>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  sideList: { width: 360, marginRight: -spacing.lg },
+});

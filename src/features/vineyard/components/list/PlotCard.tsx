@@ -1,0 +1,59 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Inline, ProgressBar, Stack, SyncBadge, Text } from '@/components';
+import type { Plot } from '@/core/api';
+import { Extensions, useAppNavigation } from '@/core/features';
+import { useFormatter } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
+import { spacing } from '@/theme';
+
+import { formatStage, getSeasonProgress, getStageColor } from '../../stages';
+import { describePlot } from '../../vineyard-format';
+import { PlotThumbnail } from '../PlotThumbnail';
+
+export const PlotCard = memo(function PlotCard({ plot }: { plot: Plot }) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  const stage = plot.currentStage;
+  const color = getStageColor(stage?.bbch);
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('PlotDetail', { plotId: plot.id })}
+      style={styles.card}
+    >
+      <PlotThumbnail plot={plot} />
+      <Stack fills style={styles.details}>
+        <Inline wraps gap="xs">
+          <Text variant="rowTitle" numberOfLines={2} style={styles.text}>
+            {plot.name}
+          </Text>
+          <Extensions point="plotBadge" props={{ plot, variant: 'card' }} />
+          <SyncBadge recordId={plot.id}>{stage && <SyncBadge recordId={stage.id} />}</SyncBadge>
+        </Inline>
+        <Text variant="caption" color="textSubtle" numberOfLines={2}>
+          {describePlot(plot, formatter)}
+        </Text>
+        <Inline gap="sm">
+          <Text variant="captionStrong" color={color} style={styles.text}>
+            {stage ? formatStage(stage.bbch, t) : t('phenology.noStage')}
+          </Text>
+          {stage && (
+            <View style={styles.progress}>
+              <ProgressBar fraction={getSeasonProgress(stage.bbch)} color={color} />
+            </View>
+          )}
+        </Inline>
+      </Stack>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  details: { gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1 },
+  progress: { width: 84, minWidth: 28, flexShrink: 1000 },
+});
