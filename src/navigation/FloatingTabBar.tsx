@@ -40,7 +40,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                       role="tab"
                       aria-selected={isActive}
                       aria-label={t(tab.labelKey)}
-                      onPress={() => navigation.navigate(name)}
+                      onPress={() => navigation.navigate<string>(name)}
                       style={styles.tab}
                     >
                       {menu && (
