@@ -13,12 +13,19 @@ use utoipa::IntoParams;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use crate::http::{ApiError, ApiResult, ApiRouter, Query};
+use crate::http::{ApiError, ApiResult, ApiRouter, Path, Query};
 use crate::locale::resolve_locale;
 use crate::state::AppState;
 
+/// The first segments of the app paths that open one record.
+const RECORD_COLLECTIONS: [&str; 4] = ["tasks", "trips", "devices", "plots"];
+
 pub fn build_routes() -> ApiRouter {
-    ApiRouter::new().routes(routes!(show_sign_in_link)).routes(routes!(show_invitation_link))
+    ApiRouter::new()
+        .routes(routes!(show_sign_in_link))
+        .routes(routes!(show_invitation_link))
+        .routes(routes!(show_inbox_link))
+        .routes(routes!(show_record_link))
 }
 
 #[derive(Template)]
@@ -64,8 +71,41 @@ async fn show_invitation_link(
     render_app_link(&state, &headers, "invitation", &format!("invitation?id={}", query.id))
 }
 
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+struct CompanyLinkQuery {
+    /// The company that the app switches to.
+    company_id: Uuid,
+}
+
+#[utoipa::path(get, path = "/links/notifications", tag = "links", security(()), params(CompanyLinkQuery), responses((status = 200, content_type = "text/html", body = String)))]
+async fn show_inbox_link(
+    State(state): State<AppState>,
+    headers: HeaderMap,
+    Query(query): Query<CompanyLinkQuery>,
+) -> ApiResult<Response> {
+    let app_path = format!("notifications?companyId={}", query.company_id);
+    render_app_link(&state, &headers, "notification", &app_path)
+}
+
+/// Opens a record in the app. `collection` is `tasks`, `trips`, `devices` or `plots`.
+#[utoipa::path(get, path = "/links/{collection}/{id}", tag = "links", security(()), params(CompanyLinkQuery), responses((status = 200, content_type = "text/html", body = String)))]
+async fn show_record_link(
+    State(state): State<AppState>,
+    headers: HeaderMap,
+    Path((collection, id)): Path<(String, Uuid)>,
+    Query(query): Query<CompanyLinkQuery>,
+) -> ApiResult<Response> {
+    if !RECORD_COLLECTIONS.contains(&collection.as_str()) {
+        return Err(ApiError::not_found("collection", collection));
+    }
+    let app_path = format!("{collection}/{id}?companyId={}", query.company_id);
+    render_app_link(&state, &headers, "notification", &app_path)
+}
+
 /// Renders a page that opens `app_path`, with the texts under `app_link.<translation_group>`.
-pub fn render_app_link(
+fn render_app_link(
     state: &AppState,
     headers: &HeaderMap,
     translation_group: &str,

@@ -4,7 +4,7 @@ mod layout;
 mod mailer;
 mod outbox;
 
-pub use layout::{MailContent, MailLink};
+pub use layout::{MailContent, MailItem, MailLink};
 pub use mailer::Mailer;
 pub use outbox::{insert_queued_mail, run_outbox};
 
