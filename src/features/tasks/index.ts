@@ -8,6 +8,8 @@ import { TaskDetailScreen } from './screens/TaskDetailScreen';
 import { TaskFormScreen } from './screens/TaskFormScreen';
 import { TaskListScreen } from './screens/TaskListScreen';
 
+export { currentTasksQuery, taskMutations } from './tasks.api';
+
 declare module '@/core/features/registry' {
   interface Translations {
     tasks: typeof translations.en;
