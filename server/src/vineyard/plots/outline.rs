@@ -13,6 +13,8 @@ use crate::entities::vineyard::plot::{LonLat, PlotGeometry, PlotGeometryType};
 pub const MAX_VERTEX_COUNT: usize = 5000;
 pub const MAX_RING_COUNT: usize = 200;
 const SQUARE_METRES_PER_HECTARE: f64 = 10_000.0;
+/// Below this area, rounding to whole square metres would be off by more than 0.05%.
+const SMALL_AREA_SQUARE_METRES: f64 = 1000.0;
 
 #[derive(Debug, PartialEq, thiserror::Error)]
 pub enum OutlineError {
@@ -65,9 +67,10 @@ impl Outline {
         shape.visit_validation(Box::new(check_topology_error))?;
 
         // A clockwise ring would measure the rest of the Earth.
-        let square_metres = shape.orient(Direction::Default).geodesic_area_unsigned().round();
-        let area_ha = square_metres / SQUARE_METRES_PER_HECTARE;
-        if area_ha <= 0.0 || area_ha > MAX_AREA_HA {
+        let square_metres = shape.orient(Direction::Default).geodesic_area_unsigned();
+        let scale = if square_metres < SMALL_AREA_SQUARE_METRES { 100.0 } else { 1.0 };
+        let area_ha = (square_metres * scale).round() / (SQUARE_METRES_PER_HECTARE * scale);
+        if square_metres < 1.0 || area_ha > MAX_AREA_HA {
             return Err(OutlineError::AreaRange);
         }
         let centroid = shape.centroid().filter(|centroid| shape.contains(centroid));
