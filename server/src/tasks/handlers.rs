@@ -1,3 +1,5 @@
+use std::slice;
+
 use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
@@ -17,6 +19,7 @@ use crate::entities::vineyard::plot;
 use crate::http::{
     ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
 };
+use crate::notifications::notify_task_assignees;
 use crate::records::{find_record, find_reference, lock_record, require_not_deleted};
 use crate::state::AppState;
 use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
@@ -121,6 +124,7 @@ async fn create_task(
     };
     let task = prepare_task(&write, &access, None, task).await?;
     let task = write.insert(task).await?;
+    notify_task_assignees(&mut write, slice::from_ref(&task)).await?;
     write.commit().await?;
     Ok(Created(task))
 }
@@ -139,6 +143,9 @@ async fn update_task(
     let old = lock_task(&write, &access, id).await?;
     let task = prepare_task(&write, &access, Some(&old), changes.apply_to(old.clone())).await?;
     let task = write.update(&old, task).await?;
+    if task.assignee_id != old.assignee_id {
+        notify_task_assignees(&mut write, slice::from_ref(&task)).await?;
+    }
     write.commit().await?;
     Ok(Json(task))
 }

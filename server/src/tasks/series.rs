@@ -19,6 +19,7 @@ use super::requests::NewTask;
 use crate::access::{Access, Member, can};
 use crate::entities::task::{Column, Entity as Tasks, Model as Task, TaskStatus};
 use crate::http::{ApiError, ApiResult, ApiRouter, Created, Path, Query};
+use crate::notifications::notify_task_assignees;
 use crate::state::AppState;
 use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
 
@@ -72,12 +73,14 @@ async fn create_task_series(
     let id = match Write::begin(&state, &access, metadata, new_id).await? {
         Begun::Replay(id) => id,
         Begun::New(mut write) => {
+            let mut tasks = Vec::new();
             for new_task in body.tasks {
                 let task = new_task.into_task(access.company_id, state.now());
                 access.require_permission(get_task_permission(task.device_id))?;
                 let task = prepare_task(&write, &access, None, task).await?;
-                write.insert(Task { series_id: Some(new_id), ..task }).await?;
+                tasks.push(write.insert(Task { series_id: Some(new_id), ..task }).await?);
             }
+            notify_task_assignees(&mut write, &tasks).await?;
             write.commit().await?;
             new_id
         }

@@ -3,18 +3,18 @@
 use uuid::Uuid;
 
 use crate::entities::audit_entry::{AuditAction, EntityKind};
-use crate::entities::transport::{stop, trip};
+use crate::entities::messaging::notification::CancellationCause;
+use crate::entities::transport::{stop, stop_report, trip};
 use crate::http::ApiResult;
 use crate::live::{Audience, LiveEvent, Signal};
+use crate::notifications::{TripNotice, notify_trip_event};
 use crate::write::{Audited, Write};
 
 pub enum TripEvent<'a> {
     /// The trip was created, or given to its current driver.
     Assigned,
-    /// The trip was taken from the driver with this membership.
-    Unassigned {
-        membership_id: Uuid,
-    },
+    /// The trip was taken from its driver. Holds the state before the change.
+    Unassigned(&'a trip::Model),
     /// A manager changed the vehicle, customer, date, times or note.
     Changed,
     /// A manager added, edited, reordered or removed stops.
@@ -26,7 +26,7 @@ pub enum TripEvent<'a> {
     /// A stop's result changed in any other way.
     StopResultChanged,
     /// A driver sent the results of a refused offline trip.
-    StopsReported,
+    StopsReported(&'a stop_report::Model),
 }
 
 /// `trip` is the state after the change.
@@ -35,21 +35,27 @@ pub async fn emit_trip_event(
     trip: &trip::Model,
     event: TripEvent<'_>,
 ) -> ApiResult<()> {
-    match event {
-        TripEvent::Unassigned { membership_id } => publish_resync(write, membership_id),
-        TripEvent::StopFailed(stop) => {
-            tracing::debug!(trip_id = %trip.id, stop_id = %stop.id, "stop failed");
-            publish_trip_change(write, trip);
-        }
-        TripEvent::StopsChanged | TripEvent::StopResultChanged => publish_trip_change(write, trip),
-        // The audited change already reaches the driver and the managers.
-        TripEvent::Assigned
-        | TripEvent::Changed
-        | TripEvent::Cancelled
-        | TripEvent::Aborted
-        | TripEvent::StopsReported => {}
+    // In the other cases, the audited change already reaches the driver and the managers.
+    if matches!(
+        event,
+        TripEvent::StopFailed(_) | TripEvent::StopsChanged | TripEvent::StopResultChanged
+    ) {
+        publish_trip_change(write, trip);
     }
-    Ok(())
+    let (trip, notice) = match event {
+        TripEvent::Assigned => (trip, TripNotice::Assigned),
+        TripEvent::Unassigned(old) => {
+            publish_resync(write, old.driver_membership_id);
+            (old, TripNotice::Cancelled(CancellationCause::Reassigned))
+        }
+        TripEvent::Changed | TripEvent::StopsChanged => (trip, TripNotice::Changed),
+        TripEvent::Cancelled => (trip, TripNotice::Cancelled(CancellationCause::Cancelled)),
+        TripEvent::Aborted => (trip, TripNotice::Cancelled(CancellationCause::Aborted)),
+        TripEvent::StopFailed(stop) => (trip, TripNotice::StopFailed(stop)),
+        TripEvent::StopsReported(report) => (trip, TripNotice::StopsReported(report)),
+        TripEvent::StopResultChanged => return Ok(()),
+    };
+    notify_trip_event(write, trip, notice).await
 }
 
 /// Makes the member's app refetch everything, which drops the trips that they may no longer see.

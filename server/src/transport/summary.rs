@@ -30,6 +30,10 @@ pub struct TransportSummary {
 #[serde(rename_all = "camelCase")]
 pub struct TransportCounts {
     pub active_trip_count: i64,
+    /// Stops of the trips in progress.
+    pub active_stop_count: i64,
+    /// Those of `activeStopCount` that are delivered or failed.
+    pub completed_stop_count: i64,
     /// Trips in progress whose driver's phone shares no location.
     pub location_unavailable_count: i64,
     /// Trips planned for today that have not started.
@@ -46,6 +50,10 @@ const COUNTS_SQL: &str = "
         (SELECT count(*) AS active_trip_count,
                 count(*) FILTER (WHERE NOT location_available) AS location_unavailable_count
          FROM trips WHERE company_id = $1 AND status = 'in_progress') AS active,
+        (SELECT count(*) AS active_stop_count,
+                count(*) FILTER (WHERE status IN ('delivered', 'failed')) AS completed_stop_count
+         FROM stops WHERE NOT deleted AND trip_id = ANY (ARRAY(
+             SELECT id FROM trips WHERE company_id = $1 AND status = 'in_progress'))) AS stops,
         (SELECT count(*) FILTER (WHERE status = 'planned') AS planned_today_count,
                 count(*) FILTER (WHERE status = 'completed') AS completed_today_count
          FROM trips WHERE company_id = $1 AND sort_time >= $2 AND sort_time < $2 + 1) AS today,

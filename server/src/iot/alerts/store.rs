@@ -13,6 +13,7 @@ use crate::entities::iot::alert::{AlertCloseReason, Column, Entity as Alerts, Mo
 use crate::entities::iot::device::Model as Device;
 use crate::http::ApiResult;
 use crate::iot::ingest::SeriesBatch;
+use crate::notifications::notify_opened_alerts;
 use crate::time::Timestamp;
 use crate::write::{Change, Write};
 
@@ -97,9 +98,13 @@ pub async fn store_transitions(
     for chunk in transitions.chunks(UPSERT_BATCH_SIZE) {
         upsert_alerts(write, chunk).await?;
     }
+    let mut opened_alerts = Vec::new();
     for AlertTransition { device_name, old, new } in transitions {
         match old {
-            None => record_opened_alert(write, device_name, new),
+            None => {
+                record_alert_change(write, device_name, new, Change::from_insert(new));
+                opened_alerts.push((new, *device_name));
+            }
             // The peak and the recovery period follow from readings, which are not audited.
             Some(old) if (old.state, old.direction) == (new.state, new.direction) => {}
             Some(old) => {
@@ -107,7 +112,7 @@ pub async fn store_transitions(
             }
         }
     }
-    Ok(())
+    notify_opened_alerts(write, &opened_alerts).await
 }
 
 async fn upsert_alerts(write: &Write, transitions: &[AlertTransition<'_>]) -> ApiResult<()> {
@@ -129,11 +134,6 @@ async fn upsert_alerts(write: &Write, transitions: &[AlertTransition<'_>]) -> Ap
         .exec_without_returning(&write.transaction)
         .await?;
     Ok(())
-}
-
-/// Runs exactly once per alert. `alert` is already closed when one batch held its whole excursion.
-fn record_opened_alert(write: &mut Write, device_name: &str, alert: &Alert) {
-    record_alert_change(write, device_name, alert, Change::from_insert(alert));
 }
 
 fn record_alert_change(write: &mut Write, device_name: &str, alert: &Alert, change: Change) {

@@ -14,6 +14,7 @@ use crate::entities::iot::device::{Entity as Devices, Model as Device};
 use crate::http::ApiResult;
 use crate::iot::DEVICE_READERS;
 use crate::live::{LiveEvent, RefreshTopic, Signal};
+use crate::notifications::notify_offline_devices;
 use crate::state::AppState;
 use crate::time::Timestamp;
 use crate::write::Write;
@@ -73,5 +74,6 @@ pub async fn report_offline_devices(state: AppState) -> ApiResult<()> {
     let statement = build_statement(&sql, [state.now().into()]);
     let offline_devices = Devices::find().from_raw_sql(statement).all(&write.transaction).await?;
     publish_status_changes(&mut write, offline_devices.iter().map(|device| device.company_id));
+    notify_offline_devices(&mut write, &offline_devices).await?;
     write.commit().await
 }

@@ -118,7 +118,7 @@ async fn create_stop_report(
         .all(&write.transaction)
         .await?;
     let report = write.insert(body.into_report(id, &trip, &stops, driver, state.now())?).await?;
-    emit_trip_event(&mut write, &trip, TripEvent::StopsReported).await?;
+    emit_trip_event(&mut write, &trip, TripEvent::StopsReported(&report)).await?;
     write.commit().await?;
     Ok(Created(report))
 }

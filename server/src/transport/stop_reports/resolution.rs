@@ -103,8 +103,7 @@ async fn store_completion(
     if trip.driver_id != old.driver_id {
         let driver = find_reference::<driver::Entity>(write, "driverId", trip.driver_id).await?;
         assign_driver(&mut trip, old.driver_id, &driver);
-        let membership_id = old.driver_membership_id;
-        emit_trip_event(write, &trip, TripEvent::Unassigned { membership_id }).await?;
+        emit_trip_event(write, &trip, TripEvent::Unassigned(old)).await?;
     }
     write.update(old, trip).await?;
     Ok(())

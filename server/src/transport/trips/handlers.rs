@@ -127,8 +127,7 @@ async fn store_plan(
 
     let trip = write.update(old, trip).await?;
     if is_reassigned {
-        let membership_id = old.driver_membership_id;
-        emit_trip_event(write, &trip, TripEvent::Unassigned { membership_id }).await?;
+        emit_trip_event(write, &trip, TripEvent::Unassigned(old)).await?;
         emit_trip_event(write, &trip, TripEvent::Assigned).await?;
     } else {
         emit_trip_event(write, &trip, TripEvent::Changed).await?;

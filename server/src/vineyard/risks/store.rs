@@ -10,10 +10,11 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::frost::{FrostNight, find_worst_night};
-use super::{Assessment, Risk, RiskKind, RiskLevel, describe_risk};
+use super::{Assessment, Risk, RiskKind, RiskLevel, RiskReason, describe_risk};
 use crate::database::build_statement;
 use crate::entities::vineyard::plot::Model as Plot;
 use crate::http::ApiResult;
+use crate::notifications::notify_frost;
 use crate::write::Write;
 
 const CLAIM_FROST_WARNING_SQL: &str = "
@@ -135,6 +136,8 @@ async fn claim_frost_warning(write: &Write, plot: &Plot, night: FrostNight) -> A
 
 /// Runs when a plot has frost nights that are new or have risen to high, with the worst of them.
 async fn raise_frost_warning(write: &mut Write, plot: &Plot, night: FrostNight) -> ApiResult<()> {
-    tracing::info!(company_id = %write.company_id, plot_id = %plot.id, ?night, "frost risk raised");
+    if let RiskReason::FrostForecast { date, t_min, .. } = night.reason {
+        notify_frost(write, plot, date, t_min).await?;
+    }
     Ok(())
 }

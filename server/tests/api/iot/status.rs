@@ -50,6 +50,7 @@ async fn offline_check_publishes_an_outage_once() {
     }
 
     assert_eq!(socket.receive_event().await, build_status_event());
+    assert_eq!(socket.receive_event().await["topic"], "inbox");
     company.admin.patch(&device.path, json!({"name": "Renamed"})).await.expect_status(200);
     assert_eq!(socket.receive_event().await["type"], "change");
 }
@@ -61,6 +62,7 @@ async fn first_violation_publishes_status_alert_and_reading() {
 
     device.send_moisture(45.0, Some(START)).await;
 
+    assert_eq!(socket.receive_event().await["topic"], "inbox");
     assert_eq!(socket.receive_event().await, build_status_event());
     assert_eq!(socket.receive_event().await["entity"], "alert");
     let event = socket.receive_event().await;

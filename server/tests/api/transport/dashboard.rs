@@ -66,3 +66,14 @@ async fn documents_that_expire_within_30_days_are_listed() {
 
     assert_eq!(list_summary_field(&company, "expiringDocuments", "label").await, ["Nuno", "DUE"]);
 }
+
+#[tokio::test]
+async fn stop_counts_cover_only_trips_in_progress() {
+    let (_app, company, driver) = TestDriver::set_up().await;
+    driver.plan_trip(json!({})).await;
+    driver.start_new_trip().await.set_stop_status(0, "delivered").await;
+
+    let summary = fetch_summary(&company).await;
+
+    assert_eq!([&summary["completedStopCount"], &summary["activeStopCount"]], [1, 2]);
+}

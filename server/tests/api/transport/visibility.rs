@@ -54,6 +54,7 @@ async fn driver_receives_no_event_about_another_drivers_trip() {
     other_trip.send_abort().await.expect_status(200);
     let own_trip = driver.plan_trip(json!({})).await;
 
+    assert_eq!(socket.receive_event().await["topic"], "inbox");
     assert_eq!(socket.receive_event().await, build_trip_event(&own_trip, "create"));
 }
 
