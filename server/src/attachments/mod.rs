@@ -16,7 +16,7 @@ use crate::write::Audited;
 
 /// Matches the rows of `attachments` that their target lists. It excludes the proofs of a former
 /// driver until a manager applies that driver's stop report.
-const IS_LISTED_SQL: &str = "NOT attachments.deleted AND (NOT requires_report OR EXISTS (
+pub const IS_LISTED_SQL: &str = "NOT attachments.deleted AND (NOT requires_report OR EXISTS (
     SELECT FROM stop_reports
     WHERE stop_reports.trip_id = attachments.trip_id
       AND stop_reports.membership_id = attachments.membership_id
