@@ -4,9 +4,9 @@ use std::sync::LazyLock;
 
 use axum::extract::State;
 use axum::http::StatusCode;
-use sea_orm::sea_query::{self, Expr, OnConflict};
+use sea_orm::sea_query::Expr;
 use sea_orm::{
-    ColumnTrait, ConnectionTrait, QueryFilter, QueryOrder, QuerySelect, QueryTrait, Select,
+    ColumnTrait, Condition, ConnectionTrait, QueryOrder, QuerySelect, QueryTrait, Select, Statement,
 };
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -17,13 +17,15 @@ use validator::Validate;
 use super::find_target;
 use super::threads::select_visible_threads;
 use crate::access::{Access, Member, can};
+use crate::database::build_statement;
 use crate::entities::messaging::comment::CommentTargetType;
 use crate::entities::messaging::thread::{Column, Entity as Threads};
-use crate::http::{ApiError, ApiResult, ApiRouter, ValidJson};
+use crate::http::{ApiResult, ApiRouter, ValidJson};
 use crate::notifications::{MAX_UNREAD_COUNT, build_inbox_signal};
 use crate::state::AppState;
 
-/// The total covers this many of the newest threads, so that its cost does not grow with history.
+/// The total and the unread filter cover this many of the newest threads, so that their cost does
+/// not grow with history.
 const MAX_COUNTED_THREADS: u64 = 200;
 
 const READ_SEQ_SQL: &str = "coalesce((
@@ -31,34 +33,54 @@ const READ_SEQ_SQL: &str = "coalesce((
     WHERE read_markers.membership_id = $1 AND read_markers.thread_id = threads.id), 0)";
 
 /// Counts the unread comments of a row of `threads` for the membership `$1`. The member's own
-/// comments, and those from before their invitation, count as read.
+/// comments, and those from before their invitation or their read-all marker, count as read.
 pub static UNREAD_COUNT_SQL: LazyLock<String> = LazyLock::new(|| {
     format!(
         "(SELECT count(*) FROM (
               SELECT FROM comments
               WHERE comments.thread_id = threads.id AND seq > {READ_SEQ_SQL}
                 AND NOT comments.deleted AND comments.membership_id <> $1
-                AND comments.created_at >= (SELECT created_at FROM memberships WHERE id = $1)
+                AND comments.created_at >= (
+                    SELECT greatest(created_at, read_at) FROM memberships
+                    LEFT JOIN read_all_markers ON membership_id = id WHERE id = $1)
               LIMIT {MAX_UNREAD_COUNT}
           ) AS unread)"
     )
 });
 
+const MARK_THREAD_SQL: &str = "
+    INSERT INTO read_markers (membership_id, thread_id, read_seq)
+    SELECT $1, id, least(last_seq, $5) FROM threads
+    WHERE company_id = $2 AND target_type = $3 AND target_id = $4
+    ON CONFLICT (membership_id, thread_id) DO UPDATE SET read_seq = excluded.read_seq
+    WHERE excluded.read_seq > read_markers.read_seq";
+
+const MARK_ALL_SQL: &str = "
+    INSERT INTO read_all_markers (membership_id, read_at) VALUES ($1, $2)
+    ON CONFLICT (membership_id) DO UPDATE SET read_at = excluded.read_at
+    WHERE excluded.read_at > read_all_markers.read_at";
+
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(mark_thread_read)).routes(routes!(mark_all_threads_read))
 }
 
-pub fn build_unread_condition(member: &Member) -> Expr {
-    Expr::cust_with_values(format!("{} > 0", *UNREAD_COUNT_SQL), [member.membership_id])
+fn select_counted_threads(member: &Member) -> Select<Threads> {
+    select_visible_threads(member).order_by_desc(Column::LastCommentAt).limit(MAX_COUNTED_THREADS)
+}
+
+pub fn build_unread_condition(member: &Member) -> Condition {
+    let counted_ids = select_counted_threads(member).select_only().column(Column::Id);
+    let has_unread = format!("{} > 0", *UNREAD_COUNT_SQL);
+    Condition::all()
+        .add(Column::Id.in_subquery(counted_ids.into_query()))
+        .add(Expr::cust_with_values(has_unread, [member.membership_id]))
 }
 
 /// Returns at most `MAX_UNREAD_COUNT`.
 pub async fn count_unread_comments(state: &AppState, member: &Member) -> ApiResult<i64> {
-    let counts: Vec<i64> = select_visible_threads(member)
+    let counts: Vec<i64> = select_counted_threads(member)
         .select_only()
         .expr(Expr::cust_with_values(UNREAD_COUNT_SQL.as_str(), [member.membership_id]))
-        .order_by_desc(Column::LastCommentAt)
-        .limit(MAX_COUNTED_THREADS)
         .into_tuple()
         .all(&state.database)
         .await?;
@@ -82,10 +104,14 @@ async fn mark_thread_read(
     ValidJson(marker): ValidJson<ReadMarker>,
 ) -> ApiResult<StatusCode> {
     find_target(&state.database, &access, marker.target_type, marker.target_id).await?;
-    let threads = select_visible_threads(&access)
-        .filter(Column::TargetType.eq(marker.target_type))
-        .filter(Column::TargetId.eq(marker.target_id));
-    store_markers(&state, &access, threads, marker.seq).await?;
+    let values = [
+        access.membership_id.into(),
+        access.company_id.into(),
+        marker.target_type.into(),
+        marker.target_id.into(),
+        marker.seq.into(),
+    ];
+    store_marker(&state, &access, build_statement(MARK_THREAD_SQL, values)).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -94,37 +120,13 @@ async fn mark_all_threads_read(
     State(state): State<AppState>,
     access: Access<can::UseMessages>,
 ) -> ApiResult<StatusCode> {
-    store_markers(&state, &access, select_visible_threads(&access), None).await?;
+    let values = [access.membership_id.into(), state.now().into()];
+    store_marker(&state, &access, build_statement(MARK_ALL_SQL, values)).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
-/// Moves the member's marker in each of `threads` to `seq`, or to the end for `None`.
-async fn store_markers(
-    state: &AppState,
-    member: &Member,
-    threads: Select<Threads>,
-    seq: Option<i32>,
-) -> ApiResult<()> {
-    let is_behind = format!("last_seq > {READ_SEQ_SQL}");
-    let markers = threads
-        .filter(Expr::cust_with_values(is_behind, [member.membership_id]))
-        .select_only()
-        .expr(Expr::val(member.membership_id))
-        .column(Column::Id)
-        .expr(Expr::cust_with_values("least(last_seq, $1)", [seq]))
-        .order_by_asc(Column::Id);
-    let mut advance = OnConflict::columns(["membership_id", "thread_id"]);
-    advance
-        .update_column("read_seq")
-        .action_and_where(Expr::cust("excluded.read_seq > read_markers.read_seq"));
-    let mut upsert = sea_query::Query::insert();
-    upsert
-        .into_table("read_markers")
-        .columns(["membership_id", "thread_id", "read_seq"])
-        .on_conflict(advance)
-        .select_from(markers.into_query())
-        .map_err(ApiError::internal)?;
-    if state.database.execute(&upsert).await?.rows_affected() > 0 {
+async fn store_marker(state: &AppState, member: &Member, upsert: Statement) -> ApiResult<()> {
+    if state.database.execute_raw(upsert).await?.rows_affected() > 0 {
         state.live.publish(member.company_id, build_inbox_signal(member.membership_id));
     }
     Ok(())

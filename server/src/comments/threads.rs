@@ -113,7 +113,7 @@ struct Thread {
 struct ThreadFilter {
     target_type: Option<CommentTargetType>,
     target_id: Option<Uuid>,
-    /// `true` keeps only the threads with unread comments.
+    /// `true` keeps those of the 200 newest threads that have unread comments.
     #[serde(default)]
     unread: bool,
 }

@@ -14,6 +14,7 @@ use utoipa_axum::routes;
 use self::attention::iot::{list_alerts, list_offline_devices};
 use self::attention::tasks::list_overdue_tasks;
 use self::attention::transport::{list_expiring_documents, list_failed_stops, list_stop_reports};
+use self::attention::vineyard::list_risks;
 use self::attention::{AttentionItem, rank_items};
 use self::first_steps::{FirstStep, list_first_steps};
 use self::unread::{UnreadCounts, load_unread_counts};
@@ -110,6 +111,7 @@ async fn get_dashboard(
         alerts,
         summaries.transport.as_ref().map(list_failed_stops),
         stop_reports,
+        summaries.vineyard.as_ref().map(list_risks),
         offline_devices,
         overdue_tasks,
         summaries.transport.as_ref().map(|summary| list_expiring_documents(summary, today)),

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::{Recipient, build_inbox_signal, load_recipients};
 use crate::entities::messaging::notification::{
-    Column, Entity as Notifications, Model as Notification, NotificationContent,
+    Column, Entity as Notifications, Model as Notification, NotificationContent, NotificationKind,
     NotificationTargetType,
 };
 use crate::entities::messaging::thread::TargetModule;
@@ -37,7 +37,8 @@ pub struct EventTarget {
     pub module: TargetModule,
 }
 
-/// Notifies the subscribed members other than the author of `write`, which may span companies.
+/// Notifies the subscribed members other than the one who caused an event.
+/// `write` may span companies.
 pub async fn dispatch_events(write: &mut Write, events: Vec<Event>) -> ApiResult<()> {
     if events.is_empty() {
         return Ok(());
@@ -73,9 +74,11 @@ fn build_notification(write: &Write, event: &Event, recipient: &Recipient) -> Op
     let member = &recipient.member;
     let kind = event.content.get_kind();
     let channels = recipient.get_channels(kind);
+    // A member's write, such as a new growth stage, can reveal a frost risk but does not cause it.
+    let is_own_action = write.user_id == Some(member.user.id) && kind != NotificationKind::Frost;
     let is_notified = member.company_id == event.company_id
         && event.addressee_id.is_none_or(|id| id == member.membership_id)
-        && write.user_id != Some(member.user.id)
+        && !is_own_action
         && member.has_permission(kind.get_permission())
         && (channels.inbox || channels.email);
     let target_id = event.target.map(|target| target.id);

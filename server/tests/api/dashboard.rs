@@ -8,6 +8,7 @@ use crate::support::{Client, TestApp};
 use crate::tasks::create_task;
 use crate::transport::{TestDriver, create_vehicle};
 use crate::vineyard::create_plot;
+use crate::vineyard::provider::{Day, WeatherApp};
 
 /// Returns the value at the JSON `pointer` of each item under "Needs attention".
 async fn list_attention(client: &Client, pointer: &str) -> Vec<Value> {
@@ -157,4 +158,17 @@ async fn dashboard_includes_the_unread_counts() {
     let dashboard = company.admin.get("/dashboard").await.expect_status(200);
 
     assert_eq!(dashboard["unread"], json!({"notificationCount": 1, "commentCount": 2}));
+}
+
+#[tokio::test]
+async fn high_frost_risk_is_critical() {
+    let weather = WeatherApp::start_at("2026-04-20T12:00:00Z").await;
+    weather.set_days("2026-01-01", "2026-05-31", Day::new(24.0, 12.0));
+    weather.set_day("2026-04-22", Day::new(9.0, -2.5));
+    let plot = weather.create_plot(json!({"variety": "Touriga Nacional"})).await;
+
+    weather.read_plot(&plot, "/advice").await;
+
+    assert_eq!(list_attention(&weather.admin, "/severity").await, ["critical"]);
+    assert_eq!(list_attention(&weather.admin, "/subject/values/risk/kind").await, ["frost"]);
 }

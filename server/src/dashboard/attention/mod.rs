@@ -4,12 +4,14 @@
 pub mod iot;
 pub mod tasks;
 pub mod transport;
+pub mod vineyard;
 
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::entities::audit_entry::EntityKind;
+use crate::vineyard::risks::RiskGroup;
 
 /// Keeps a flood from one source from hiding the others.
 const MAX_ITEMS_PER_SOURCE: usize = 5;
@@ -33,6 +35,7 @@ pub enum AttentionSubject {
     StopReport(transport::StopReportAttention),
     ExpiringDocument(transport::DocumentAttention),
     OverdueTask(tasks::OverdueTaskAttention),
+    Risk(RiskGroup),
 }
 
 #[derive(Serialize, ToSchema)]
