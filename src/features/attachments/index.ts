@@ -1,6 +1,13 @@
 import type { FeatureManifest } from '@/core/features';
 
-export const attachmentsFeature: FeatureManifest = {
-  translations: { en: {}, es: {} },
-  screens: [],
-};
+import { translations } from './locales';
+
+export { usePhotoPicker } from './hooks/use-photo-picker';
+
+declare module '@/core/features/registry' {
+  interface Translations {
+    attachments: typeof translations.en;
+  }
+}
+
+export const attachmentsFeature: FeatureManifest = { translations, screens: [] };
