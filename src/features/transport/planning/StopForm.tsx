@@ -1,0 +1,167 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import {
+  DateField,
+  FormScreen,
+  Inline,
+  MoreDetails,
+  NumberField,
+  SegmentedControl,
+  SelectField,
+  Stack,
+  TextField,
+} from '@/components';
+import { type NewTripStop, StopKind } from '@/core/api';
+import { getFormatter } from '@/core/format';
+import { useAppForm } from '@/core/forms';
+import { useTranslate } from '@/core/i18n';
+import { useRecord, useValueQuery } from '@/core/queries';
+import { CustomerField, customerQuery } from '@/features/customers';
+import { usePlotOptions, usePlots } from '@/features/vineyard';
+import type { Coordinate } from '@/platform';
+import { usePermission } from '@/store';
+
+import { PinMap } from './PinMap';
+import { type StopInput, stopSchema, type StopValues } from './planning.schema';
+import { StopSources } from './StopSources';
+import { formatCoordinate, parseCoordinate } from '../geo/coordinate-text';
+import { stopSuggestionsQuery } from '../trips/trips.queries';
+
+type StopFields = Omit<StopValues, 'coordinate'> & Coordinate;
+
+function toStopInput(stop: NewTripStop | undefined): StopInput {
+  return {
+    kind: stop?.kind ?? 'delivery',
+    address: stop?.address ?? '',
+    coordinate: stop ? formatCoordinate(stop) : '',
+    customerId: stop?.customerId ?? null,
+    plotId: stop?.plotId ?? null,
+    loadKg: getFormatter().formatNumberInput(stop?.loadKg),
+    windowStartTime: stop?.windowStartTime ?? null,
+    windowEndTime: stop?.windowEndTime ?? null,
+    note: stop?.note ?? '',
+  };
+}
+
+/** Returns where the company operates: the trip's stops, or else earlier stops, or else its plots. */
+function useSurroundings(tripStops: Coordinate[]): Coordinate[] {
+  const earlierStops = useValueQuery(stopSuggestionsQuery, '').data ?? [];
+  const plots = [...usePlots().values()];
+  return [tripStops, earlierStops].find((coordinates) => coordinates.length > 0) ?? plots;
+}
+
+interface StopFormProps {
+  stop?: NewTripStop;
+  tripStops: Coordinate[];
+  onSubmit(fields: StopFields, changes: Partial<StopFields>): Promise<unknown>;
+}
+
+export function StopForm({ stop, tripStops, onSubmit }: StopFormProps) {
+  const t = useTranslate();
+  const hasCustomers = usePermission('manage_customers');
+  const plotOptions = usePlotOptions();
+  const surroundings = useSurroundings(tripStops);
+  const form = useAppForm({
+    schema: stopSchema,
+    defaultValues: toStopInput(stop),
+    onSubmit: ({ coordinate, ...values }, { coordinate: changedCoordinate, ...changes }) =>
+      onSubmit({ ...values, ...coordinate }, { ...changes, ...changedCoordinate }),
+  });
+  const { control } = form;
+  const values = useWatch({ control });
+  const setField = (name: keyof StopInput, value: StopInput[keyof StopInput]) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const fillForm = (source: NewTripStop) =>
+    Object.entries(toStopInput(source)).forEach(([name, value]) =>
+      setField(name as keyof StopInput, value),
+    );
+
+  const customerAddress = useRecord(customerQuery, values.customerId).data?.address;
+  const prefillAddress = useEffectEvent(() => {
+    if (customerAddress && !form.getValues('address')) {
+      setField('address', customerAddress);
+    }
+  });
+  useEffect(() => prefillAddress(), [customerAddress]);
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(stop ? 'stops.editStop' : 'stops.newStop')}
+      submitLabel={t('stops.saveStop')}
+    >
+      <SegmentedControl
+        options={Object.values(StopKind).map((value) => ({
+          value,
+          label: t(`values.stop.kind.${value}`),
+        }))}
+        value={values.kind ?? null}
+        onChange={(kind) => setField('kind', kind)}
+      />
+      {!stop && <StopSources onSelect={fillForm} />}
+      {hasCustomers && (
+        <CustomerField
+          control={control}
+          name="customerId"
+          label={t('fields.stop.customerId')}
+          noneLabel={t('stops.tripCustomer')}
+        />
+      )}
+      <TextField
+        control={control}
+        name="address"
+        label={t('fields.stop.address')}
+        autoCapitalize="words"
+      />
+      <PinMap
+        pin={parseCoordinate(values.coordinate ?? '')}
+        surroundings={surroundings}
+        onChange={(pin) => setField('coordinate', formatCoordinate(pin))}
+      />
+      <TextField
+        control={control}
+        name="coordinate"
+        label={t('stops.coordinates')}
+        hint={t('stops.coordinatesHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <NumberField
+        control={control}
+        name="loadKg"
+        label={t('fields.stop.loadKg')}
+        suffix={t('units.stop.loadKg')}
+      />
+      <MoreDetails
+        isExpanded={Boolean(
+          values.windowStartTime || values.windowEndTime || values.note || values.plotId,
+        )}
+      >
+        <Inline align="flex-start">
+          {(['windowStartTime', 'windowEndTime'] as const).map((name) => (
+            <Stack key={name} fills>
+              <DateField
+                isOptional
+                mode="time"
+                control={control}
+                name={name}
+                label={t(`fields.stop.${name}`)}
+              />
+            </Stack>
+          ))}
+        </Inline>
+        {plotOptions.length > 0 && (
+          <SelectField
+            control={control}
+            name="plotId"
+            label={t('fields.stop.plotId')}
+            options={plotOptions}
+            noneLabel={t('stops.noPlot')}
+          />
+        )}
+        <TextField multiline control={control} name="note" label={t('fields.stop.note')} />
+      </MoreDetails>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { Screen } from '@/components';
+import { joinDetails } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
+import { useCollection } from '@/core/queries';
+
+import { CURRENT_FLEET, driversQuery, vehiclesQuery } from '../fleet/fleet.api';
+import { AddToFleetButton, type FleetKind, FleetLists } from '../fleet/FleetLists';
+
+export function FleetScreen() {
+  const t = useTranslate();
+  const [kind, setKind] = useState<FleetKind>('vehicle');
+  const vehicles = useCollection(vehiclesQuery, CURRENT_FLEET).data;
+  const drivers = useCollection(driversQuery, CURRENT_FLEET).data;
+  return (
+    <Screen
+      title={t('trips.views.fleet')}
+      subtitle={joinDetails(
+        vehicles && t('fleet.vehicle.count', { count: vehicles.length }),
+        drivers && t('fleet.driver.count', { count: drivers.length }),
+      )}
+      actions={<AddToFleetButton kind={kind} />}
+    >
+      <FleetLists kind={kind} onKindChange={setKind} />
+    </Screen>
+  );
+}
