@@ -40,8 +40,9 @@ export async function startRuntime(
     monitorAccessChanges(),
     monitorConnectivity(),
     await new Synchronizer().start(),
-    writeSender.start(),
     ...features.map((feature) => feature.start?.(platform)),
+    // Last, because a stored write may need a platform service that its feature receives above.
+    writeSender.start(),
   ];
   return () => stopFunctions.forEach((stop) => stop?.());
 }

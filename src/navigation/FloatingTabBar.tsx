@@ -44,11 +44,14 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                       style={styles.tab}
                     >
                       {menu && (
-                        <Icon
-                          name={isActive ? getFilledIcon(menu.icon) : menu.icon}
-                          size={24}
-                          color={color}
-                        />
+                        <View>
+                          <Icon
+                            name={isActive ? getFilledIcon(menu.icon) : menu.icon}
+                            size={24}
+                            color={color}
+                          />
+                          {tab.Badge && <tab.Badge />}
+                        </View>
                       )}
                       <Text
                         variant="label"

@@ -1,5 +1,6 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import {
   DRAWER_ROUTE,
@@ -7,9 +8,19 @@ import {
   type ScreenDefinition,
   TABS_ROUTE,
 } from '@/core/features';
+import { selectCompany, useCompanyStore } from '@/store';
 
 function mapPaths(screens: ScreenDefinition[]): Record<string, string> {
   return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+}
+
+/** Selects the company that the `companyId` parameter of `url` names, if the user is a member. */
+function selectLinkedCompany(url: string): void {
+  const companyId = new URLSearchParams(url.split('?')[1]).get('companyId');
+  const company = useCompanyStore.getState().companies?.find(({ id }) => id === companyId);
+  if (company) {
+    selectCompany(company.id);
+  }
 }
 
 /** Puts the drawer beneath a linked screen, so that Back works after a cold start. */
@@ -18,6 +29,21 @@ export function buildLinkingOptions(features: FeatureManifest[]): LinkingOptions
   const tabPaths = { screens: mapPaths(screens.filter((screen) => screen.tab)) };
   return {
     prefixes: ['headland://', createURL('/')],
+    async getInitialURL() {
+      const url = await Linking.getInitialURL();
+      if (url) {
+        selectLinkedCompany(url);
+      }
+      return url;
+    },
+    subscribe(openUrl) {
+      const subscription = Linking.addEventListener('url', ({ url }) => {
+        selectLinkedCompany(url);
+        // A company switch resets the stack on the next render, so navigation must follow it.
+        setTimeout(() => openUrl(url));
+      });
+      return () => subscription.remove();
+    },
     config: {
       initialRouteName: DRAWER_ROUTE,
       screens: {

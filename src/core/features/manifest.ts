@@ -44,9 +44,9 @@ export interface ScreenDefinition {
   menu?: MenuEntry;
   /**
    * Makes this a top-level screen, shown with the tab bar. The four permitted screens with the
-   * lowest `rank` get a tab, arranged by `order`.
+   * lowest `rank` get a tab, arranged by `order`. `Badge` positions itself over the tab's icon.
    */
-  tab?: { labelKey: TranslationKey; rank: number; order: number };
+  tab?: { labelKey: TranslationKey; rank: number; order: number; Badge?: ComponentType };
 }
 
 /** A component that one feature contributes to another feature's screen. */
