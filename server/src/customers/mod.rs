@@ -6,13 +6,14 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use sea_orm::sea_query::Expr;
-use sea_orm::{ConnectionTrait, Order, QueryFilter};
+use sea_orm::{ConnectionTrait, Order, QueryFilter, Select};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use self::requests::{CustomerChanges, NewCustomer};
+use self::requests::CustomerChanges;
+pub use self::requests::NewCustomer;
 use crate::access::{Access, Member, Permission, can};
 use crate::database::build_statement;
 use crate::entities::audit_entry::EntityKind;
@@ -61,10 +62,17 @@ const BY_NAME: SortKey<Customers, String> = SortKey {
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-struct CustomerFilter {
+pub struct CustomerFilter {
     /// `true` lists the deleted customers instead of the current ones.
     #[serde(default)]
     deleted: bool,
+}
+
+impl CustomerFilter {
+    pub fn build_select(self, company_id: Uuid) -> Select<Customers> {
+        let condition = if self.deleted { "deleted" } else { "NOT deleted" };
+        select_in_company(company_id).filter(Expr::cust(condition))
+    }
 }
 
 /// Lists customers by name. `search` covers name, tax id, e-mail, phone and address.
@@ -76,11 +84,7 @@ async fn list_customers(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<CustomerFilter>,
 ) -> ApiResult<Json<Paginated<Customer>>> {
-    let select = select_in_company(access.company_id).filter(Expr::cust(if filter.deleted {
-        "deleted"
-    } else {
-        "NOT deleted"
-    }));
+    let select = filter.build_select(access.company_id);
     search.paginate(&state.database, select, BY_NAME, &list).await.map(Json)
 }
 

@@ -1,0 +1,5 @@
+_version: 2
+
+import.plot_name:
+  en: Plot %{number}
+  es: Parcela %{number}

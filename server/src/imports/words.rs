@@ -1,0 +1,25 @@
+//! Comparison of typed text without regard to case, accents and punctuation.
+
+use unicode_normalization::UnicodeNormalization;
+
+/// Splits `text` into lower-case words without accents: `Área (m²)` is `area` and `m2`.
+pub fn split_words(text: &str) -> Vec<String> {
+    let is_accent = |character: &char| ('\u{300}'..='\u{36f}').contains(character);
+    let folded: String = text
+        .nfkd()
+        .filter(|character| !is_accent(character))
+        .flat_map(char::to_lowercase)
+        .collect();
+    let words = folded.split(|character: char| !character.is_alphanumeric());
+    words.filter(|word| !word.is_empty()).map(str::to_owned).collect()
+}
+
+/// Keeps only letters and digits: `Tax ID`, `tax_id` and `taxId` are all `taxid`.
+pub fn fold_text(text: &str) -> String {
+    split_words(text).concat()
+}
+
+/// Returns whether the whitespace-separated `word_list` has `word`.
+pub fn contains_word(word_list: &str, word: &str) -> bool {
+    word_list.split_ascii_whitespace().any(|candidate| candidate == word)
+}
