@@ -99,7 +99,9 @@ pub fn match_columns(table: &Table, fields: FieldHeaders) -> Mapping {
         let candidates = table.headers.iter().enumerate().filter_map(|(index, header)| {
             let rank = rank_header(header, field, known_headers)?;
             let is_empty = table.iter_filled_cells(index).next().is_none();
-            (!is_superseded_by_shapes(table, field, header)).then_some((is_empty, rank, index))
+            let is_excluded = is_superseded_by_shapes(table, field, header)
+                || is_registry_number(table, field, index);
+            (!is_excluded).then_some((is_empty, rank, index))
         });
         if let Some((_, _, index)) = candidates.min() {
             mapping[index] = Some(field);
@@ -124,6 +126,13 @@ fn is_superseded_by_shapes(table: &Table, field: ImportField, header: &str) -> b
         ImportField::AreaHa | ImportField::Lat | ImportField::Lon | ImportField::Geometry
     );
     is_spatial && header != field.get_name() && table.rows.iter().any(has_outline)
+}
+
+/// A cadastre numbers parcels within each district, so those numbers repeat and make no names.
+fn is_registry_number(table: &Table, field: ImportField, column_index: usize) -> bool {
+    field == ImportField::Name
+        && table.source == TableSource::BoundaryFile
+        && table.iter_filled_cells(column_index).all(|cell| matches!(cell, Cell::Number(_)))
 }
 
 /// Parses the `columns` option. Only a text field may have several columns.

@@ -2,10 +2,11 @@
 //!
 //! `formats` reads any file into a `Table`, `columns` assigns its columns to fields, `values`
 //! turns each row into the JSON body of a create request, and `resources` validates that body
-//! with the request type of the API and finds duplicates. `pipeline` runs these steps. The server
+//! with the request type of the API and finds duplicates. `draft` runs these steps. The server
 //! keeps nothing between a preview and its import: the client sends the file again.
 
 mod columns;
+mod datums;
 mod draft;
 mod fields;
 mod formats;

@@ -50,6 +50,15 @@ async fn outline_is_measured_despite_an_area_attribute() {
 }
 
 #[tokio::test]
+async fn small_parcel_keeps_fractions_of_a_square_metre() {
+    let feature = build_feature(build_square(1.0, 0.0, 0.0001), json!({}));
+
+    let result = preview_file("plots", feature.to_string()).await;
+
+    assert_eq!(get_values(&result, "areaHa"), json!([0.012309]));
+}
+
+#[tokio::test]
 async fn point_with_an_area_is_a_pinned_plot() {
     let geometry = json!({"type": "Point", "coordinates": [-7.55, 41.16]});
     let feature = json!({"type": "Feature", "properties": {"Area (ha)": 2}, "geometry": geometry});
