@@ -19,7 +19,7 @@ use crate::entities::messaging::attachment::{
 use crate::http::{ApiError, ApiResult, ApiRouter, Created, Path};
 use crate::records::{lock_record, select_in_company};
 use crate::state::AppState;
-use crate::uploads::{ImageSizes, ImageUpload, process_image, store_image};
+use crate::uploads::{FileUpload, ImageSizes, process_image, store_image};
 use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
 
 const IMAGE_SIZES: ImageSizes = ImageSizes { full_edge: 2048, thumbnail_edge: 480 };
@@ -61,7 +61,7 @@ struct AttachmentForm {
 async fn upload_attachment(
     State(state): State<AppState>,
     access: Access<can::UseMessages>,
-    upload: ImageUpload<NewAttachment>,
+    upload: FileUpload<NewAttachment>,
 ) -> ApiResult<Created<Attachment>> {
     let NewAttachment { id, target_type, target_id, kind } = upload.fields;
     let target = find_target(&state.database, &access, target_type, target_id).await?;

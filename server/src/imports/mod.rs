@@ -36,7 +36,7 @@ use self::result::ImportResult;
 use crate::access::{Access, can};
 use crate::http::{ApiResult, ApiRouter, Path, Query};
 use crate::state::AppState;
-use crate::uploads::{BinaryFile, ImageUpload};
+use crate::uploads::{BinaryFile, FileUpload};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(import_file))
@@ -78,7 +78,7 @@ async fn import_file(
     access: Access<can::WriteCompany>,
     Path(resource): Path<ImportResource>,
     Query(options): Query<ImportOptions>,
-    ImageUpload { metadata, content, .. }: ImageUpload<NoFields>,
+    FileUpload { metadata, content, .. }: FileUpload<NoFields>,
 ) -> ApiResult<Json<ImportResult>> {
     let request = ImportRequest { state, member: access.clone(), options, content };
     let result = match resource {

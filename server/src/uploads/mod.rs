@@ -1,6 +1,6 @@
 //! Validation, processing and storage of uploaded images.
 //!
-//! A handler extracts an `ImageUpload`, calls `process_image`, inserts its own row with the
+//! A handler extracts a `FileUpload`, calls `process_image`, inserts its own row with the
 //! image's `storage_key`, calls `store_image` and then commits. In that order, a storage failure
 //! rolls the row back. Access control belongs to the caller.
 
@@ -10,6 +10,8 @@ mod revalidation;
 mod storage;
 
 pub use processing::{ImageSizes, process_image};
-pub use request::{BinaryFile, ImageQuery, ImageUpload};
+pub use request::{BinaryFile, FileUpload, ImageQuery};
 pub use revalidation::{CacheScope, Revalidation};
-pub use storage::{ImageVariant, delete_image, read_data_url, serve_image, store_image};
+pub use storage::{
+    ImageVariant, delete_image, get_image_path, read_data_url, serve_image, store_image,
+};

@@ -40,7 +40,7 @@ impl ImageQuery {
 }
 
 /// A multipart request with one `file` part. Its other parts are the string fields of `T`.
-pub struct ImageUpload<T> {
+pub struct FileUpload<T> {
     /// Its request hash covers the content and the fields, and not the multipart boundary.
     pub metadata: WriteMetadata,
     pub fields: T,
@@ -49,7 +49,7 @@ pub struct ImageUpload<T> {
     pub content: Bytes,
 }
 
-impl<T: DeserializeOwned + Validate> FromRequest<AppState> for ImageUpload<T> {
+impl<T: DeserializeOwned + Validate> FromRequest<AppState> for FileUpload<T> {
     type Rejection = ApiError;
 
     async fn from_request(mut request: Request, state: &AppState) -> ApiResult<Self> {

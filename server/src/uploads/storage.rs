@@ -39,7 +39,7 @@ fn get_directory(config: &Config, storage_key: &str) -> PathBuf {
     config.upload_directory.join(&storage_key[..2])
 }
 
-fn get_path(config: &Config, storage_key: &str, variant: ImageVariant) -> PathBuf {
+pub fn get_image_path(config: &Config, storage_key: &str, variant: ImageVariant) -> PathBuf {
     get_directory(config, storage_key).join(variant.get_file_name(storage_key))
 }
 
@@ -62,7 +62,8 @@ async fn write_variants(config: &Config, image: &ProcessedImage) -> io::Result<(
     for (variant, bytes) in
         [(ImageVariant::Full, &image.full), (ImageVariant::Thumbnail, &image.thumbnail)]
     {
-        let mut file = File::create_new(get_path(config, &image.storage_key, variant)).await?;
+        let mut file =
+            File::create_new(get_image_path(config, &image.storage_key, variant)).await?;
         file.write_all(bytes).await?;
         // tokio reports the failure of its last buffered write from `flush`, not from `sync_all`.
         file.flush().await?;
@@ -76,7 +77,7 @@ async fn write_variants(config: &Config, image: &ProcessedImage) -> io::Result<(
 /// Removes both variants. A failure is only logged, since an unreferenced file is never served.
 pub async fn delete_image(config: &Config, storage_key: &str) {
     for variant in [ImageVariant::Full, ImageVariant::Thumbnail] {
-        if let Err(error) = fs::remove_file(get_path(config, storage_key, variant)).await
+        if let Err(error) = fs::remove_file(get_image_path(config, storage_key, variant)).await
             && error.kind() != ErrorKind::NotFound
         {
             tracing::warn!(%error, storage_key, "cannot delete a file in UPLOAD_DIRECTORY");
@@ -96,7 +97,7 @@ pub async fn serve_image(
     if let Some(not_modified) = revalidation.check_request(request_headers) {
         return Ok(not_modified);
     }
-    let file = File::open(get_path(config, storage_key, variant))
+    let file = File::open(get_image_path(config, storage_key, variant))
         .await
         .map_err(|error| map_read_error(error, storage_key))?;
     let byte_count = file.metadata().await.map_err(map_storage_error)?.len();
@@ -113,7 +114,7 @@ pub async fn read_data_url(
     storage_key: &str,
     variant: ImageVariant,
 ) -> ApiResult<String> {
-    let bytes = fs::read(get_path(config, storage_key, variant))
+    let bytes = fs::read(get_image_path(config, storage_key, variant))
         .await
         .map_err(|error| map_read_error(error, storage_key))?;
     Ok(format!("data:{};base64,{}", get_content_type(storage_key), STANDARD.encode(bytes)))

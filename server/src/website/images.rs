@@ -26,7 +26,7 @@ use crate::records::{find_record, lock_record, select_in_company};
 use crate::state::AppState;
 use crate::time::Timestamp;
 use crate::uploads::{
-    BinaryFile, CacheScope, ImageQuery, ImageSizes, ImageUpload, process_image, serve_image,
+    BinaryFile, CacheScope, FileUpload, ImageQuery, ImageSizes, process_image, serve_image,
     store_image,
 };
 use crate::write::{Audited, Begun, Write, WriteMetadata};
@@ -121,7 +121,7 @@ async fn list_site_images(
 async fn upload_site_image(
     State(state): State<AppState>,
     access: Access<can::ManageWebsite>,
-    upload: ImageUpload<NewSiteImage>,
+    upload: FileUpload<NewSiteImage>,
 ) -> ApiResult<Created<SiteImage>> {
     let processed = process_image(upload.content, IMAGE_SIZES).await?;
     let id = upload.fields.id.unwrap_or_else(Uuid::now_v7);
