@@ -53,7 +53,7 @@ export function CanvasMap({
   );
   const [region, setRegion] = useState(initialRegion);
   const projection = useMemo(() => new Projection(region, width, height), [region, width, height]);
-  useImperativeHandle(ref, () => ({ showRegion: setRegion }));
+  useImperativeHandle(ref, () => ({ showRegion: setRegion }), []);
 
   const reportRegion = useEffectEvent(() => onRegionChange?.(projection.moveRegion(NO_OFFSET, 1)));
   useEffect(() => {

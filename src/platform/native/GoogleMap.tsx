@@ -51,9 +51,11 @@ export function GoogleMap({
   onRegionChange,
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
-  useImperativeHandle(ref, () => ({
-    showRegion: (region) => mapRef.current?.animateToRegion(toNativeRegion(region)),
-  }));
+  useImperativeHandle(
+    ref,
+    () => ({ showRegion: (region) => mapRef.current?.animateToRegion(toNativeRegion(region)) }),
+    [],
+  );
 
   return (
     <MapView
