@@ -1,3 +1,40 @@
 import type { FeatureManifest } from '@/core/features';
 
-export const agronomyFeature: FeatureManifest = { translations: { en: {}, es: {} }, screens: [] };
+import type { AdviceTopic } from './advice-topics';
+import { AdviceSummary } from './components/AdviceSummary';
+import { HarvestLine } from './components/HarvestLine';
+import { RiskBadge, RiskFilter } from './components/RiskIndicators';
+import { translations } from './locales';
+import { PlotAdviceScreen } from './screens/PlotAdviceScreen';
+import { PlotForecastScreen } from './screens/PlotForecastScreen';
+
+declare module '@/core/features/registry' {
+  interface Translations {
+    agronomy: typeof translations.en;
+  }
+  interface AppRoutes {
+    PlotForecast: { plotId: string };
+    PlotAdvice: { plotId: string; topic?: AdviceTopic };
+  }
+}
+
+const permission = 'use_vineyard';
+
+export const agronomyFeature: FeatureManifest = {
+  translations,
+  screens: [
+    {
+      name: 'PlotForecast',
+      component: PlotForecastScreen,
+      path: 'plots/:plotId/forecast',
+      permission,
+    },
+    { name: 'PlotAdvice', component: PlotAdviceScreen, path: 'plots/:plotId/advice', permission },
+  ],
+  extensions: [
+    { point: 'plotStage', order: 10, permission, component: HarvestLine },
+    { point: 'plotAdvice', order: 10, permission, component: AdviceSummary },
+    { point: 'plotBadge', order: 20, permission, component: RiskBadge },
+    { point: 'plotFilter', order: 10, permission, component: RiskFilter },
+  ],
+};

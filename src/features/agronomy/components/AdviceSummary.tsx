@@ -1,0 +1,120 @@
+import { StyleSheet } from 'react-native';
+
+import { Badge, Inline, Row, RowGroup, SectionTitle, Skeleton, Stack } from '@/components';
+import type { Plot } from '@/core/api';
+import { useAppNavigation } from '@/core/features';
+import { joinDetails, useFormatter, useNow } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
+import { useValueQuery } from '@/core/queries';
+import { formatRain } from '@/features/vineyard';
+import { useIsOffline } from '@/store';
+import { spacing } from '@/theme';
+
+import { PlanSprayButton } from './PlanSprayButton';
+import type { AdviceProps, AdviceTopic } from '../advice-topics';
+import { adviceQuery } from '../agronomy.api';
+import { LEVEL_COLORS, RISK_ICONS, isRaised, sortByUrgency } from '../risks';
+import { findBestWindow, formatWindow, listOpenWindows } from '../spray-windows';
+
+interface HeadlineProps extends AdviceProps {
+  onPress(): void;
+}
+
+/** One headline per topic. A failed load shows nothing: the weather beside it reports it. */
+export function AdviceSummary({ plot }: { plot: Plot }) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const now = useNow();
+  const navigation = useAppNavigation();
+  const isOffline = useIsOffline();
+  const { data: advice, error, updatedAt } = useValueQuery(adviceQuery, plot.id);
+  if (!advice) {
+    return !error && <Skeleton rowCount={3} />;
+  }
+
+  const buildProps = (topic: AdviceTopic): HeadlineProps => ({
+    plot,
+    advice,
+    onPress: () => navigation.navigate('PlotAdvice', { plotId: plot.id, topic }),
+  });
+  const age = (isOffline || error !== null) && formatter.formatAge(updatedAt, now);
+  return (
+    <>
+      <SectionTitle title={joinDetails(t('advice.title'), age)} />
+      <RowGroup>
+        <RiskHeadline {...buildProps('risks')} />
+        <SprayHeadline {...buildProps('spraying')} />
+        <WaterHeadline {...buildProps('water')} />
+      </RowGroup>
+    </>
+  );
+}
+
+function RiskHeadline({ advice, onPress }: HeadlineProps) {
+  const t = useTranslate();
+  const [risk] = sortByUrgency(advice.risks);
+  if (!risk) {
+    return null;
+  }
+  const color = LEVEL_COLORS[risk.level];
+  const raisedNames = sortByUrgency(advice.risks)
+    .filter(isRaised)
+    .map(({ kind }) => t(`risks.kinds.${kind}`));
+  return (
+    <Row
+      icon={isRaised(risk) ? RISK_ICONS[risk.kind] : 'shield-outline'}
+      iconColor={color}
+      title={joinDetails(...raisedNames) || t('risks.all')}
+      subtitle={risk.level === 'low' ? t('risks.noneRaised') : risk.message}
+      trailing={<Badge color={color} label={t(`risks.levels.${risk.level}`)} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function SprayHeadline({ plot, advice, onPress }: HeadlineProps) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const bestWindow = findBestWindow(listOpenWindows(advice.sprayWindows, useNow()));
+  const emptyKey = advice.sprayWindows ? 'sprayWindows.none' : 'weather.noData';
+  return (
+    <Inline gap="none" style={bestWindow && styles.withButton}>
+      <Stack fills>
+        <Row
+          icon="mdi:spray"
+          iconColor="sensor"
+          title={t('sprayWindows.best')}
+          subtitle={bestWindow ? formatWindow(bestWindow, formatter) : t(emptyKey)}
+          trailing={bestWindow && null}
+          onPress={onPress}
+        />
+      </Stack>
+      {bestWindow && <PlanSprayButton plot={plot} sprayWindow={bestWindow} />}
+    </Inline>
+  );
+}
+
+function WaterHeadline({ advice: { waterBalance, soilMoisture }, onPress }: HeadlineProps) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const [probe] = soilMoisture;
+  const deficitMm = waterBalance?.deficitMm ?? null;
+  const emptyKey = waterBalance ? 'water.outOfSeason' : 'weather.noData';
+  return (
+    <Row
+      icon="water-outline"
+      iconColor="transport"
+      title={t('water.title')}
+      subtitle={joinDetails(
+        deficitMm === null
+          ? t(emptyKey)
+          : t('water.deficitOf', { amount: formatRain(deficitMm, formatter) }),
+        probe &&
+          t('water.soilAt', { value: `${formatter.formatNumber(probe.value, 2)} ${probe.unit}` }),
+      )}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ withButton: { paddingRight: spacing.lg } });
