@@ -61,3 +61,12 @@ captureScreen('plot-analysis-week', {
 captureScreen('plot-comparison', { path: '/plots/compare' });
 
 captureScreen('archived-plots', { path: '/plots/archived' });
+
+captureScreen('plot-indices', {
+  path: buildPlotPath('/plots/:plotId/analysis'),
+  prepare: (page) =>
+    page
+      .getByRole('heading', { name: 'Temperature' })
+      .first()
+      .evaluate((heading) => heading.scrollIntoView()),
+});

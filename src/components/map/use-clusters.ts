@@ -5,7 +5,11 @@ import type { Coordinate, MapRegion } from '@/platform';
 
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 36;
-const MAX_CLUSTER_ZOOM = 17;
+const MAX_CLUSTER_ZOOM = 16;
+/** Each marker is a native view, so a dense map is grouped more coarsely. */
+const MAX_MARKER_COUNT = 90;
+/** Reaches past the visible half span, so that markers are already in position during a pan. */
+const REACH_FACTOR = 0.7;
 
 export interface Cluster<Item> {
   id: string;
@@ -38,13 +42,15 @@ export function useClusters<Item extends Coordinate & { id: string }>(
 
   return useMemo(() => {
     const { lat, lon, latSpan, lonSpan } = region;
-    const zoom = Math.round(Math.log2((360 * width) / (TILE_SIZE * lonSpan)));
-    // Twice the visible span, so that markers are already in position during a pan.
-    const features = index.getClusters(
-      [lon - lonSpan, lat - latSpan, lon + lonSpan, lat + latSpan],
-      zoom,
-    );
-    return features.map(({ geometry, properties }) => {
+    const [latReach, lonReach] = [latSpan * REACH_FACTOR, lonSpan * REACH_FACTOR];
+    const listFeatures = (zoom: number) =>
+      index.getClusters([lon - lonReach, lat - latReach, lon + lonReach, lat + latReach], zoom);
+    let zoom = Math.round(Math.log2((360 * width) / (TILE_SIZE * lonSpan)));
+    zoom = Math.min(zoom, MAX_CLUSTER_ZOOM + 1);
+    while (zoom > 0 && listFeatures(zoom).length > MAX_MARKER_COUNT) {
+      zoom -= 1;
+    }
+    return listFeatures(zoom).map(({ geometry, properties }) => {
       const [clusterLon = 0, clusterLat = 0] = geometry.coordinates;
       const coordinate = { lat: clusterLat, lon: clusterLon };
       if ('item' in properties) {

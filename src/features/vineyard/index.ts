@@ -31,7 +31,7 @@ export { WeatherCredit } from './components/weather/WeatherCredit';
 export { WeatherStatusNotice } from './components/weather/WeatherStatusNotice';
 export { useIsUnsentPlot, usePlotOptions, usePlots } from './hooks/use-plots';
 export { plotQuery } from './plots.api';
-export { formatSeason, getDefaultSeasonStart } from './season';
+export { getDefaultSeasonStart } from './season';
 export { formatStage, getStageName } from './stages';
 export { formatRain } from './vineyard-format';
 

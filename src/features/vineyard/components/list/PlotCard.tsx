@@ -27,7 +27,7 @@ export const PlotCard = memo(function PlotCard({ plot }: { plot: Plot }) {
       <PlotThumbnail plot={plot} />
       <Stack fills style={styles.details}>
         <Inline wraps gap="xs">
-          <Text variant="rowTitle" numberOfLines={2} style={styles.text}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
             {plot.name}
           </Text>
           <Extensions point="plotBadge" props={{ plot, variant: 'card' }} />
@@ -37,12 +37,14 @@ export const PlotCard = memo(function PlotCard({ plot }: { plot: Plot }) {
           {describePlot(plot, formatter)}
         </Text>
         <Inline gap="sm">
-          <Text variant="captionStrong" color={color} style={styles.text}>
+          <Text variant="captionStrong" color={color} style={styles.stage}>
             {stage ? formatStage(stage.bbch, t) : t('phenology.noStage')}
           </Text>
           {stage && (
-            <View style={styles.progress}>
-              <ProgressBar fraction={getSeasonProgress(stage.bbch)} color={color} />
+            <View style={styles.progressSlot}>
+              <View style={styles.progress}>
+                <ProgressBar fraction={getSeasonProgress(stage.bbch)} color={color} />
+              </View>
             </View>
           )}
         </Inline>
@@ -54,6 +56,8 @@ export const PlotCard = memo(function PlotCard({ plot }: { plot: Plot }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   details: { gap: 2 },
-  text: { flexGrow: 1, flexShrink: 1 },
-  progress: { width: 84, minWidth: 28, flexShrink: 1000 },
+  stage: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  progressSlot: { flex: 1, minWidth: 24, alignItems: 'flex-end' },
+  progress: { width: '100%', maxWidth: 84 },
 });
