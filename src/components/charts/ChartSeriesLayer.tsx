@@ -29,6 +29,8 @@ export function ChartSeriesLayer({ series, scale }: { series: ChartSeries; scale
     yAxisThickness: 0,
     yAxisExtraHeight: 0,
     xAxisThickness: 0,
+    // The library runs its animation timers even when not animated, and never clears them.
+    animationDuration: 1,
   };
   const lineStyle = {
     color,
