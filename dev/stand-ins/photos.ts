@@ -24,7 +24,8 @@ export const photos: PhotoService = {
       height: bitmap.height * scale,
     });
     canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-    return storeDataUrl(canvas.toDataURL('image/jpeg', 0.8), 'image/jpeg');
+    const mimeType = file.type === 'image/png' ? 'image/png' : 'image/jpeg';
+    return storeDataUrl(canvas.toDataURL(mimeType, 0.8), mimeType);
   },
   storePng: async (base64) => storeDataUrl(`data:image/png;base64,${base64}`, 'image/png'),
   getUri: ({ fileName }) => localStorage.getItem(`image:${fileName}`) ?? '',

@@ -7,7 +7,7 @@ export interface LocalImage {
 export type PhotoSource = 'camera' | 'library';
 
 export interface PhotoService {
-  /** Lets the user take or choose a photo, and stores it as a resized JPEG. */
+  /** Lets the user take or choose a photo, and stores it resized: a PNG as PNG, any other as JPEG. */
   pickPhoto(source: PhotoSource): Promise<LocalImage | 'cancelled' | 'denied'>;
   storePng(base64: string): Promise<LocalImage>;
   getUri(image: LocalImage): string;

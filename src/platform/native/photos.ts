@@ -17,15 +17,20 @@ async function storeResizedPhoto({
   uri,
   width,
   height,
+  mimeType,
 }: ImagePicker.ImagePickerAsset): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
   }
+  // JPEG would lose the transparent background of a logo.
+  const isPng = mimeType === 'image/png';
   const resized = await (
     await context.renderAsync()
-  ).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  const image: LocalImage = { fileName: `${randomUUID()}.jpg`, mimeType: 'image/jpeg' };
+  ).saveAsync({ format: isPng ? SaveFormat.PNG : SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const image: LocalImage = isPng
+    ? { fileName: `${randomUUID()}.png`, mimeType: 'image/png' }
+    : { fileName: `${randomUUID()}.jpg`, mimeType: 'image/jpeg' };
   // The system may empty the cache directory before the photo has been sent.
   await new File(resized.uri).move(getFile(image));
   return image;
