@@ -12,6 +12,8 @@ import { dropDatabase, isDatabaseSeeded, markDatabaseSeeded } from './services/d
 import { getLocalUrl, PORT_OFFSETS } from './services/ports';
 import { checkPrerequisites, getBasePort } from './services/prerequisites';
 import { SetupError, startExpo, waitForUrl } from './services/processes';
+import { startSensorSimulator } from './simulators/sensors';
+import { startTruckSimulator } from './simulators/trucks';
 
 const basePort = getBasePort();
 const databaseName = `headland_dev_${basePort}`;
@@ -67,7 +69,8 @@ async function startDevelopment(): Promise<void> {
   await checkPrerequisites(basePort);
   const networkAddress = options.phone ? (findNetworkAddress() ?? '127.0.0.1') : undefined;
 
-  let isSeeded = !options.reset && (await isDatabaseSeeded(databaseName));
+  let isRunning = false;
+  const isSeeded = !options.reset && (await isDatabaseSeeded(databaseName));
   if (!isSeeded) {
     await dropDatabase(databaseName);
   }
@@ -75,14 +78,15 @@ async function startDevelopment(): Promise<void> {
     basePort,
     databaseName,
     networkAddress,
-    onMail: (recipient, subject) => isSeeded && console.log(`Mail to ${recipient}: ${subject}`),
+    onMail: (recipient, subject) => isRunning && console.log(`Mail to ${recipient}: ${subject}`),
   });
   if (!isSeeded) {
     console.log('Creating the demo company…');
     await seedDemo(basePort);
     await markDatabaseSeeded(databaseName);
-    isSeeded = true;
   }
+  await Promise.all([startSensorSimulator(basePort), startTruckSimulator(basePort)]);
+  isRunning = true;
   await startBundlers(networkAddress);
   printAddresses(networkAddress);
 }

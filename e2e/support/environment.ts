@@ -14,9 +14,12 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
-    directories.map((directory) => path.join(directory, name)),
-  );
+  const candidates = [
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+  ].flatMap((name) => directories.map((directory) => path.join(directory, name)));
   const executable = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executable) {
     throw new Error('Chromium was not found on PATH: install it, or set CHROMIUM_PATH.');
