@@ -10,11 +10,12 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::get_task_permission;
+use super::intervals::{check_harvest_task, list_affected_plots, prepare_spraying};
 use super::queries::{TaskFilter, select_visible_tasks};
 use super::requests::{NewTask, TaskChanges};
 use crate::access::{Access, Member, Permission, can};
 use crate::companies::require_assignable_member;
-use crate::entities::task::{Column, Entity as Tasks, Model as Task, TaskStatus};
+use crate::entities::task::{Column, Entity as Tasks, Model as Task, TaskStatus, TaskType};
 use crate::entities::vineyard::plot;
 use crate::http::{
     ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
@@ -22,6 +23,7 @@ use crate::http::{
 use crate::notifications::notify_task_assignees;
 use crate::records::{find_record, find_reference, lock_record, require_not_deleted};
 use crate::state::AppState;
+use crate::traceability::{apply_treatment_change, lock_intervals};
 use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
@@ -45,13 +47,39 @@ async fn find_task(state: &AppState, member: &Member, id: Uuid) -> ApiResult<Tas
 }
 
 async fn lock_task(write: &Write, member: &Member, id: Uuid) -> ApiResult<Task> {
+    lock_intervals(write).await?;
     let task = lock_record::<Tasks>(write, id).await?;
     member.require_permission(get_task_permission(task.device_id))?;
     Ok(task)
 }
 
-/// Checks a changed assignee and derives `done_at` and a default title. `old` is `None` for a create.
-pub(super) async fn prepare_task(
+pub(super) async fn insert_task(write: &mut Write, member: &Member, task: Task) -> ApiResult<Task> {
+    if matches!(task.r#type, TaskType::Spraying | TaskType::Harvest) {
+        lock_intervals(write).await?;
+    }
+    store_task(write, member, None, task).await
+}
+
+/// `old` is `None` for a create.
+async fn store_task(
+    write: &mut Write,
+    member: &Member,
+    old: Option<&Task>,
+    task: Task,
+) -> ApiResult<Task> {
+    let mut task = prepare_task(write, member, old, task).await?;
+    prepare_spraying(write, old, &mut task).await?;
+    check_harvest_task(write, member, old, &mut task).await?;
+    let task = match old {
+        Some(old) => write.update(old, task).await?,
+        None => write.insert(task).await?,
+    };
+    apply_treatment_change(write, member, list_affected_plots(old, &task)).await?;
+    Ok(task)
+}
+
+/// Checks a changed assignee and derives `done_at` and a default title.
+async fn prepare_task(
     write: &Write,
     member: &Member,
     old: Option<&Task>,
@@ -122,8 +150,7 @@ async fn create_task(
         Begun::New(write) => write,
         Begun::Replay(id) => return find_task(&state, &access, id).await.map(Created),
     };
-    let task = prepare_task(&write, &access, None, task).await?;
-    let task = write.insert(task).await?;
+    let task = insert_task(&mut write, &access, task).await?;
     notify_task_assignees(&mut write, slice::from_ref(&task)).await?;
     write.commit().await?;
     Ok(Created(task))
@@ -141,8 +168,7 @@ async fn update_task(
         return find_task(&state, &access, id).await.map(Json);
     };
     let old = lock_task(&write, &access, id).await?;
-    let task = prepare_task(&write, &access, Some(&old), changes.apply_to(old.clone())).await?;
-    let task = write.update(&old, task).await?;
+    let task = store_task(&mut write, &access, Some(&old), changes.apply_to(old.clone())).await?;
     if task.assignee_id != old.assignee_id {
         notify_task_assignees(&mut write, slice::from_ref(&task)).await?;
     }
@@ -159,7 +185,7 @@ async fn delete_task(
 ) -> ApiResult<StatusCode> {
     if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_task(&write, &access, id).await?;
-        write.update(&old, Task { deleted: true, ..old.clone() }).await?;
+        store_task(&mut write, &access, Some(&old), Task { deleted: true, ..old.clone() }).await?;
         write.commit().await?;
     }
     Ok(StatusCode::NO_CONTENT)

@@ -1,6 +1,7 @@
 //! Tasks. A task with a device belongs to the IoT module, any other task to Vineyard.
 
 mod handlers;
+mod intervals;
 pub mod queries;
 mod requests;
 mod series;

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
-use crate::entities::task::{Model as Task, TaskStatus, TaskType};
+use crate::entities::task::{Model as Task, PlannedProduct, PlannedProducts, TaskStatus, TaskType};
 use crate::http::{Text, apply_change, apply_text_change, convert_optional_text, validate_date};
 use crate::time::Timestamp;
 
@@ -29,6 +29,13 @@ pub struct NewTask {
     assignee_id: Option<Uuid>,
     /// Defaults to `planned`.
     status: Option<TaskStatus>,
+    /// Up to 20 products. Ignored unless the type is `spraying`.
+    #[validate(length(max = 20), nested)]
+    #[schema(nullable = false)]
+    planned_products: Option<Vec<PlannedProduct>>,
+    /// Required for a harvest inside a pre-harvest interval, unless the write was made offline.
+    #[validate(length(max = 500))]
+    early_harvest_reason: Option<Text>,
 }
 
 impl NewTask {
@@ -46,6 +53,12 @@ impl NewTask {
             assignee_id: self.assignee_id,
             status: self.status.unwrap_or(TaskStatus::Planned),
             done_at: None,
+            planned_products: PlannedProducts(self.planned_products.unwrap_or_default()),
+            spray_id: None,
+            interrupted_at: None,
+            harvest_allowed_from: None,
+            early_harvest_reason: convert_optional_text(self.early_harvest_reason),
+            flagged: false,
             deleted: false,
             created_at: now,
         }
@@ -77,6 +90,15 @@ pub struct TaskChanges {
     #[serde(default, with = "unwrap_or_skip")]
     #[schema(nullable = false)]
     status: Option<TaskStatus>,
+    /// Replaces the list.
+    #[serde(default, with = "unwrap_or_skip")]
+    #[schema(nullable = false)]
+    #[validate(length(max = 20), nested)]
+    planned_products: Option<Vec<PlannedProduct>>,
+    /// A reason clears `flagged`.
+    #[serde(default, with = "double_option")]
+    #[validate(length(max = 500))]
+    early_harvest_reason: Option<Option<Text>>,
     /// `false` restores a deleted task.
     #[serde(default, with = "unwrap_or_skip")]
     #[schema(nullable = false)]
@@ -92,6 +114,9 @@ impl TaskChanges {
         apply_change(&mut task.due_date, self.due_date);
         apply_change(&mut task.assignee_id, self.assignee_id);
         apply_change(&mut task.status, self.status);
+        apply_change(&mut task.planned_products.0, self.planned_products);
+        task.flagged &= self.early_harvest_reason.is_none();
+        apply_text_change(&mut task.early_harvest_reason, self.early_harvest_reason);
         apply_change(&mut task.deleted, self.deleted);
         task
     }

@@ -13,7 +13,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::get_task_permission;
-use super::handlers::prepare_task;
+use super::handlers::insert_task;
 use super::queries::select_visible_tasks;
 use super::requests::NewTask;
 use crate::access::{Access, Member, can};
@@ -21,6 +21,7 @@ use crate::entities::task::{Column, Entity as Tasks, Model as Task, TaskStatus};
 use crate::http::{ApiError, ApiResult, ApiRouter, Created, Path, Query};
 use crate::notifications::notify_task_assignees;
 use crate::state::AppState;
+use crate::traceability::lock_intervals;
 use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
 
 const MAX_TASK_COUNT: usize = 1000;
@@ -77,8 +78,8 @@ async fn create_task_series(
             for new_task in body.tasks {
                 let task = new_task.into_task(access.company_id, state.now());
                 access.require_permission(get_task_permission(task.device_id))?;
-                let task = prepare_task(&write, &access, None, task).await?;
-                tasks.push(write.insert(Task { series_id: Some(new_id), ..task }).await?);
+                let task = Task { series_id: Some(new_id), ..task };
+                tasks.push(insert_task(&mut write, &access, task).await?);
             }
             notify_task_assignees(&mut write, &tasks).await?;
             write.commit().await?;
@@ -103,6 +104,7 @@ async fn delete_task_series(
     if select_series(&access, id).one(&write.transaction).await?.is_none() {
         return Err(ApiError::not_found("task series", id));
     }
+    lock_intervals(&write).await?;
     let planned_tasks = select_series(&access, id)
         .filter(Column::Status.eq(TaskStatus::Planned))
         .apply_if(deletion.from, |select, date| select.filter(Column::DueDate.gte(date)))

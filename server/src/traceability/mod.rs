@@ -1,7 +1,38 @@
-//! Products, sprays, samples and harvest lots.
+//! Products, sprays, ripeness samples, harvest lots, and the trace from a plot to a customer.
+//!
+//! A write that changes or checks an interval first calls `lock_intervals`. An allocation locks
+//! its trip, then its lot.
+
+mod allocations;
+mod audited;
+mod intervals;
+mod lots;
+mod origin;
+mod plot_page;
+mod plot_records;
+mod products;
+mod ripeness;
+mod sprays;
+mod stop_details;
+mod trace;
+mod weight;
+
+pub use allocations::copy_allocations_to_retry;
+pub use intervals::{
+    HarvestCheck, IS_UNRECORDED_SPRAY_SQL, apply_treatment_change, check_harvest, lock_intervals,
+};
+pub use products::find_products;
+pub use stop_details::{StopVineyardDetails, load_stop_details};
 
 use crate::http::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
-    ApiRouter::new()
+    allocations::build_routes()
+        .merge(intervals::build_routes())
+        .merge(lots::build_routes())
+        .merge(origin::build_routes())
+        .merge(products::build_routes())
+        .merge(ripeness::build_routes())
+        .merge(sprays::build_routes())
+        .merge(trace::build_routes())
 }

@@ -1,0 +1,8 @@
+//! The company's plant protection products.
+
+mod handlers;
+mod lookup;
+mod requests;
+
+pub use handlers::build_routes;
+pub use lookup::{find_products, revert_later_changes};
