@@ -13,6 +13,7 @@ use utoipa_axum::routes;
 
 use self::attention::iot::{list_alerts, list_offline_devices};
 use self::attention::tasks::list_overdue_tasks;
+use self::attention::traceability::{list_early_harvests, list_unrecorded_sprays};
 use self::attention::transport::{list_expiring_documents, list_failed_stops, list_stop_reports};
 use self::attention::vineyard::list_risks;
 use self::attention::{AttentionItem, rank_items};
@@ -106,9 +107,15 @@ async fn get_dashboard(
         load_if_permitted(member, Permission::ManageTransport, list_stop_reports(state, member)),
         load_if_permitted(member, Permission::UseTasks, list_overdue_tasks(state, member)),
     )?;
+    let (early_harvests, unrecorded_sprays) = tokio::try_join!(
+        load_if_permitted(member, Permission::UseVineyard, list_early_harvests(state, member)),
+        load_if_permitted(member, Permission::UseVineyard, list_unrecorded_sprays(state, member)),
+    )?;
     let today = state.now().to_date(member.time_zone);
     let sources = [
         alerts,
+        early_harvests,
+        unrecorded_sprays,
         summaries.transport.as_ref().map(list_failed_stops),
         stop_reports,
         summaries.vineyard.as_ref().map(list_risks),

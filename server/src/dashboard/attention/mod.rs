@@ -3,6 +3,7 @@
 
 pub mod iot;
 pub mod tasks;
+pub mod traceability;
 pub mod transport;
 pub mod vineyard;
 
@@ -34,6 +35,8 @@ pub enum AttentionSubject {
     FailedStop(transport::FailedStopAttention),
     StopReport(transport::StopReportAttention),
     ExpiringDocument(transport::DocumentAttention),
+    EarlyHarvest(traceability::EarlyHarvestAttention),
+    UnrecordedSpray(traceability::UnrecordedSprayAttention),
     OverdueTask(tasks::OverdueTaskAttention),
     Risk(RiskGroup),
 }

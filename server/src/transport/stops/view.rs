@@ -1,6 +1,6 @@
 use std::collections::HashMap;
 
-use sea_orm::{ConnectionTrait, FromQueryResult};
+use sea_orm::{ConnectionTrait, FromQueryResult, Statement};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -10,6 +10,7 @@ use crate::database::build_statement;
 use crate::entities::transport::{stop, trip};
 use crate::http::{ApiError, ApiResult};
 use crate::records::find_record;
+use crate::traceability::{StopVineyardDetails, load_stop_details};
 use crate::write::Audited;
 
 /// A stop with values of related records, which a driver cannot read otherwise.
@@ -25,6 +26,9 @@ pub struct Stop {
     customer_phone: Option<String>,
     #[schema(required)]
     plot_name: Option<String>,
+    #[sea_orm(skip)]
+    #[serde(flatten)]
+    vineyard: StopVineyardDetails,
 }
 
 const STOPS_SQL: &str = "
@@ -34,6 +38,19 @@ const STOPS_SQL: &str = "
     LEFT JOIN customers ON customers.id = stops.customer_id
     LEFT JOIN plots ON plots.id = stops.plot_id";
 
+async fn fetch_stops(
+    database: &impl ConnectionTrait,
+    statement: Statement,
+) -> ApiResult<Vec<Stop>> {
+    let mut stops = Stop::find_by_statement(statement).all(database).await?;
+    let records: Vec<_> = stops.iter().map(|stop| &stop.fields).collect();
+    let details = load_stop_details(database, &records).await?;
+    for (stop, vineyard) in stops.iter_mut().zip(details) {
+        stop.vineyard = vineyard;
+    }
+    Ok(stops)
+}
+
 /// Returns the undeleted stops of each trip, in the order of `seq`.
 pub async fn load_stops_by_trip(
     database: &impl ConnectionTrait,
@@ -42,7 +59,7 @@ pub async fn load_stops_by_trip(
     let sql = format!("{STOPS_SQL} WHERE trip_id = ANY($1) AND NOT stops.deleted ORDER BY seq");
     let statement = build_statement(&sql, [trip_ids.into()]);
     let mut stops_by_trip = HashMap::<_, Vec<_>>::new();
-    for stop in Stop::find_by_statement(statement).all(database).await? {
+    for stop in fetch_stops(database, statement).await? {
         stops_by_trip.entry(stop.fields.trip_id).or_default().push(stop);
     }
     Ok(stops_by_trip)
@@ -58,7 +75,7 @@ pub async fn load_stops(
         "{STOPS_SQL} WHERE stops.company_id = $1 AND stops.id = ANY($2) ORDER BY array_position($2, stops.id)"
     );
     let statement = build_statement(&sql, [company_id.into(), ids.into()]);
-    Ok(Stop::find_by_statement(statement).all(database).await?)
+    fetch_stops(database, statement).await
 }
 
 /// Returns the stop, also a deleted one, when `member` may see its trip.

@@ -13,6 +13,7 @@ use crate::entities::transport::trip;
 use crate::http::{ApiResult, ApiRouter, Created, Path};
 use crate::records::{find_reference, lock_record};
 use crate::state::AppState;
+use crate::traceability::copy_allocations_to_retry;
 use crate::transport::events::{TripEvent, emit_trip_event};
 use crate::transport::references::{check_customer, check_stop_references};
 use crate::transport::state_machine::{
@@ -48,7 +49,8 @@ async fn create_stop(
     require_trip_status(&trip, OPEN_STATUSES)?;
     let stop = body.fields.into_stop(&trip, body.seq.unwrap_or(i32::MAX), state.now());
     check_stop_references(&write, "", &stop).await?;
-    insert_stop(&mut write, stop).await?;
+    let stop = insert_stop(&mut write, stop).await?;
+    copy_allocations_to_retry(&mut write, &stop).await?;
     emit_trip_event(&mut write, &trip, TripEvent::StopsChanged).await?;
     let stop = find_visible_stop(&write.transaction, &access, id).await?;
     write.commit().await?;

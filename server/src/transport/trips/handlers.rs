@@ -17,6 +17,7 @@ use crate::http::{
 };
 use crate::records::find_reference;
 use crate::state::AppState;
+use crate::traceability::copy_allocations_to_retry;
 use crate::transport::events::{TripEvent, emit_trip_event};
 use crate::transport::references::{check_customer, check_stop_references};
 use crate::transport::state_machine::{OPEN_STATUSES, STARTED_STATUSES, require_trip_status};
@@ -70,7 +71,8 @@ async fn create_trip(
     let trip = write.insert(trip).await?;
     for (index, stop) in stops.into_iter().enumerate() {
         check_stop_references(&write, &format!("stops[{index}]."), &stop).await?;
-        write.insert(stop).await?;
+        let stop = write.insert(stop).await?;
+        copy_allocations_to_retry(&mut write, &stop).await?;
     }
     emit_trip_event(&mut write, &trip, TripEvent::Assigned).await?;
     commit_trip(*write, trip).await.map(Created)

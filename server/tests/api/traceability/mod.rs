@@ -1,4 +1,5 @@
 mod allocations;
+mod attention;
 mod early_harvests;
 mod fixture;
 mod lots;
@@ -7,6 +8,7 @@ mod recall;
 mod restrictions;
 mod ripeness;
 mod sprays;
+mod stops;
 mod trace;
 
 pub use fixture::{build_lot_body, build_product_body, build_spray_body};
