@@ -13,7 +13,9 @@ export function buildRoad(from: Coordinate, to: Coordinate, intervalMs: number):
   const pointCount = Math.ceil(getDistanceM(from, to) / (MEAN_SPEED_MPS * intervalS));
   const [latDelta, lonDelta] = [to.lat - from.lat, to.lon - from.lon];
   const getPoint = (index: number): Coordinate => {
-    const fraction = index / pointCount;
+    // The sine varies the speed, and vanishes at both ends.
+    const phase = (2 * Math.PI * Math.ceil(pointCount / 20) * index) / pointCount;
+    const fraction = (index + Math.sin(phase) * Math.min(pointCount / 20, 0.8)) / pointCount;
     const lateralOffset =
       0.12 * Math.sin(2 * Math.PI * fraction) + 0.025 * Math.sin(7 * Math.PI * fraction);
     return {

@@ -13,6 +13,7 @@ import { StopFormScreen } from './screens/StopFormScreen';
 import { StopReportsScreen } from './screens/StopReportsScreen';
 import { DriveTripScreen, StopDetailScreen, TripDetailScreen } from './screens/TripDetailScreen';
 import { TripFormScreen } from './screens/TripFormScreen';
+import { TripMapScreen } from './screens/TripMapScreen';
 import { TripsScreen } from './screens/TripsScreen';
 import { VehicleFormScreen } from './screens/VehicleFormScreen';
 import { startLocationSharing } from './sharing/location-sharing';
@@ -34,6 +35,7 @@ declare module '@/core/features/registry' {
     /** `stopId` expands that stop. */
     TripDetail: { tripId: string; stopId?: string };
     DriveTrip: { tripId: string };
+    TripMap: { tripId: string };
     /** `tripId` edits a trip. The other parameters prefill a new one. */
     TripForm:
       | { tripId?: string; copyOfTripId?: string; retryOfTripId?: string; customerId?: string }
@@ -83,6 +85,7 @@ export const transportFeature: FeatureManifest = {
     { ...forManagers, name: 'TripForm', component: TripFormScreen, path: 'trips/form' },
     { ...forDrivers, name: 'TripDetail', component: TripDetailScreen, path: 'trips/:tripId' },
     { ...forDrivers, name: 'DriveTrip', component: DriveTripScreen, path: 'trips/:tripId/drive' },
+    { ...forDrivers, name: 'TripMap', component: TripMapScreen, path: 'trips/:tripId/map' },
     { ...forManagers, name: 'StopForm', component: StopFormScreen, path: 'stops/form' },
     { ...forDrivers, name: 'StopDetail', component: StopDetailScreen, path: 'stops/:stopId' },
     { ...forDrivers, name: 'StopReports', component: StopReportsScreen, path: 'stop-reports' },
@@ -120,7 +123,11 @@ export const transportFeature: FeatureManifest = {
     },
   },
   start({ location }) {
-    const stopFunctions = [startLocationSharing(location), followLivePositions(), withdrawPrematureFinishes()];
+    const stopFunctions = [
+      startLocationSharing(location),
+      followLivePositions(),
+      withdrawPrematureFinishes(),
+    ];
     return () => stopFunctions.forEach((stop) => stop());
   },
 };

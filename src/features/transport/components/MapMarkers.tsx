@@ -21,7 +21,14 @@ export function StopSymbol({ seq, status = 'pending', isOnMap }: StopSymbolProps
   const openColor = isOnMap ? 'surface' : 'surfaceVariant';
   const backgroundColor = colors[isCompleted ? STOP_COLORS[status] : openColor];
   return (
-    <View style={[styles.symbol, isOnMap && styles.onMap, { backgroundColor }]}>
+    <View
+      style={[
+        styles.symbol,
+        isOnMap && styles.onMap,
+        isOnMap && !isCompleted && styles.openOnMap,
+        { backgroundColor },
+      ]}
+    >
       {isCompleted ? (
         <Icon
           name={status === 'failed' ? 'mdi:close-thick' : 'mdi:check-bold'}
@@ -86,6 +93,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.surface,
     boxShadow: `0 2px 6px ${colors.shadow}`,
   },
+  openOnMap: { borderWidth: 1.5, borderColor: colors.transport },
   large: { width: 40, height: 40 },
   cluster: { backgroundColor: colors.text },
   frame: {

@@ -1,18 +1,20 @@
 import { memo } from 'react';
 
-import { Badge, Row, RowGroup, SectionTitle, SyncBadge } from '@/components';
+import { Badge, RowGroup, SectionTitle, SyncBadge } from '@/components';
 import type { Trip } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { usePermission } from '@/store';
+import { spacing } from '@/theme';
 
-import { TRIP_COLORS, TRUCK_ICON } from '../trips/trip-appearance';
-import { getTripTitle } from '../trips/trip-state';
+import { TripRowLayout } from './TripRowLayout';
+import { TRIP_COLORS } from '../trips/trip-appearance';
+import { countStops, getTripTitle } from '../trips/trip-state';
 
 function TripStatusBadge({ trip }: { trip: Trip }) {
   const t = useTranslate();
-  const count = trip.stops.filter(({ status }) => status === 'failed').length;
+  const count = countStops(trip).failedStopCount;
   return (
     <SyncBadge recordId={trip.id}>
       {trip.status === 'completed' && count > 0 ? (
@@ -35,23 +37,22 @@ export const TripRow = memo(function TripRow({
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const isManager = usePermission('manage_transport');
+  const progress = trip.status === 'in_progress' ? countStops(trip) : undefined;
   const schedule = joinDetails(
     showsDate && formatter.formatDate(trip.plannedDate, 'withWeekday'),
     trip.plannedStartTime && formatter.formatTimeOfDay(trip.plannedStartTime),
-    !showsDate && t('trips.stopCount', { count: trip.stops.length }),
+    t('trips.stopCount', { count: trip.stops.length }),
   );
-  const assignment = joinDetails(
-    trip.vehiclePlate,
-    isManager ? trip.driverName : t('trips.stopCount', { count: trip.stops.length }),
-  );
+  const assignment = joinDetails(trip.vehiclePlate, isManager && trip.driverName);
   return (
-    <Row
-      icon={TRUCK_ICON}
-      iconColor={TRIP_COLORS[trip.status]}
+    <TripRowLayout
       title={getTripTitle(trip)}
-      subtitle={`${schedule}\n${assignment}`}
-      trailing={<TripStatusBadge trip={trip} />}
+      details={progress ? assignment : `${assignment}\n${schedule}`}
+      color={TRIP_COLORS[trip.status]}
+      badge={<TripStatusBadge trip={trip} />}
+      progress={progress}
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+      style={{ paddingHorizontal: spacing.lg }}
     />
   );
 });

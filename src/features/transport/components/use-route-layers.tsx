@@ -15,6 +15,10 @@ export interface RouteLayers {
   polylines: MapPolyline[];
 }
 
+export function hasTrack({ polylines }: RouteLayers): boolean {
+  return polylines.some(({ id }) => id === 'track');
+}
+
 export function buildStopMarkers(
   t: Translate,
   stops: (Pick<Stop, 'id' | 'address' | 'lat' | 'lon'> & Partial<Pick<Stop, 'status'>>)[],

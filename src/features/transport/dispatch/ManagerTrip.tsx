@@ -9,11 +9,10 @@ import { usePagedList } from '@/core/queries';
 import { useCompany } from '@/core/session';
 
 import { ManagerStopActions } from './ManagerStopActions';
-import { RoutePreview } from '../components/RoutePreview';
 import { StopCard } from '../components/StopCard';
 import { TripHero } from '../components/TripHero';
+import { TripMapPreview } from '../components/TripMap';
 import { TripNotices } from '../components/TripNotices';
-import { useRouteLayers } from '../components/use-route-layers';
 import { usePositionAge } from '../live-map/use-position-age';
 import { stopReportsQuery } from '../stop-reports/stop-reports.api';
 import { StopReportCard } from '../stop-reports/StopReportCard';
@@ -21,12 +20,17 @@ import { callPhone } from '../trips/external-links';
 import { formatDistance, formatTimeRange } from '../trips/trip-appearance';
 import { isTripOpen, needsRetry } from '../trips/trip-state';
 
-export function ManagerTrip({ trip, initialStopId }: { trip: Trip; initialStopId?: string }) {
+interface ManagerTripProps {
+  trip: Trip;
+  initialStopId?: string;
+  showsMap: boolean;
+}
+
+export function ManagerTrip({ trip, initialStopId, showsMap }: ManagerTripProps) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const isOwnTrip = useCompany().membershipId === trip.driverMembershipId;
   const reports = usePagedList(stopReportsQuery, { tripId: trip.id }).data;
-  const layers = useRouteLayers(trip);
 
   return (
     <>
@@ -44,7 +48,7 @@ export function ManagerTrip({ trip, initialStopId }: { trip: Trip; initialStopId
         .map((report) => (
           <StopReportCard key={report.id} report={report} />
         ))}
-      <RoutePreview layers={layers} />
+      {showsMap && <TripMapPreview trip={trip} />}
       <StopSection trip={trip} initialStopId={initialStopId} />
       <PlanSection trip={trip} />
       <Extensions point="tripDetail" props={{ trip }} />

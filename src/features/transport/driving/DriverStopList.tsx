@@ -7,7 +7,7 @@ import { useTranslate } from '@/core/i18n';
 import { DriverStopActions } from './DriverStopActions';
 import { StopSymbol } from '../components/MapMarkers';
 import { StopCard } from '../components/StopCard';
-import { findNextStop, isStopCompleted } from '../trips/trip-state';
+import { countStops, findNextStop, isStopCompleted } from '../trips/trip-state';
 
 /** A result moves other buttons under the thumb, where the second tap of a double tap would land. */
 const TAP_GUARD_MS = 400;
@@ -23,8 +23,7 @@ export function DriverStopList({ trip }: { trip: Trip }) {
   const isDriving = trip.status === 'in_progress';
   const expandedStopId =
     selectedStopId === undefined && isDriving ? findNextStop(trip)?.id : selectedStopId;
-  const completedCount = trip.stops.filter(isStopCompleted).length;
-  const failedCount = trip.stops.filter(({ status }) => status === 'failed').length;
+  const { completedStopCount: completedCount, failedStopCount: failedCount } = countStops(trip);
   const isFoldable = isDriving && completedCount > 2;
   const visibleStops = trip.stops.filter(
     (stop) => !isFoldable || showsCompleted || !isStopCompleted(stop),

@@ -8,10 +8,9 @@ import { useWrite } from '@/core/offline';
 
 import { DriverStopList } from './DriverStopList';
 import { useStartTrip } from './use-start-trip';
-import { RoutePreview } from '../components/RoutePreview';
 import { TripHero } from '../components/TripHero';
+import { TripMapPreview } from '../components/TripMap';
 import { TripNotices } from '../components/TripNotices';
-import { useRouteLayers } from '../components/use-route-layers';
 import { useIsSharingLocation } from '../sharing/sharing.store';
 import { useLocationAccess } from '../sharing/use-location-access';
 import { listOpenStops } from '../trips/trip-state';
@@ -58,7 +57,7 @@ export function DriverTrip({ trip }: { trip: Trip }) {
         />
       )}
       <TripNotices trip={trip} />
-      {!isDriving && <DriverRoute trip={trip} />}
+      {!isDriving && <TripMapPreview trip={trip} />}
       {shownTrip.status === 'planned' && (
         <>
           {refusal !== undefined && <Notice title={t('driving.notStarted')} message={refusal} />}
@@ -76,10 +75,6 @@ export function DriverTrip({ trip }: { trip: Trip }) {
       <Extensions point="tripDetail" props={{ trip }} />
     </>
   );
-}
-
-function DriverRoute({ trip }: { trip: Trip }) {
-  return <RoutePreview layers={useRouteLayers(trip)} />;
 }
 
 function FinishButton({ trip }: { trip: Trip }) {

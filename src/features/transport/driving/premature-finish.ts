@@ -11,7 +11,11 @@ import { tripMutations } from '../trips/trips.mutations';
  */
 export function withdrawPrematureFinishes(): () => void {
   return writeSender.subscribe((write, outcome) => {
-    if (write.mutationName === tripMutations.finish.name && outcome.status === 'refused' && outcome.error.code === 'stops_incomplete') {
+    if (
+      write.mutationName === tripMutations.finish.name &&
+      outcome.status === 'refused' &&
+      outcome.error.code === 'stops_incomplete'
+    ) {
       void refetchTopics(['trip']);
       discardWrite(write).then(
         () => showSnackbar(translate('errors.stops_incomplete')),

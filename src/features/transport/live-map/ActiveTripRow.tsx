@@ -1,13 +1,13 @@
 import { memo } from 'react';
 
-import { Badge, IconBox, Inline, ProgressBar, Stack, Text, Touchable } from '@/components';
+import { Badge } from '@/components';
 import type { ActiveTrip } from '@/core/api';
 import { joinDetails } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
-import { type ColorName, createStyles, spacing } from '@/theme';
+import { type ColorName, createStyles } from '@/theme';
 
 import { usePositionAge } from './use-position-age';
-import { TRUCK_ICON } from '../trips/trip-appearance';
+import { TripRowLayout } from '../components/TripRowLayout';
 
 const KMH_PER_MPS = 3.6;
 
@@ -45,47 +45,20 @@ export const ActiveTripRow = memo(function ActiveTripRow({ trip, onPress }: Acti
   const t = useTranslate();
   const styles = useStyles();
   const { ageText, isStale } = usePositionAge(trip.lastPosition);
-  const { completedStopCount: done, stopCount: count, failedStopCount } = trip;
 
   return (
-    <Touchable onPress={() => onPress(trip.id)} style={styles.row}>
-      <IconBox name={TRUCK_ICON} color="transport" />
-      <Stack gap="xs" fills>
-        <Stack gap="none">
-          <Inline wraps justify="space-between" style={styles.titleLine}>
-            <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
-              {trip.customerName ?? trip.driverName}
-            </Text>
-            <Badge {...describeMotion(t, trip, isStale)} />
-          </Inline>
-          <Text variant="caption" color="textSubtle">
-            {joinDetails(trip.vehiclePlate, trip.customerName && trip.driverName, ageText)}
-          </Text>
-        </Stack>
-        <Inline>
-          <Stack fills>
-            <ProgressBar fraction={done / count} color="transport" />
-          </Stack>
-          <Text variant="caption" color={failedStopCount > 0 ? 'warning' : 'textSubtle'}>
-            {joinDetails(
-              t('liveMap.progress', { done, count }),
-              failedStopCount > 0 && t('trips.failedCount', { count: failedStopCount }),
-            )}
-          </Text>
-        </Inline>
-      </Stack>
-    </Touchable>
+    <TripRowLayout
+      title={trip.customerName ?? trip.driverName}
+      details={joinDetails(trip.vehiclePlate, trip.customerName && trip.driverName, ageText)}
+      color="transport"
+      badge={<Badge {...describeMotion(t, trip, isStale)} />}
+      progress={trip}
+      onPress={() => onPress(trip.id)}
+      style={styles.row}
+    />
   );
 });
 
 const useStyles = createStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  titleLine: { rowGap: 0, columnGap: spacing.sm },
-  title: { flexShrink: 1 },
+  row: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -10,15 +10,21 @@ import { radius, spacing } from '@/theme';
 import { isLocated } from './clusters';
 import { useFleetMarkers } from './use-fleet-markers';
 import { listCoordinates } from '../components/RoutePreview';
-import { useRouteLayers } from '../components/use-route-layers';
+import { hasTrack, useRouteLayers } from '../components/use-route-layers';
 
-/** The share of the region that is added in the north, where the controls cover the map. */
-const HEADER_FRACTION = 0.25;
+/** The share of the region that is added in the north and the east, where controls cover the map. */
+const MARGIN_FRACTION = 0.2;
+const MAX_MARGIN_DEGREES = 5;
 
-function fitBelowHeader(coordinates: Coordinate[]): MapRegion {
-  const region = fitRegion(coordinates);
-  const extraSpan = Math.min(region.latSpan * HEADER_FRACTION, 5);
-  return { ...region, lat: region.lat + extraSpan / 2, latSpan: region.latSpan + extraSpan };
+function fitClearOfControls(coordinates: Coordinate[]): MapRegion {
+  const { lat, lon, latSpan, lonSpan } = fitRegion(coordinates);
+  const getMargin = (span: number) => Math.min(span * MARGIN_FRACTION, MAX_MARGIN_DEGREES);
+  return {
+    lat: lat + getMargin(latSpan) / 2,
+    lon: lon + getMargin(lonSpan) / 2,
+    latSpan: latSpan + getMargin(latSpan),
+    lonSpan: lonSpan + getMargin(lonSpan),
+  };
 }
 
 interface FleetMapProps {
@@ -34,11 +40,11 @@ export function FleetMap({ trips, selectedTrip, onSelect }: FleetMapProps) {
   const subject = selectedTrip
     ? listCoordinates(route)
     : (trips ?? []).filter(isLocated).map(({ lastPosition }) => lastPosition);
-  const [initialRegion] = useState(() => fitBelowHeader(subject));
+  const [initialRegion] = useState(() => fitClearOfControls(subject));
   const [region, setRegion] = useState(initialRegion);
 
   const showCoordinates = useCallback(
-    (coordinates: Coordinate[]) => mapRef.current?.showRegion(fitBelowHeader(coordinates)),
+    (coordinates: Coordinate[]) => mapRef.current?.showRegion(fitClearOfControls(coordinates)),
     [],
   );
   const fleetMarkers = useFleetMarkers({
@@ -51,13 +57,13 @@ export function FleetMap({ trips, selectedTrip, onSelect }: FleetMapProps) {
 
   // The view moves when its subject changes, and never because a vehicle does.
   const hasSubject = subject.length > 0;
-  const hasTrack = route.polylines.some(({ id }) => id === 'track');
+  const isTrackLoaded = hasTrack(route);
   const showSubject = useEffectEvent(() => showCoordinates(subject));
   useEffect(() => {
     if (hasSubject) {
       showSubject();
     }
-  }, [selectedTrip?.id, hasSubject, hasTrack]);
+  }, [selectedTrip?.id, hasSubject, isTrackLoaded]);
 
   return (
     <>

@@ -5,9 +5,11 @@ import {
   Badge,
   Button,
   CacheAge,
+  EmptyState,
   IconButton,
   Inline,
   QueryView,
+  ScrollContent,
   Skeleton,
   Stack,
   Text,
@@ -38,6 +40,24 @@ export function LiveMap() {
   const selection = trips?.find(({ id }) => id === selectedId);
   const selectedTrip = useRecord(tripQuery, selection?.id).data;
 
+  if (trips?.length === 0) {
+    return (
+      <ScrollContent onRefresh={result.refetch}>
+        <EmptyState
+          icon="map-outline"
+          color="transport"
+          title={t('liveMap.emptyTitle')}
+          message={t('liveMap.emptyMessage')}
+        >
+          <Button
+            icon="add"
+            label={t('planning.planTrip')}
+            onPress={() => navigation.navigate('TripForm')}
+          />
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
   return (
     <MapWithPanel
       resetKey={selection?.id}
@@ -72,18 +92,9 @@ export function LiveMap() {
             <Stack />
           </Stack>
         ),
-        ListEmptyComponent: selection ? null : (
+        ListEmptyComponent: (
           <QueryView isCompact result={result} skeleton={<Skeleton rowCount={3} />}>
-            {() => (
-              <Stack gap="lg">
-                <Text color="textMuted">{t('liveMap.emptyMessage')}</Text>
-                <Button
-                  icon="add"
-                  label={t('planning.planTrip')}
-                  onPress={() => navigation.navigate('TripForm')}
-                />
-              </Stack>
-            )}
+            {() => null}
           </QueryView>
         ),
       }}

@@ -1,15 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
-  DateField,
   FormScreen,
-  Inline,
   MoreDetails,
   NumberField,
   SegmentedControl,
   SelectField,
-  Stack,
   TextField,
 } from '@/components';
 import { type NewTripStop, StopKind } from '@/core/api';
@@ -25,6 +22,7 @@ import { usePermission } from '@/store';
 import { PinMap } from './PinMap';
 import { type StopInput, stopSchema, type StopValues } from './planning.schema';
 import { StopSources } from './StopSources';
+import { TimeRangeFields } from './TimeRangeFields';
 import { formatCoordinate, parseCoordinate } from '../geo/coordinate-text';
 import { stopSuggestionsQuery } from '../trips/trips.queries';
 
@@ -42,6 +40,10 @@ function toStopInput(stop: NewTripStop | undefined): StopInput {
     windowEndTime: stop?.windowEndTime ?? null,
     note: stop?.note ?? '',
   };
+}
+
+function hasDetails(stop: NewTripStop | undefined): boolean {
+  return Boolean(stop?.windowStartTime ?? stop?.windowEndTime ?? stop?.plotId ?? stop?.note);
 }
 
 /** Returns where the company operates: the trip's stops, or else earlier stops, or else its plots. */
@@ -72,10 +74,13 @@ export function StopForm({ stop, tripStops, onSubmit }: StopFormProps) {
   const values = useWatch({ control });
   const setField = (name: keyof StopInput, value: StopInput[keyof StopInput]) =>
     form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
-  const fillForm = (source: NewTripStop) =>
+  const [showsDetails, setShowsDetails] = useState(hasDetails(stop));
+  const fillForm = (source: NewTripStop) => {
+    setShowsDetails(showsDetails || hasDetails(source));
     Object.entries(toStopInput(source)).forEach(([name, value]) =>
       setField(name as keyof StopInput, value),
     );
+  };
 
   const customerAddress = useRecord(customerQuery, values.customerId).data?.address;
   const prefillAddress = useEffectEvent(() => {
@@ -133,24 +138,12 @@ export function StopForm({ stop, tripStops, onSubmit }: StopFormProps) {
         label={t('fields.stop.loadKg')}
         suffix={t('units.stop.loadKg')}
       />
-      <MoreDetails
-        isExpanded={Boolean(
-          values.windowStartTime || values.windowEndTime || values.note || values.plotId,
-        )}
-      >
-        <Inline align="flex-start">
-          {(['windowStartTime', 'windowEndTime'] as const).map((name) => (
-            <Stack key={name} fills>
-              <DateField
-                isOptional
-                mode="time"
-                control={control}
-                name={name}
-                label={t(`fields.stop.${name}`)}
-              />
-            </Stack>
-          ))}
-        </Inline>
+      <MoreDetails isExpanded={showsDetails}>
+        <TimeRangeFields
+          control={control}
+          start={{ name: 'windowStartTime', label: t('fields.stop.windowStartTime') }}
+          end={{ name: 'windowEndTime', label: t('fields.stop.windowEndTime') }}
+        />
         {plotOptions.length > 0 && (
           <SelectField
             control={control}

@@ -4,7 +4,7 @@ import type { Stop, Trip } from '@/core/api';
 import { addDays } from '@/core/format';
 import { generateId } from '@/core/offline';
 
-import type { TripInput } from './planning.schema';
+import type { TripInput, TripValues } from './planning.schema';
 import { needsRetry } from '../trips/trip-state';
 import type { PlannedStop } from '../trips/unsent-records';
 
@@ -60,4 +60,13 @@ export function buildRetryDraft(trip: Trip, today: string): TripInput {
       .filter(needsRetry)
       .map((stop) => ({ ...stop, id: generateId(), retryOfStopId: stop.id })),
   });
+}
+
+/** Drops copied customer ids, which the form cannot show or correct while Customers is off. */
+export function omitCustomers(trip: TripValues): TripValues {
+  return {
+    ...trip,
+    customerId: null,
+    stops: trip.stops.map((stop) => ({ ...stop, customerId: null })),
+  };
 }

@@ -21,7 +21,9 @@ export function StopReportsScreen() {
     <Screen
       title={t('stopReports.title')}
       subtitle={t('stopReports.subtitle')}
-      toolbar={<SegmentedControl<StopReportStatus> options={options} value={status} onChange={setStatus} />}
+      toolbar={
+        <SegmentedControl<StopReportStatus> options={options} value={status} onChange={setStatus} />
+      }
     >
       <RecordList
         variant="cards"

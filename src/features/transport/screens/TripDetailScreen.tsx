@@ -1,11 +1,23 @@
-import { FormLoader, QueryView, Screen, ScrollContent, Skeleton } from '@/components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import {
+  FormLoader,
+  Inline,
+  QueryView,
+  Screen,
+  ScrollContent,
+  Skeleton,
+  Stack,
+} from '@/components';
 import { Extensions, useRouteParams } from '@/core/features';
 import { joinDetails } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useRecord } from '@/core/queries';
 import { useCompany } from '@/core/session';
 import { usePermission } from '@/store';
+import { radius, sizes, spacing } from '@/theme';
 
+import { TripMap } from '../components/TripMap';
 import { ManagerTrip } from '../dispatch/ManagerTrip';
 import { TripMenu } from '../dispatch/TripMenu';
 import { DriverTrip } from '../driving/DriverTrip';
@@ -46,6 +58,7 @@ function TripScreen({ tripId, stopId, prefersDriverView }: TripScreenProps) {
   const trip = result.data;
   const isDriverView =
     !isManager || (prefersDriverView && trip?.driverMembershipId === membershipId);
+  const hasSideMap = useWindowDimensions().width >= sizes.tabletWidth && !isDriverView;
 
   return (
     <Screen
@@ -60,17 +73,39 @@ function TripScreen({ tripId, stopId, prefersDriverView }: TripScreenProps) {
         )
       }
     >
-      <ScrollContent key={tripId} onRefresh={result.refetch}>
-        <QueryView result={result} skeleton={<Skeleton blockHeights={[120, 200]} rowCount={3} />}>
-          {(loadedTrip) =>
-            isDriverView ? (
-              <DriverTrip trip={loadedTrip} />
-            ) : (
-              <ManagerTrip trip={loadedTrip} initialStopId={stopId} />
-            )
-          }
-        </QueryView>
-      </ScrollContent>
+      <Inline fills gap="none" align="stretch" style={hasSideMap && styles.columns}>
+        <Stack fills>
+          <ScrollContent key={tripId} onRefresh={result.refetch}>
+            <QueryView
+              result={result}
+              skeleton={<Skeleton blockHeights={[120, 200]} rowCount={3} />}
+            >
+              {(loadedTrip) =>
+                isDriverView ? (
+                  <DriverTrip trip={loadedTrip} />
+                ) : (
+                  <ManagerTrip trip={loadedTrip} initialStopId={stopId} showsMap={!hasSideMap} />
+                )
+              }
+            </QueryView>
+          </ScrollContent>
+        </Stack>
+        {trip && hasSideMap && (
+          <Stack fills style={styles.sideMap}>
+            <TripMap key={trip.id} trip={trip} />
+          </Stack>
+        )}
+      </Inline>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+  sideMap: {
+    overflow: 'hidden',
+    marginRight: spacing.lg,
+    marginBottom: spacing.xl,
+    borderRadius: radius.sheet,
+  },
+});

@@ -1,14 +1,6 @@
 import { useState } from 'react';
 
-import {
-  DateField,
-  FormLoader,
-  FormScreen,
-  Inline,
-  MoreDetails,
-  Stack,
-  TextField,
-} from '@/components';
+import { DateField, FormLoader, FormScreen, MoreDetails, TextField } from '@/components';
 import type { Trip } from '@/core/api';
 import { useAppNavigation, useRouteParams } from '@/core/features';
 import { joinDetails, useFormatter, useToday } from '@/core/format';
@@ -23,7 +15,13 @@ import { AssignmentFields } from '../planning/AssignmentFields';
 import { DraftStopsField } from '../planning/DraftStopsField';
 import { type TripInput, tripSchema } from '../planning/planning.schema';
 import { PlanWarnings } from '../planning/PlanWarnings';
-import { buildCopyDraft, buildDraft, buildRetryDraft } from '../planning/trip-drafts';
+import { TimeRangeFields } from '../planning/TimeRangeFields';
+import {
+  buildCopyDraft,
+  buildDraft,
+  buildRetryDraft,
+  omitCustomers,
+} from '../planning/trip-drafts';
 import { getWriteTarget, tripMutations } from '../trips/trips.mutations';
 import { tripQuery } from '../trips/trips.queries';
 import { getTripReferences } from '../trips/unsent-records';
@@ -78,7 +76,8 @@ function TripForm({ trip, draft }: { trip?: Trip; draft: TripInput }) {
         getTripReferences(values).vehiclePlate,
         formatter.formatDate(values.plannedDate),
       );
-      return createTrip.submit({ recordId: tripId, label, input: values, message });
+      const input = hasCustomers ? values : omitCustomers(values);
+      return createTrip.submit({ recordId: tripId, label, input, message });
     },
   });
   const { control } = form;
@@ -101,19 +100,11 @@ function TripForm({ trip, draft }: { trip?: Trip; draft: TripInput }) {
       )}
       {trip?.status !== 'in_progress' && <AssignmentFields control={control} />}
       <DateField control={control} name="plannedDate" label={t('fields.trip.plannedDate')} />
-      <Inline align="flex-start">
-        {(['plannedStartTime', 'plannedEndTime'] as const).map((name) => (
-          <Stack key={name} fills>
-            <DateField
-              isOptional
-              mode="time"
-              control={control}
-              name={name}
-              label={t(`fields.trip.${name}`)}
-            />
-          </Stack>
-        ))}
-      </Inline>
+      <TimeRangeFields
+        control={control}
+        start={{ name: 'plannedStartTime', label: t('fields.trip.plannedStartTime') }}
+        end={{ name: 'plannedEndTime', label: t('fields.trip.plannedEndTime') }}
+      />
       <PlanWarnings control={control} tripId={tripId} />
       {!isStored && <DraftStopsField control={control} />}
       <MoreDetails isExpanded={isStored || draft.note !== ''}>

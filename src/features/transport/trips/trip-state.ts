@@ -29,6 +29,14 @@ export function needsRetry({ status, failureDismissed }: Stop): boolean {
   return status === 'failed' && !failureDismissed;
 }
 
+export function countStops({ stops }: Trip) {
+  return {
+    stopCount: stops.length,
+    completedStopCount: stops.filter(isStopCompleted).length,
+    failedStopCount: stops.filter(({ status }) => status === 'failed').length,
+  };
+}
+
 export function listOpenStops(trip: Trip): Stop[] {
   return trip.stops.filter((stop) => !isStopCompleted(stop));
 }
