@@ -1,0 +1,291 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import type { NewPosition, PositionReceipt, Trip } from '@/core/api';
+import { getOwnWrites } from '@/core/offline';
+import { cachePersister } from '@/core/queries';
+import { endSession } from '@/core/session';
+import type { LocationAccess, LocationService, TrackingListener } from '@/platform';
+import { selectCompany, storeCompany } from '@/store';
+import { buildCompany } from '@dev/fake-api/records/accounts';
+import { buildStop, buildStopReport, buildTrip } from '@dev/fake-api/records/transport';
+import { pressControl, TestApp } from '@tests/render-app';
+
+class FakeLocation implements LocationService {
+  isTracking = false;
+  listener: TrackingListener | undefined;
+  private fixCount = 0;
+
+  constructor(public access: LocationAccess) {}
+
+  getCurrentPosition = async () => null;
+  getAccess = async () => this.access;
+  requestAccess = jest.fn(async () => {
+    this.access = this.access === 'blocked' ? 'blocked' : 'granted';
+    return this.access;
+  });
+
+  async startTracking() {
+    this.isTracking = true;
+  }
+
+  async stopTracking() {
+    this.isTracking = false;
+  }
+
+  setTrackingListener(listener: TrackingListener) {
+    this.listener = listener;
+    return () => undefined;
+  }
+
+  /** Reports `count` fixes, each 220 m from the previous one. */
+  async reportFixes(count: number): Promise<void> {
+    await act(async () => {
+      for (let index = 0; index < count; index += 1) {
+        this.fixCount += 1;
+        await this.listener?.onFixes([
+          { ts: Date.now(), lat: 41 + this.fixCount * 0.002, lon: -7, speed: 15, accuracy: 5 },
+        ]);
+      }
+    });
+  }
+}
+
+async function launchAsDriver(fields: Partial<Trip> = {}, access: LocationAccess = 'granted') {
+  const app = new TestApp({ role: 'driver' });
+  const { api } = app;
+  const trip = api.addResource('/trips', buildTrip, [fields])[0]!;
+  api.addResource('/stop-reports', buildStopReport);
+  api.respond('POST /trips/:id/start', ({ body }) =>
+    Object.assign(trip, body, { status: 'in_progress' }),
+  );
+  api.respond('POST /trips/:id/finish', () => Object.assign(trip, { status: 'completed' }));
+  api.respond('PATCH /stops/:id', ({ body, pathValues }) =>
+    Object.assign(
+      trip.stops.find(({ id }) => id === pathValues[0])!,
+      body,
+    ),
+  );
+  api.respond<PositionReceipt>('POST /positions', () => ({
+    acceptedCount: 1,
+    duplicateCount: 0,
+    rejected: [],
+  }));
+  const location = new FakeLocation(access);
+  await app.launch({ platform: { location } });
+  await screen.findByText('Today’s trip');
+  const listBatchSizes = () =>
+    api.listRequests('POST /positions').map(({ body }) => (body.positions as NewPosition[]).length);
+  return { app, trip, location, listBatchSizes };
+}
+
+async function startTrip(): Promise<void> {
+  await pressControl('Start trip');
+  await screen.findByText('Sharing location');
+}
+
+async function launchOnTrip(fields: Partial<Trip> = {}) {
+  const context = await launchAsDriver(fields);
+  await startTrip();
+  return context;
+}
+
+describe('stops', () => {
+  test('Finish is disabled while a stop has no result', async () => {
+    await launchOnTrip();
+
+    await pressControl('Delivered');
+
+    await screen.findByText('Complete 1 more stop to finish');
+    expect(screen.getByRole('button', { name: 'Finish trip' })).toBeDisabled();
+  });
+
+  test('a quick reason fails the stop', async () => {
+    const { trip } = await launchOnTrip();
+
+    await pressControl('Failed');
+    await pressControl('Nobody there', 'checkbox');
+    await pressControl('Mark as failed');
+
+    await waitFor(() =>
+      expect(trip.stops[0]).toMatchObject({ status: 'failed', failReason: 'Nobody there' }),
+    );
+  });
+
+  test('a later stop can be taken first', async () => {
+    const { trip } = await launchOnTrip();
+
+    await pressControl(/Largo do Mercado 3/);
+    await pressControl('Delivered');
+
+    await waitFor(() =>
+      expect(trip.stops.map(({ status }) => status)).toEqual(['pending', 'delivered']),
+    );
+  });
+
+  test('Undo reopens a collected pickup', async () => {
+    const { app } = await launchOnTrip({ stops: [buildStop({ kind: 'pickup' })] });
+
+    await pressControl('Collected');
+    await pressControl('Undo');
+
+    await waitFor(() =>
+      expect(app.api.listRequests('PATCH /stops/:id').map(({ body }) => body.status)).toEqual([
+        'delivered',
+        'pending',
+      ]),
+    );
+  });
+
+  test.each([
+    ['Call', 'tel:+351254000118'],
+    ['Navigate', '41.16,-7.79'],
+  ])('%s opens a link with %s', async (label, expectedPart) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await launchOnTrip();
+
+    await pressControl(label);
+
+    expect(openUrl).toHaveBeenLastCalledWith(expect.stringContaining(expectedPart));
+  });
+
+  test('a Finish that is refused for an added stop does not block that stop', async () => {
+    const { app, trip } = await launchOnTrip({ stops: [buildStop({ status: 'delivered' })] });
+    app.api.refuse('POST /trips/:id/finish', { status: 409, code: 'stops_incomplete' });
+    await app.setOffline(true);
+    await pressControl('Finish trip');
+    trip.stops.push(buildStop({ seq: 2 }));
+
+    await app.setOffline(false);
+    await pressControl('Delivered');
+
+    await waitFor(() => expect(trip.stops[1]?.status).toBe('delivered'));
+  });
+
+  test('a stop report replaces the writes of a refused trip', async () => {
+    const { app, trip, location } = await launchAsDriver();
+    app.api.refuse('POST /trips/:id/start', { status: 409, code: 'vehicle_on_trip' });
+    await app.setOffline(true);
+    await startTrip();
+    await location.reportFixes(2);
+    await pressControl('Delivered');
+    await app.setOffline(false);
+
+    await pressControl(/wasn’t accepted/);
+    await pressControl('Send results to the managers');
+    await pressControl('Send results');
+
+    await waitFor(() => expect(getOwnWrites()).toEqual([]));
+    expect(app.api.listRequests('POST /stop-reports')[0]?.body).toMatchObject({
+      tripId: trip.id,
+      refusalCode: 'vehicle_on_trip',
+      results: [{ stopId: 'stop-1', status: 'delivered' }],
+    });
+  });
+});
+
+describe('location sharing', () => {
+  test('Start explains the purpose before the system asks', async () => {
+    const { location } = await launchAsDriver({}, 'requestable');
+
+    await pressControl('Start trip');
+    await screen.findByText('Share your location on this trip');
+    expect(location.requestAccess).not.toHaveBeenCalled();
+    await pressControl('Continue');
+
+    expect(await screen.findByText('Sharing location')).toBeOnTheScreen();
+  });
+
+  test('without access the trip starts as location unavailable', async () => {
+    const { trip } = await launchAsDriver({}, 'blocked');
+
+    await pressControl('Start trip');
+
+    await screen.findByText('Location off');
+    expect(trip).toMatchObject({ status: 'in_progress', locationAvailable: false });
+  });
+
+  test('only fixes after Start are sent', async () => {
+    const { location, listBatchSizes } = await launchAsDriver();
+    await location.reportFixes(2);
+    await startTrip();
+
+    await location.reportFixes(1);
+
+    await waitFor(() => expect(listBatchSizes()).toEqual([1]));
+  });
+
+  test('positions captured offline survive a restart and are sent in batches', async () => {
+    const { app, location, listBatchSizes } = await launchOnTrip();
+    await app.setOffline(true);
+    await location.reportFixes(131);
+    await cachePersister.flush();
+
+    await app.launchFromStorage({ platform: { location } });
+    await app.setOffline(false);
+
+    await waitFor(() => expect(listBatchSizes()).toEqual([1, 100, 30]));
+  });
+
+  test('tracking resumes after a restart', async () => {
+    const { app } = await launchOnTrip();
+    const location = new FakeLocation('granted');
+
+    await app.launchFromStorage({ platform: { location } });
+
+    await waitFor(() => expect(location.isTracking).toBe(true));
+  });
+
+  test('revoked access is reported to the server', async () => {
+    const { trip, location } = await launchOnTrip();
+
+    location.access = 'blocked';
+    await act(async () => location.listener?.onError());
+
+    await waitFor(() => expect(trip.locationAvailable).toBe(false));
+  });
+
+  test('tracking stops on Finish, also offline', async () => {
+    const { app, location } = await launchOnTrip({ stops: [buildStop({ status: 'delivered' })] });
+    await app.setOffline(true);
+
+    await pressControl('Finish trip');
+
+    await waitFor(() => expect(location.isTracking).toBe(false));
+  });
+
+  test('tracking stops on sign-out', async () => {
+    const { location } = await launchOnTrip();
+
+    await act(endSession);
+
+    await waitFor(() => expect(location.isTracking).toBe(false));
+  });
+
+  test('tracking stops when a manager ends the trip', async () => {
+    const { app, trip, location } = await launchOnTrip();
+
+    trip.status = 'completed';
+    await app.publishEvent({ type: 'change', entity: 'trip', entityId: trip.id, action: 'update' });
+
+    await waitFor(() => expect(location.isTracking).toBe(false));
+  });
+
+  test('positions go to the trip’s company after a switch to another', async () => {
+    const { app, trip, location } = await launchOnTrip();
+    const otherCompany = buildCompany({ id: 'other-company', role: 'driver' });
+    app.companies.push(otherCompany);
+    await act(() => {
+      storeCompany(otherCompany);
+      selectCompany(otherCompany.id);
+    });
+
+    await location.reportFixes(1);
+
+    await waitFor(() =>
+      expect(app.api.listRequests('POST /positions')).toMatchObject([
+        { headers: { 'X-Company-Id': trip.companyId } },
+      ]),
+    );
+  });
+});
