@@ -1,4 +1,12 @@
-import { acceptInvitation, type Company, type Invitation, listInvitations } from '@/core/api';
+import {
+  acceptInvitation,
+  type Company,
+  getCompany,
+  type Invitation,
+  listInvitations,
+  type Module,
+  updateCompany,
+} from '@/core/api';
 import { translate } from '@/core/i18n';
 import { defineCollectionQuery } from '@/core/queries';
 import { selectCompany, showSnackbar, storeCompany } from '@/store';
@@ -18,4 +26,15 @@ export async function joinCompany(invitationId: string): Promise<void> {
   const company = await acceptInvitation(invitationId);
   enterCompany(company);
   showSnackbar(translate('companies.joined', { name: company.name }));
+}
+
+/** The request replaces the whole list, so it starts from the server's list and not a cached one. */
+export async function setModuleEnabled(
+  companyId: string,
+  module: Module,
+  isEnabled: boolean,
+): Promise<void> {
+  const otherModules = (await getCompany(companyId)).modules.filter((other) => other !== module);
+  const modules = isEnabled ? [...otherModules, module] : otherModules;
+  storeCompany(await updateCompany(companyId, { modules }));
 }

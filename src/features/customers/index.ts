@@ -63,7 +63,7 @@ export const customersFeature: FeatureManifest = {
   entities: {
     customer: {
       icon: 'people-outline',
-      color: 'sensor',
+      color: 'warning',
       getRoute: (customerId) => ['CustomerDetail', { customerId }],
     },
   },

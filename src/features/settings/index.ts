@@ -1,8 +1,10 @@
 import type { FeatureManifest } from '@/core/features';
 
+import { SessionsRow } from './components/SessionsRow';
 import { synchronizeLocale } from './locale-synchronization';
 import { translations } from './locales';
 import { ProfileScreen } from './screens/ProfileScreen';
+import { SessionsScreen } from './screens/SessionsScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
 declare module '@/core/features/registry' {
@@ -12,6 +14,7 @@ declare module '@/core/features/registry' {
   interface AppRoutes {
     Settings: undefined;
     Profile: undefined;
+    Sessions: undefined;
   }
   interface ExtensionPoints {
     /** A `Row` in the Company group of Settings. */
@@ -32,6 +35,8 @@ export const settingsFeature: FeatureManifest = {
       tab: { labelKey: 'settings.title', rank: 900, order: 900 },
     },
     { name: 'Profile', component: ProfileScreen, path: 'settings/profile' },
+    { name: 'Sessions', component: SessionsScreen, path: 'settings/devices' },
   ],
+  extensions: [{ point: 'accountSettings', order: 20, component: SessionsRow }],
   start: synchronizeLocale,
 };

@@ -9,6 +9,7 @@ import { LANGUAGES, useLanguage, useTranslate } from '@/core/i18n';
 import type { IconName } from '@/theme';
 
 import type { CompanyValues } from '../companies.schema';
+import { getCountryName, getTimeZoneName } from '../region-names';
 
 export const SECTOR_ICONS: Record<Sector, IconName> = {
   agriculture: 'leaf-outline',
@@ -19,20 +20,17 @@ export const SECTOR_ICONS: Record<Sector, IconName> = {
 /** Includes link names such as `Europe/Amsterdam`, because phones report them. */
 const TIME_ZONE_OPTIONS = Object.keys(getAllTimezones({ deprecated: true }))
   .filter((name) => name.includes('/') || name === 'UTC')
-  .map((name) => ({
-    value: name,
-    label: name.replaceAll('_', ' ').split('/').reverse().join(', '),
-  }));
+  .map((name) => ({ value: name, label: getTimeZoneName(name) }));
 
 export function CompanyFields({ control }: { control: Control<CompanyValues> }) {
   const t = useTranslate();
-  const { countryNames } = LANGUAGES[useLanguage()];
+  const language = useLanguage();
   const countryOptions = useMemo(
     () =>
-      Object.entries(countryNames)
-        .map(([code, names]) => ({ value: code, label: [names].flat()[0] ?? code }))
+      Object.keys(LANGUAGES[language].countryNames)
+        .map((code) => ({ value: code, label: getCountryName(code, language) }))
         .sort((left, right) => compareNames(left.label, right.label)),
-    [countryNames],
+    [language],
   );
   const sectorOptions = Object.values(Sector).map((sector) => ({
     value: sector,
@@ -65,6 +63,7 @@ export function CompanyFields({ control }: { control: Control<CompanyValues> }) 
         control={control}
         name="timeZone"
         label={t('fields.company.timeZone')}
+        hint={t('companies.timeZoneHint')}
         options={TIME_ZONE_OPTIONS}
       />
     </>

@@ -30,7 +30,7 @@ export function CustomersTile({ dashboard }: DashboardProps) {
       <StatTile
         {...figure}
         icon="people-outline"
-        color="sensor"
+        color="warning"
         onPress={() => navigation.navigate('Customers')}
       />
     )

@@ -94,7 +94,7 @@ export function CustomerListScreen() {
         emptyState={
           <EmptyState
             icon="people-outline"
-            color="sensor"
+            color="warning"
             title={t('customers.emptyTitle')}
             message={t('customers.emptyMessage')}
           >

@@ -8,6 +8,7 @@ import { useCompany } from '@/core/session';
 import { confirmSignOut } from '@/features/auth';
 import { useUser } from '@/store';
 
+import { DisabledModuleNotice } from '../components/DisabledModuleNotice';
 import { Preferences } from '../components/Preferences';
 
 export function SettingsScreen() {
@@ -21,6 +22,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')}>
       <ScrollContent>
+        <DisabledModuleNotice />
         <RowGroup>
           {user && (
             <Row
