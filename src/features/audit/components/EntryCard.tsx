@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Badge, Card, Icon, Inline, Stack, Text } from '@/components';
+import type { AuditEntry } from '@/core/api';
+import { useFormatter } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
+import { spacing } from '@/theme';
+
+import { ActorAvatar } from './ActorAvatar';
+import { ChangeList } from './ChangeList';
+import { getRecordLabel } from '../presentation/labels';
+import { describeEntry } from '../presentation/sentence';
+
+/** In a narrower window, a badge beside the sentence would leave it one word per line. */
+const MIN_WIDTH_FOR_BADGE = 360;
+
+interface EntryCardProps {
+  entry: AuditEntry;
+  onPress(entry: AuditEntry): void;
+}
+
+export const EntryCard = memo(function EntryCard({ entry, onPress }: EntryCardProps) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const recordLabel = getRecordLabel(entry, formatter);
+  const time = formatter.formatTime(entry.at);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_BADGE;
+
+  return (
+    <Card onPress={() => onPress(entry)} style={styles.card}>
+      <Inline>
+        <ActorAvatar entry={entry} />
+        <Stack gap="none" fills>
+          <Text variant="rowTitle">{describeEntry(entry, t)}</Text>
+          <Inline gap="xs">
+            {recordLabel !== '' && (
+              <Text
+                variant="caption"
+                color="textSubtle"
+                numberOfLines={1}
+                style={styles.recordLabel}
+              >
+                {recordLabel}
+              </Text>
+            )}
+            <Text variant="caption" color="textSubtle" style={styles.time}>
+              {recordLabel === '' ? time : `· ${time}`}
+            </Text>
+          </Inline>
+        </Stack>
+        {!isNarrow && <EntryMark entry={entry} />}
+      </Inline>
+      {isNarrow && entry.madeOffline && (
+        <Inline>
+          <EntryMark entry={entry} />
+        </Inline>
+      )}
+      {entry.action === 'update' && <ChangeList entry={entry} isSummary />}
+    </Card>
+  );
+});
+
+function EntryMark({ entry }: { entry: AuditEntry }) {
+  const t = useTranslate();
+  if (entry.madeOffline) {
+    return <Badge color="warning" label={t('audit.madeOffline')} />;
+  }
+  switch (entry.action) {
+    case 'create':
+      return <Badge color="success" label={t('audit.created')} />;
+    case 'delete':
+      return <Badge color="error" label={t('audit.removed')} />;
+    case 'update':
+      return <Icon name="chevron-forward" size={18} color="textMuted" />;
+  }
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  recordLabel: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+});

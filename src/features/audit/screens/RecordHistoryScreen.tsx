@@ -1,0 +1,28 @@
+import { Screen } from '@/components';
+import { useRouteParams } from '@/core/features';
+import { joinDetails, useFormatter } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
+import { usePagedList } from '@/core/queries';
+
+import { auditEntriesQuery } from '../audit.api';
+import { EntryList } from '../components/EntryList';
+import { getEntityLabel, getRecordLabel } from '../presentation/labels';
+
+export function RecordHistoryScreen() {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const { entity, recordId } = useRouteParams<'RecordHistory'>();
+  const result = usePagedList(auditEntriesQuery, { entity, entityId: recordId });
+  const latestEntry = result.data?.[0];
+
+  return (
+    <Screen
+      title={t('audit.history')}
+      subtitle={
+        latestEntry && joinDetails(getEntityLabel(entity), getRecordLabel(latestEntry, formatter))
+      }
+    >
+      <EntryList result={result} isRecordHistory />
+    </Screen>
+  );
+}
