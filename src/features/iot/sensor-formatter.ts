@@ -73,7 +73,9 @@ export class SensorFormatter {
     }
     return joinDetails(
       onlineLabel,
-      now - lastSeen < MINUTE_MS ? this.t('iot.status.now') : this.t('iot.status.age', { duration }),
+      now - lastSeen < MINUTE_MS
+        ? this.t('iot.status.now')
+        : this.t('iot.status.age', { duration }),
     );
   }
 
