@@ -6,16 +6,16 @@
 mod allocations;
 mod audited;
 mod intervals;
-mod lots;
+pub mod lots;
 mod origin;
 mod plot_page;
-mod plot_records;
-mod products;
-mod ripeness;
-mod sprays;
+pub mod plot_records;
+pub mod products;
+pub mod ripeness;
+pub mod sprays;
 mod stop_details;
 mod trace;
-mod weight;
+pub mod weight;
 
 pub use allocations::copy_allocations_to_retry;
 pub use intervals::{

@@ -34,8 +34,8 @@ const BY_DATE: SortKey<Lots, NaiveDate> =
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-struct FlagFilter {
-    flagged: Option<bool>,
+pub struct FlagFilter {
+    pub flagged: Option<bool>,
 }
 
 /// Lists harvest lots, the latest first. `search` covers the code and the note.

@@ -1,10 +1,10 @@
 //! Harvest lots and yields.
 
 mod code;
-mod handlers;
+pub mod handlers;
 mod requests;
 mod view;
-mod yields;
+pub mod yields;
 
 pub use code::normalize_code;
 pub use view::{Lot, build_lots, find_lot, find_undeleted_lot};

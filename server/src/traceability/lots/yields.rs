@@ -50,7 +50,7 @@ struct SeasonYield {
     mean_sugar: Option<f64>,
 }
 
-fn compute_mean_sugar(lots: &[&Lot], unit: SugarUnit) -> Option<f64> {
+pub fn compute_mean_sugar(lots: &[&Lot], unit: SugarUnit) -> Option<f64> {
     let (weighted_sugar, weight) = lots
         .iter()
         .filter_map(|lot| {

@@ -1,7 +1,7 @@
 use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
-use sea_orm::{ColumnTrait, Order, QueryFilter};
+use sea_orm::{ColumnTrait, Order, QueryFilter, Select};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_axum::routes;
@@ -36,9 +36,16 @@ const BY_NAME: SortKey<Products, String> = SortKey {
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-struct ProductFilter {
+pub struct ProductFilter {
     /// `true` lists the archived products instead of the others.
     archived: Option<bool>,
+}
+
+impl ProductFilter {
+ pub fn build_select(self, company_id: Uuid) -> Select<Products> {
+select_in_company(company_id)
+        .filter(Column::Archived.eq(self.archived.unwrap_or_default()))
+}
 }
 
 async fn find_product(state: &AppState, member: &Member, id: Uuid) -> ApiResult<Product> {
@@ -54,8 +61,7 @@ async fn list_products(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<ProductFilter>,
 ) -> ApiResult<Json<Paginated<Product>>> {
-    let select = select_in_company(access.company_id)
-        .filter(Column::Archived.eq(filter.archived.unwrap_or_default()));
+    let select = filter.build_select(access.company_id);
     search.paginate(&state.database, select, BY_NAME, &list).await.map(Json)
 }
 

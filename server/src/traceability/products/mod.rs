@@ -1,6 +1,6 @@
 //! The company's plant protection products.
 
-mod handlers;
+pub mod handlers;
 mod lookup;
 mod requests;
 

@@ -50,7 +50,7 @@ pub fn compute_copper_kg_per_ha(products: &[SprayedProduct]) -> f64 {
 }
 
 /// Returns the copper per hectare of the whole plot, or `None` when `spray` does not include it.
-fn compute_plot_share(spray: &Spray, plot_id: Uuid) -> Option<f64> {
+pub fn compute_plot_share(spray: &Spray, plot_id: Uuid) -> Option<f64> {
     let entry = spray.plots.0.iter().find(|entry| entry.plot_id == plot_id)?;
     Some(spray.copper_kg_per_ha * (entry.area_ha / entry.plot_area_ha).min(1.0))
 }

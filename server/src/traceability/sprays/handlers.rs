@@ -3,7 +3,7 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::NaiveDate;
 use sea_orm::sea_query::Expr;
-use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait};
+use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait, Select};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_axum::routes;
@@ -41,13 +41,24 @@ const BY_TIME: SortKey<Sprays, Timestamp> = SortKey {
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-struct SprayFilter {
-    plot_id: Option<Uuid>,
-    product_id: Option<Uuid>,
+pub struct SprayFilter {
+    pub plot_id: Option<Uuid>,
+    pub product_id: Option<Uuid>,
     /// Inclusive lower bound of `date`.
-    from: Option<NaiveDate>,
+    pub from: Option<NaiveDate>,
     /// Inclusive upper bound of `date`.
-    to: Option<NaiveDate>,
+    pub to: Option<NaiveDate>,
+}
+
+impl SprayFilter {
+ pub fn build_select(self, company_id: Uuid) -> Select<Sprays> {
+select_sprays_of_plots(company_id, self.plot_id.map(|id| vec![id]))
+        .apply_if(self.product_id, |select, id| {
+            select.filter(Expr::cust_with_values("product_ids @> $1", [vec![id]]))
+        })
+        .apply_if(self.from, |select, date| select.filter(Column::Date.gte(date)))
+        .apply_if(self.to, |select, date| select.filter(Column::Date.lte(date)))
+}
 }
 
 async fn find_spray(state: &AppState, member: &Member, id: Uuid) -> ApiResult<Spray> {
@@ -63,12 +74,7 @@ async fn list_sprays(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<SprayFilter>,
 ) -> ApiResult<Json<Paginated<Spray>>> {
-    let select = select_sprays_of_plots(access.company_id, filter.plot_id.map(|id| vec![id]))
-        .apply_if(filter.product_id, |select, id| {
-            select.filter(Expr::cust_with_values("product_ids @> $1", [vec![id]]))
-        })
-        .apply_if(filter.from, |select, date| select.filter(Column::Date.gte(date)))
-        .apply_if(filter.to, |select, date| select.filter(Column::Date.lte(date)));
+    let select = filter.build_select(access.company_id);
     search.paginate(&state.database, select, BY_TIME, &list).await.map(Json)
 }
 

@@ -1,7 +1,7 @@
 //! The spray register.
 
-mod copper;
-mod handlers;
+pub mod copper;
+pub mod handlers;
 mod requests;
 mod snapshot;
 mod task_links;
