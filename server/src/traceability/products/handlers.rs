@@ -42,10 +42,9 @@ pub struct ProductFilter {
 }
 
 impl ProductFilter {
- pub fn build_select(self, company_id: Uuid) -> Select<Products> {
-select_in_company(company_id)
-        .filter(Column::Archived.eq(self.archived.unwrap_or_default()))
-}
+    pub fn build_select(self, company_id: Uuid) -> Select<Products> {
+        select_in_company(company_id).filter(Column::Archived.eq(self.archived.unwrap_or_default()))
+    }
 }
 
 async fn find_product(state: &AppState, member: &Member, id: Uuid) -> ApiResult<Product> {

@@ -51,14 +51,14 @@ pub struct SprayFilter {
 }
 
 impl SprayFilter {
- pub fn build_select(self, company_id: Uuid) -> Select<Sprays> {
-select_sprays_of_plots(company_id, self.plot_id.map(|id| vec![id]))
-        .apply_if(self.product_id, |select, id| {
-            select.filter(Expr::cust_with_values("product_ids @> $1", [vec![id]]))
-        })
-        .apply_if(self.from, |select, date| select.filter(Column::Date.gte(date)))
-        .apply_if(self.to, |select, date| select.filter(Column::Date.lte(date)))
-}
+    pub fn build_select(self, company_id: Uuid) -> Select<Sprays> {
+        select_sprays_of_plots(company_id, self.plot_id.map(|id| vec![id]))
+            .apply_if(self.product_id, |select, id| {
+                select.filter(Expr::cust_with_values("product_ids @> $1", [vec![id]]))
+            })
+            .apply_if(self.from, |select, date| select.filter(Column::Date.gte(date)))
+            .apply_if(self.to, |select, date| select.filter(Column::Date.lte(date)))
+    }
 }
 
 async fn find_spray(state: &AppState, member: &Member, id: Uuid) -> ApiResult<Spray> {
