@@ -8,6 +8,8 @@ import { translations } from './locales';
 import { PlotAdviceScreen } from './screens/PlotAdviceScreen';
 import { PlotForecastScreen } from './screens/PlotForecastScreen';
 
+export { RISK_ICONS } from './risks';
+
 declare module '@/core/features/registry' {
   interface Translations {
     agronomy: typeof translations.en;

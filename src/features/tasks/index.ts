@@ -8,7 +8,7 @@ import { TaskDetailScreen } from './screens/TaskDetailScreen';
 import { TaskFormScreen } from './screens/TaskFormScreen';
 import { TaskListScreen } from './screens/TaskListScreen';
 
-export { currentTasksQuery, taskMutations } from './tasks.api';
+export { currentTasksQuery, taskMutations, taskQuery } from './tasks.api';
 
 declare module '@/core/features/registry' {
   interface Translations {
