@@ -50,7 +50,8 @@ test('a new user sets up a company, and a second device sees a task turn done', 
     await getButton(page, 'Add a task').click();
     await page.getByRole('checkbox', { name: 'Pruning' }).click();
     await getButton(page, /^Plot/).click();
-    await page.getByRole('radio', { name: 'North Slope' }).click();
+    await page.getByRole('checkbox', { name: 'North Slope' }).click();
+    await getButton(page, 'Done').click();
     await getButton(page, 'Save').click();
   });
 

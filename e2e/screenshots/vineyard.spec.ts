@@ -4,7 +4,7 @@ import { captureScreen } from '../support/capture-screen';
 import { getButton } from '../support/fixtures';
 import { buildPlotPath, tapMap } from '../support/vineyard';
 
-captureScreen('plots', { path: '/plots', states: ['loading', 'empty', 'error', 'offline'] });
+captureScreen('plots', { path: '/plots', states: ['offline', 'loading', 'empty', 'error'] });
 
 captureScreen('plot-map', {
   path: '/plots',

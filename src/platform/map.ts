@@ -54,6 +54,8 @@ export interface MapViewProps {
   isSatellite?: boolean;
   /** Disables gestures, for a map inside a scrolling screen. */
   isStatic?: boolean;
+  /** Where the blank canvas puts its zoom buttons. Defaults to `right`. */
+  zoomButtonPosition?: 'right' | 'topLeft';
   onPress?(coordinate: Coordinate): void;
   /** Called when a pan or zoom ends. */
   onRegionChange?(region: MapRegion): void;

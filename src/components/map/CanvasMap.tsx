@@ -42,6 +42,7 @@ export function CanvasMap({
   polygons,
   polylines,
   isStatic,
+  zoomButtonPosition = 'right',
   onPress,
   onRegionChange,
 }: MapViewProps) {
@@ -147,7 +148,7 @@ export function CanvasMap({
         <CanvasMarker key={marker.id} marker={marker} projection={projection} />
       ))}
       {!isStatic && (
-        <Stack gap="sm" justify="center" style={styles.zoomButtons}>
+        <Stack gap="sm" justify="center" style={[styles.zoomButtons, styles[zoomButtonPosition]]}>
           <IconButton icon="add" label={t('map.zoomIn')} onPress={() => moveView(NO_OFFSET, 2)} />
           <IconButton
             icon="remove"
@@ -213,11 +214,7 @@ const useStyles = createStyles((colors) => ({
     margin: -sizes.touchTarget / 2,
   },
   inert: { pointerEvents: 'none' },
-  zoomButtons: {
-    position: 'absolute',
-    top: 0,
-    right: spacing.md,
-    bottom: 0,
-    pointerEvents: 'box-none',
-  },
+  zoomButtons: { position: 'absolute', pointerEvents: 'box-none' },
+  right: { top: 0, right: spacing.md, bottom: 0 },
+  topLeft: { top: spacing.md, left: spacing.md, flexDirection: 'row' },
 }));

@@ -19,7 +19,9 @@ export interface StagePoint {
 }
 
 const DAY_COUNTS = { week: 7, month: 30 };
-const MAX_DAY_LABEL_SPAN = 60;
+/** A season's charts end this long after today, so that the elapsed days get most of the width. */
+const LOOKAHEAD_DAY_COUNT = 60;
+const MAX_DAY_LABEL_SPAN = 45;
 const MIN_MARKER_DISTANCE_DAYS = 28;
 /** Budburst, flowering and veraison. */
 const KEY_STAGES = [9, 65, 81];
@@ -32,7 +34,8 @@ export function getTotals({ analysis, period }: AnalysisProps): WeatherTotals {
 export function listPeriodDays({ analysis, period }: AnalysisProps): AnalysisDay[] {
   const { days, today, seasonStart } = analysis;
   if (period === 'season') {
-    return days.filter(({ date }) => date >= seasonStart);
+    const lastDay = addDays(today, LOOKAHEAD_DAY_COUNT);
+    return days.filter(({ date }) => date >= seasonStart && date <= lastDay);
   }
   const firstDay = addDays(today, -DAY_COUNTS[period]);
   return days.filter(({ date }) => date >= firstDay && date < today);

@@ -26,6 +26,11 @@ export function isNamedStage(bbch: number): bbch is NamedStage {
   return NAMED_STAGES.some((stage) => stage === bbch);
 }
 
+/** Returns the highest named stage that is at most `bbch`. */
+export function floorToNamedStage(bbch: number): NamedStage {
+  return NAMED_STAGES.filter((stage) => stage <= bbch).at(-1) ?? 0;
+}
+
 export function getPhase(bbch: number): Phase {
   return PHASES.filter((phase) => phase.start <= bbch).at(-1) ?? PHASES[0];
 }

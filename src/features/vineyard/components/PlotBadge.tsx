@@ -33,7 +33,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     width: 22,
     height: 22,
-    marginLeft: -6,
+    marginLeft: -3,
     borderRadius: radius.pill,
     borderWidth: 1.5,
     borderColor: colors.surface,

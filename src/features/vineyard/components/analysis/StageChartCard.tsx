@@ -12,7 +12,13 @@ import {
   selectLabeledPoints,
 } from '../../analysis-series';
 import { formatSeason, getAnniversary, getYear } from '../../season';
-import { formatStage, formatStageCode, getStageName, LAST_STAGE } from '../../stages';
+import {
+  floorToNamedStage,
+  formatStage,
+  formatStageCode,
+  getStageName,
+  LAST_STAGE,
+} from '../../stages';
 
 /** Always covers the season, since a shorter period holds too few records for a curve. */
 export function StageChartCard({ analysis }: { analysis: PlotAnalysis }) {
@@ -30,7 +36,7 @@ export function StageChartCard({ analysis }: { analysis: PlotAnalysis }) {
   }
 
   const days = listPeriodDays({ analysis, period: 'season' }).map(({ date }) => ({ date }));
-  const points = listStagePoints(stages, seasonStart);
+  const points = listStagePoints(stages, seasonStart).filter(({ index }) => index < days.length);
   const previousStart = getAnniversary(seasonStart, getYear(seasonStart) - 1);
   const seasons: ChartSeries[] = [
     {
@@ -67,7 +73,7 @@ export function StageChartCard({ analysis }: { analysis: PlotAnalysis }) {
           label: formatStageCode(bbch),
         }))}
         axisValues={[0, LAST_STAGE]}
-        formatValue={(value) => `≈ BBCH ${formatStageCode(Math.round(value))}`}
+        formatValue={(value) => `≈ BBCH ${formatStageCode(floorToNamedStage(value))}`}
       />
     </ChartCard>
   );

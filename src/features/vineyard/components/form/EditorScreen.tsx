@@ -77,6 +77,7 @@ export function EditorScreen({
           ref={mapRef}
           initialRegion={initialRegion}
           isSatellite={isSatellite}
+          zoomButtonPosition="topLeft"
           polygons={[...neighborPolygons, ...(map.polygons ?? [])]}
           onRegionChange={(visibleRegion) => {
             setRegion(visibleRegion);

@@ -18,12 +18,13 @@ import type { Coordinate, MapHandle, MapMarker, MapRegion } from '@/platform';
 import { createStyles, radius, spacing, useTheme } from '@/theme';
 
 import { PlotCard } from './PlotCard';
-import { ClusterMarker, NAMED_MARKER_WIDTH, PlotMarker, PositionMarker } from './PlotMarker';
+import { ClusterMarker, PlotMarker, PositionMarker } from './PlotMarker';
 import { buildPolygons, listExtent, listParts } from '../../geometry';
 import { formatStage, getPhase, getStageColor, PHASES } from '../../stages';
 
 /** With more plots around the visible region, outlines are too small to see and slow to draw. */
 const MAX_OUTLINE_COUNT = 300;
+const MIN_NAMED_PLOT_SIZE = 60;
 const PADDING_FACTOR = 1.15;
 const METERS_PER_DEGREE = 111_320;
 
@@ -63,9 +64,11 @@ export function PlotMap({ plots, filterKey }: PlotMapProps) {
   const polygons = useMemo(() => {
     const nearbyPlots = clusters.flatMap((cluster) => cluster.items);
     return (nearbyPlots.length > MAX_OUTLINE_COUNT ? [] : nearbyPlots).flatMap((plot) => {
-      const color = plot.id === selectedId ? 'text' : getStageColor(plot.currentStage?.bbch);
+      const color = colors[getStageColor(plot.currentStage?.bbch)];
+      const strokeColor = plot.id === selectedId ? colors.text : color;
       const selectPlot = () => setSelectedId(plot.id);
-      return buildPolygons(plot.id, listParts(plot.geometry), colors[color], selectPlot);
+      const parts = buildPolygons(plot.id, listParts(plot.geometry), color, selectPlot);
+      return parts.map((part) => ({ ...part, strokeColor }));
     });
   }, [clusters, colors, selectedId]);
 
@@ -82,7 +85,7 @@ export function PlotMap({ plots, filterKey }: PlotMapProps) {
             onPress: () => map?.showRegion(fitPlots(items)),
           };
         }
-        const showsName = measurePlot(plot, region, width) > NAMED_MARKER_WIDTH * 0.8;
+        const showsName = measurePlot(plot, region, width) > MIN_NAMED_PLOT_SIZE;
         return {
           id,
           coordinate,
@@ -115,6 +118,7 @@ export function PlotMap({ plots, filterKey }: PlotMapProps) {
         polygons={polygons}
         markers={positionMarker ? [...plotMarkers, positionMarker] : plotMarkers}
         isSatellite={isSatellite}
+        zoomButtonPosition="topLeft"
         onPress={() => setSelectedId(undefined)}
         onRegionChange={setRegion}
       />

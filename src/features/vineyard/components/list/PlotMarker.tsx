@@ -8,7 +8,7 @@ import { createStyles, radius, spacing, useTheme } from '@/theme';
 
 import { formatStageCode, getStageColor } from '../../stages';
 
-export const NAMED_MARKER_WIDTH = 96;
+const NAMED_MARKER_WIDTH = 108;
 const NAME_HEIGHT = 16;
 
 /** The plot's stage code with its badges, centered on the plot. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   Button,
@@ -39,6 +40,8 @@ export function RecordStageSheet({ plot, record, onClose }: RecordStageSheetProp
   const navigation = useAppNavigation();
   const { form, recordId, suggestedStage, latestRecord } = usePhenologyForm(plot, record);
   const { control } = form;
+  const { field: stage } = useController({ control, name: 'bbch' });
+  const isKeyboardVisible = useKeyboardState().isVisible;
   const offersPhoto = useExtensions('phenologyDetail').length > 0 && !record;
   const [isOpen, setIsOpen] = useState(true);
 
@@ -69,13 +72,10 @@ export function RecordStageSheet({ plot, record, onClose }: RecordStageSheetProp
       onClose={requestClose}
       title={t(record ? 'phenology.correct' : 'phenology.recordStage')}
     >
-      <Controller
-        control={control}
-        name="bbch"
-        render={({ field }) => (
-          <StagePicker value={field.value} onChange={field.onChange} getCaption={getCaption} />
-        )}
-      />
+      {/* Without the picker, the text fields and Save fit above the keyboard. */}
+      {!isKeyboardVisible && (
+        <StagePicker value={stage.value} onChange={stage.onChange} getCaption={getCaption} />
+      )}
       <Text variant="rowTitle">{t('fields.phenology.percent')}</Text>
       <Controller
         control={control}

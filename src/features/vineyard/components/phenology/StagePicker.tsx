@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 // Unlike React Native's own, this `ScrollView` scrolls inside a bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -11,7 +11,10 @@ import { getPhase, getStageName, isNamedStage, PHASES } from '../../stages';
 import { StageCode } from '../StageCode';
 
 /** Three rows and the edge of a fourth, which shows that the list scrolls. */
-const LIST_HEIGHT = 236;
+const MAX_LIST_HEIGHT = 250;
+const MIN_LIST_HEIGHT = 130;
+/** What the status bar and the rest of the sheet need for its Save button to stay on screen. */
+const RESERVED_HEIGHT = 540;
 
 interface StagePickerProps {
   value: number;
@@ -26,6 +29,8 @@ export function StagePicker({ value, onChange, getCaption }: StagePickerProps) {
   const phaseBarRef = useRef<ScrollView>(null);
   const listRef = useRef<ScrollView>(null);
   const [phase, setPhase] = useState(getPhase(value));
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const listHeight = Math.min(Math.max(availableHeight, MIN_LIST_HEIGHT), MAX_LIST_HEIGHT);
   const stages: readonly number[] =
     isNamedStage(value) || getPhase(value) !== phase ? phase.stages : [value, ...phase.stages];
 
@@ -33,7 +38,7 @@ export function StagePicker({ value, onChange, getCaption }: StagePickerProps) {
     phaseBarRef.current?.scrollTo({ x: Math.max(layout.x - layout.width, 0), animated: false });
   const revealStage = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
     listRef.current?.scrollTo({
-      y: Math.max(layout.y - (LIST_HEIGHT - layout.height) / 2, 0),
+      y: Math.max(layout.y - (listHeight - layout.height) / 2, 0),
       animated: false,
     });
 
@@ -63,7 +68,7 @@ export function StagePicker({ value, onChange, getCaption }: StagePickerProps) {
         role="radiogroup"
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
-        style={styles.list}
+        style={[styles.list, { height: listHeight }]}
         contentContainerStyle={styles.options}
       >
         {stages.map((bbch) => (
@@ -92,7 +97,7 @@ export function StagePicker({ value, onChange, getCaption }: StagePickerProps) {
 const useStyles = createStyles((colors) => ({
   phaseBar: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   phases: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  list: { flexGrow: 0, height: LIST_HEIGHT },
+  list: { flexGrow: 0 },
   options: { gap: spacing.sm },
   option: { borderRadius: radius.input, borderWidth: 1, borderColor: colors.border },
   selected: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
