@@ -1,0 +1,156 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  confirmDiscard,
+  contentWidthStyle,
+  Notice,
+  Screen,
+  ScreenFooter,
+  ScrollContent,
+  SegmentedControl,
+  Stack,
+} from '@/components';
+import type { Page } from '@/core/api';
+import { joinDetails } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
+import { useSyncStatus } from '@/core/offline';
+import { useValueQuery } from '@/core/queries';
+import { spacing } from '@/theme';
+
+import { ExactPreview } from './ExactPreview';
+import { InstantPreview } from './InstantPreview';
+import { MarkdownField } from './MarkdownField';
+import { MarkdownToolbar } from './MarkdownToolbar';
+import { PageActions } from './PageActions';
+import { PageFields } from './PageFields';
+import { PageMenu } from './PageMenu';
+import { PageNotices } from './PageNotices';
+import { useMarkdownEditor } from '../hooks/use-markdown-editor';
+import { type PageFormState, usePageForm } from '../hooks/use-page-form';
+import { getPublicationState } from '../page-values';
+import { siteQuery } from '../website.api';
+import type { PageValues } from '../website.schema';
+
+const MODES = ['write', 'instant', 'exact'] as const;
+/** Keeps the caret above the footer, which is attached to the keyboard. */
+const CARET_OFFSET = 110;
+
+type EditorMode = (typeof MODES)[number];
+
+export function PageEditor({ loadedPage }: { loadedPage?: Page }) {
+  const t = useTranslate();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const state = usePageForm(loadedPage);
+  const { form, page, hasUnsavedEdits } = state;
+  const editor = useMarkdownEditor(form);
+  const syncStatus = useSyncStatus(page?.id ?? '');
+  const [mode, setMode] = useState<EditorMode>('write');
+  const [hasRecoveredEdits, setHasRecoveredEdits] = useState(hasUnsavedEdits);
+  if (hasRecoveredEdits && !hasUnsavedEdits) {
+    setHasRecoveredEdits(false);
+  }
+  // The end of a long body is off screen, so its error appears in the footer.
+  const errorMessage = form.errorMessage ?? form.formState.errors.bodyMd?.message;
+
+  const changeMode = (nextMode: EditorMode) => {
+    Keyboard.dismiss();
+    setMode(nextMode);
+  };
+  const discardEdits = async () => {
+    if (await confirmDiscard()) {
+      state.discardEdits();
+    }
+  };
+
+  return (
+    <Screen
+      title={t(page ? 'pages.editPage' : 'pages.newPage')}
+      subtitle={joinDetails(
+        page && t(`pages.states.${getPublicationState(page)}`),
+        hasUnsavedEdits ? t('pages.unsavedEdits') : syncStatus === 'pending' && t('sync.notSent'),
+      )}
+      actions={
+        page && <PageMenu page={page} onDiscardEdits={hasUnsavedEdits ? discardEdits : undefined} />
+      }
+      toolbar={
+        <SegmentedControl
+          options={MODES.map((value) => ({ value, label: t(`pageEditor.modes.${value}`) }))}
+          value={mode}
+          onChange={changeMode}
+        />
+      }
+    >
+      {mode === 'write' ? (
+        <KeyboardAwareScrollView
+          bottomOffset={CARET_OFFSET}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[contentWidthStyle, styles.fields]}
+        >
+          <PageNotices
+            state={state}
+            hasRecoveredEdits={hasRecoveredEdits}
+            onDiscardEdits={discardEdits}
+          />
+          <PageFields form={form} />
+          <MarkdownField form={form} editor={editor} />
+        </KeyboardAwareScrollView>
+      ) : (
+        <EditorPreview state={state} isExact={mode === 'exact'} />
+      )}
+      <KeyboardStickyView offset={{ opened: Math.max(insets.bottom - spacing.md, 0) }}>
+        <ScreenFooter>
+          {errorMessage !== undefined && <Notice message={errorMessage} />}
+          {mode === 'write' && (
+            <MarkdownToolbar editor={editor} isKeyboardVisible={isKeyboardVisible} />
+          )}
+          <Stack style={isKeyboardVisible && editor.isFocused && styles.hidden}>
+            <PageActions state={state} onInvalid={() => setMode('write')} />
+          </Stack>
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+function EditorPreview({
+  state: { form, page },
+  isExact,
+}: {
+  state: PageFormState;
+  isExact: boolean;
+}) {
+  const t = useTranslate();
+  const site = useValueQuery(siteQuery, undefined).data;
+  const values = useWatch({ control: form.control, compute: (current: PageValues) => current });
+  const { title, slug, description, ...content } = values;
+
+  return isExact ? (
+    <ExactPreview
+      url={site && `${site.url}/${slug}`}
+      request={{
+        ...content,
+        pageId: page?.id,
+        title: title.trim() || t('pages.untitled'),
+        description: description.trim() || null,
+      }}
+    />
+  ) : (
+    <ScrollContent>
+      <InstantPreview content={values} />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md, paddingBottom: spacing.xl },
+  hidden: { display: 'none' },
+});
