@@ -46,10 +46,11 @@ const NAD27_SHIFT: &str = "-8,160,176";
 
 /// Regions where a datum's mean shift is over 10 m off: the EPSG code of the datum, the
 /// bounds west, south, east and north, and the EPSG registry's shift for that region.
-const REGIONAL_SHIFTS: [(u16, [f64; 4], &str); 6] = [
-    // North-west Spain and Portugal
+const REGIONAL_SHIFTS: [(u16, [f64; 4], &str); 7] = [
+    // North-west Spain, Portugal and the rest of Spain
     (4230, [-9.4, 41.9, -4.5, 43.9], "-178.4,-83.2,-221.3,0.54,-0.532,-0.126,21.2"),
-    (4230, [-9.6, 36.9, -6.2, 41.9], "-74.292,-135.889,-104.967,-0.524,-0.136,0.61,-3.761"),
+    (4230, [-9.6, 36.9, -6.8, 41.9], "-74.292,-135.889,-104.967,-0.524,-0.136,0.61,-3.761"),
+    (4230, [-6.8, 35.9, 3.4, 42.8], "-131,-100.3,-163.4,-1.244,-0.02,-1.144,9.39"),
     // Chile
     (4248, [-71.0, -26.0, -67.0, -17.5], "-302,272,-360"),
     (4248, [-73.0, -36.0, -68.0, -26.0], "-328,340,-329"),

@@ -50,6 +50,12 @@ pub enum ValueKind {
     Geometry,
 }
 
+impl ValueKind {
+    pub fn is_number(self) -> bool {
+        matches!(self, Self::Quantity | Self::Coordinate | Self::Stage)
+    }
+}
+
 impl ImportField {
     pub fn get_name(self) -> String {
         heck::AsLowerCamelCase(format!("{self:?}")).to_string()

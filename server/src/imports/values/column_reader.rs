@@ -3,7 +3,7 @@
 use serde_json::{Value, json};
 
 use super::dates::parse_date;
-use super::numbers::{parse_coordinate, parse_number, parse_stage, split_unit};
+use super::numbers::{parse_coordinate, parse_number, parse_scientific, parse_stage, split_unit};
 use crate::imports::fields::{ImportField, ValueKind};
 use crate::imports::options::DateOrder::{self, DayFirst, MonthFirst};
 use crate::imports::options::DecimalSeparator::{self, Comma, Point};
@@ -94,7 +94,8 @@ impl ColumnReader {
         match (self.field.get_kind(), cell) {
             (_, Cell::Empty) | (ValueKind::Geometry, _) => Ok(Value::Null),
             (_, Cell::Error) => Err(CellError::Invalid("cell_error")),
-            (ValueKind::Identifier, Cell::Text(text)) if is_rounded_number(text) => {
+            // Excel saves a long number to CSV as `1.23457E+11`, which has lost digits.
+            (ValueKind::Identifier, Cell::Text(text)) if parse_scientific(text).is_some() => {
                 Err(CellError::Invalid("scientific_notation"))
             }
             (ValueKind::Text { .. } | ValueKind::Identifier, _) => Ok(cell.to_string().into()),
@@ -104,6 +105,9 @@ impl ColumnReader {
             (ValueKind::Date, _) => self.read_date(&cell.to_string()),
             (_, Cell::Date(_)) => Err(INVALID_NUMBER),
             (_, Cell::Number(number)) => self.convert_number(*number, self.unit_factor),
+            (_, Cell::Text(text)) if let Some(number) = parse_scientific(text) => {
+                self.convert_number(number, self.unit_factor)
+            }
             (ValueKind::Quantity, Cell::Text(text)) => self.read_quantity(text),
             (ValueKind::Coordinate, Cell::Text(text)) => {
                 parse_coordinate(text, self.field).map(Value::from).ok_or(INVALID_NUMBER)
@@ -171,11 +175,6 @@ impl ColumnReader {
         }
         day_first.or(month_first).map(|date| json!(date)).ok_or(INVALID_DATE)
     }
-}
-
-/// Excel saves a long number to CSV as `1.23457E+11`, which has lost digits.
-fn is_rounded_number(text: &str) -> bool {
-    text.contains("E+") && text.replace(',', ".").parse::<f64>().is_ok()
 }
 
 fn parse_boolean(text: &str) -> Result<bool, CellError> {

@@ -90,7 +90,7 @@ impl ValueReader {
         row.shape.is_some() || self.iter_filled_cells(row).next().is_some()
     }
 
-    /// Returns whether `row` has only a label such as "Total" and quantities.
+    /// Returns whether `row` has only a label such as "Total" and numbers.
     pub fn is_total(&self, row: &Row) -> bool {
         let is_label = |cell: &Cell| contains_word(TOTAL_LABELS, &fold_text(&cell.to_string()));
         row.shape.is_none()
@@ -98,7 +98,7 @@ impl ValueReader {
             && row.count_filled_cells() > 1
             && self
                 .iter_filled_cells(row)
-                .all(|(field, cell)| field.get_kind() == ValueKind::Quantity || is_label(cell))
+                .all(|(field, cell)| field.get_kind().is_number() || is_label(cell))
     }
 
     /// Returns the start of the text that `row` has for `field`.

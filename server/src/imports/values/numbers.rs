@@ -45,6 +45,12 @@ pub fn parse_number(text: &str, separator: DecimalSeparator) -> Option<f64> {
     number.is_finite().then_some(sign * number)
 }
 
+/// Parses a number with a signed exponent, as spreadsheets write it: `1,25E+04`.
+pub fn parse_scientific(text: &str) -> Option<f64> {
+    let (_, exponent) = text.split_once(['E', 'e'])?;
+    exponent.starts_with(['+', '-']).then(|| text.replace(',', ".").parse().ok())?
+}
+
 /// Splits `2,5 ha` into `2,5` and `ha`.
 pub fn split_unit(text: &str) -> (&str, &str) {
     let unit_index = text.find(|symbol: char| symbol.is_alphabetic() || symbol == '%');

@@ -54,6 +54,21 @@ async fn units_in_headers_and_cells_are_converted() {
 }
 
 #[tokio::test]
+async fn quantity_may_have_an_exponent() {
+    let result = preview_file("vehicles", "plate;capacity\nA1;1,25E+04\n").await;
+
+    assert_eq!(get_values(&result, "capacityKg"), json!([12500.0]));
+}
+
+#[tokio::test]
+async fn row_that_sums_every_column_is_no_plot() {
+    let result =
+        preview_file("plots", "name,area,lat,lon\nA,2,41,-7\nB,3,42,-7\nTotal,5,83,-14\n").await;
+
+    assert_eq!(get_values(&result, "name"), json!(["A", "B"]));
+}
+
+#[tokio::test]
 async fn yes_and_no_are_read_in_any_language() {
     let result = preview_file("vehicles", "plate,active\nA1,Sí\nA2,não\nA3,FALSE\nA4,\n").await;
 

@@ -1,5 +1,12 @@
-use super::case::{Case, Fixture};
+use super::case::{ADMIN_AND_MANAGER, Case, FIELD_AND_ABOVE, Fixture, Scope};
+
+const IOT: Scope = Scope::Company { roles: FIELD_AND_ABOVE, modules: &["iot"] };
+const TRANSPORT: Scope = Scope::Company { roles: ADMIN_AND_MANAGER, modules: &["transport"] };
+const PERIOD: &str = "from=2026-01-01&to=2026-01-31";
 
 pub async fn build_cases(_fixture: &Fixture<'_>) -> Vec<Case> {
-    Vec::new()
+    vec![
+        IOT.get("get_sensor_report", format!("/reports/sensors?{PERIOD}")),
+        TRANSPORT.get("get_transport_report", format!("/reports/transport?{PERIOD}")),
+    ]
 }
