@@ -7,6 +7,5 @@ mod transport;
 use crate::http::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
-    sensors::build_routes()
-        .merge(transport::build_routes())
+    sensors::build_routes().merge(transport::build_routes())
 }

@@ -21,6 +21,7 @@ const EXCLUDED_TABLES: &[&str] = &[
     // A member's own inbox
     "notification_settings",
     "notifications",
+    "read_all_markers",
     "read_markers",
     // Caches of derived figures
     "frost_warnings",
