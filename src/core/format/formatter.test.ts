@@ -53,3 +53,11 @@ test('search ignores case, accents and word order', () => {
 test('numbers in names sort by value', () => {
   expect(['Block 10', 'block 2'].sort(compareNames)).toEqual(['block 2', 'Block 10']);
 });
+
+test.each([
+  ['Asia/Kolkata', '2026-08-10', '00:15', '2026-08-09T18:45Z'],
+  ['Pacific/Auckland', '2026-09-27', '01:30', '2026-09-26T13:30Z'],
+  ['America/Los_Angeles', '2026-03-08', '06:00', '2026-03-08T13:00Z'],
+])('in %s, %s at %s is the instant %s', (timeZone, date, time, expected) => {
+  expect(new Formatter('en', 'en-US', timeZone).toInstant(date, time)).toBe(Date.parse(expected));
+});

@@ -113,6 +113,21 @@ export class Formatter {
     return `${year}-${month}-${day}`;
   }
 
+  /** Returns the `HH:mm` time of `instant` in the company's time zone. */
+  toTimeOfDay(instant: number): string {
+    const options = { hour: '2-digit', minute: '2-digit', timeZone: this.timeZone } as const;
+    return this.getDateFormat({ ...options, hourCycle: 'h23' }, 'en-GB').format(instant);
+  }
+
+  /** Returns the instant of the `HH:mm` `time` on `date` in the company's time zone. */
+  toInstant(date: string, time: string): number {
+    const getOffset = (instant: number) =>
+      Date.parse(`${this.toDate(instant)}T${this.toTimeOfDay(instant)}Z`) - instant;
+    const utcInstant = Date.parse(`${date}T${time}Z`);
+    // The second lookup corrects an estimate on the other side of a daylight saving change.
+    return utcInstant - getOffset(utcInstant - getOffset(utcInstant));
+  }
+
   private getDecimalSeparator(): string {
     return this.formatNumber(1.5).includes(',') ? ',' : '.';
   }

@@ -20,9 +20,12 @@ import { startLocationSharing } from './sharing/location-sharing';
 import { SendReportAction } from './stop-reports/SendReportAction';
 import { TRUCK_ICON } from './trips/trip-appearance';
 
+export { RoutePreview } from './components/RoutePreview';
+export type { StopProps } from './components/StopCard';
 export { useVehicleOptions, vehicleQuery } from './fleet/fleet.api';
 export { stopReportMutation } from './stop-reports/stop-reports.api';
-export { getTripTitle } from './trips/trip-state';
+export { formatDistance, formatLoad, STOP_COLORS, TRUCK_ICON } from './trips/trip-appearance';
+export { changeStop, getTripTitle } from './trips/trip-state';
 export { getWriteTarget, stopMutations } from './trips/trips.mutations';
 export { tripQuery, tripsQuery } from './trips/trips.queries';
 
@@ -53,6 +56,8 @@ declare module '@/core/features/registry' {
     tripDetail: { trip: Trip };
     /** An `IconButton` in the header of a trip, for its driver and for managers. */
     tripHeaderAction: { trip: Trip };
+    /** A warning in the card of a stop, also while the card is collapsed. */
+    stopNotice: { stop: Stop; isExpanded: boolean };
     /** A part of the expanded card of a stop, above its buttons. */
     stopDetail: { trip: Trip; stop: Stop };
     /** A part of the card of a stop report, below its results. */

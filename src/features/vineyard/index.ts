@@ -21,6 +21,7 @@ import { PlotListScreen } from './screens/PlotListScreen';
 import { PlotWeatherScreen } from './screens/PlotWeatherScreen';
 import { StageHistoryScreen } from './screens/StageHistoryScreen';
 
+export { buildDateLabels } from './analysis-series';
 export { DailyChart } from './components/analysis/DailyChart';
 export { PlotFilterChip, type PlotFilterProps } from './components/list/PlotFilterChip';
 export { PlotBadge, type PlotBadgeProps } from './components/PlotBadge';
@@ -31,9 +32,9 @@ export { WeatherCredit } from './components/weather/WeatherCredit';
 export { WeatherStatusNotice } from './components/weather/WeatherStatusNotice';
 export { useIsUnsentPlot, usePlotOptions, usePlots } from './hooks/use-plots';
 export { plotQuery } from './plots.api';
-export { getDefaultSeasonStart } from './season';
+export { formatSeason, getDefaultSeasonStart, getSeasonStart } from './season';
 export { formatStage, getStageName } from './stages';
-export { formatRain } from './vineyard-format';
+export { formatArea, formatRain } from './vineyard-format';
 
 declare module '@/core/features/registry' {
   interface Translations {

@@ -39,12 +39,15 @@ export function StopCard({ trip, stop, isExpanded, onToggle, children }: StopCar
     const detail = stop.completedAt === null ? timeWindow : (stop.failReason ?? stop.recipientName);
     return (
       <RowGroup>
-        <Row
-          leading={symbol}
-          title={stop.address}
-          subtitle={joinDetails(statusText, detail)}
-          onPress={onToggle}
-        />
+        <Stack gap="none">
+          <Row
+            leading={symbol}
+            title={stop.address}
+            subtitle={joinDetails(statusText, detail)}
+            onPress={onToggle}
+          />
+          <Extensions point="stopNotice" props={{ stop, isExpanded }} />
+        </Stack>
       </RowGroup>
     );
   }
@@ -71,6 +74,7 @@ export function StopCard({ trip, stop, isExpanded, onToggle, children }: StopCar
         </Stack>
         <Icon name="chevron-up" size={18} color="textMuted" />
       </Touchable>
+      <Extensions point="stopNotice" props={{ stop, isExpanded }} />
       {Boolean(details || stop.note || stop.failReason) && (
         <Stack gap="xs">
           {stop.failReason !== null && (
