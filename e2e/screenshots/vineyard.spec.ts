@@ -23,7 +23,7 @@ captureScreen('plot-outline', {
   async prepare(page) {
     await getButton(page, 'Draw outline').click();
     await tapMap(page, [
-      [90, 30],
+      [130, 40],
       [250, 20],
       [270, 120],
       [160, 130],
