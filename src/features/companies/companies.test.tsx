@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { fillField, pressControl, TestApp } from '@tests/render-app';
+
+const SWITCH_VALUE_PROP = Platform.OS === 'android' ? 'on' : 'value';
 
 /** Queries by label, because Testing Library does not recognize Android's switch by role. */
 async function setSwitch(name: string, value: boolean): Promise<void> {
@@ -52,5 +55,5 @@ test('Transport stays on while a trip is in progress', async () => {
   await pressControl('Turn off');
 
   expect(await screen.findByText(/while a trip is in progress/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Transport')).toHaveProp('value', true);
+  expect(screen.getByLabelText('Transport')).toHaveProp(SWITCH_VALUE_PROP, true);
 });
