@@ -25,6 +25,20 @@ export const testPlatform: PlatformServices = {
     toFormPart: async () => new Blob([]),
     deleteImage: () => undefined,
   },
+  documents: {
+    pickFile: async () => null,
+    downloadFile: async () => ({
+      status: 200,
+      headers: {
+        'Content-Type': 'text/csv; charset=utf-8',
+        'Content-Disposition': 'attachment; filename="export.csv"',
+        'X-Request-Id': 'request',
+      },
+      body: 'file:///download',
+    }),
+    shareFile: async () => undefined,
+    sharePdf: async () => undefined,
+  },
   HtmlView: ({ html, label }) => <Text aria-label={label}>{html}</Text>,
   DateTimePicker: ({ value, onConfirm }) => (
     <TextInput aria-label="Picker" value={value} onChangeText={onConfirm} />

@@ -1,6 +1,7 @@
 import type { PlatformServices } from '@/platform';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { documents } from './documents';
 import { HtmlView } from './HtmlView';
 import { location } from './location';
 import { photos } from './photos';
@@ -14,6 +15,7 @@ export const browserServices: PlatformServices = {
   },
   location,
   photos,
+  documents,
   HtmlView,
   DateTimePicker: BrowserDateTimePicker,
   MapView: null,

@@ -32,7 +32,7 @@ export * from './map/map-geometry';
 export * from './sheets/ActionMenu';
 export * from './sheets/OptionSheet';
 export * from './sheets/Sheet';
-export type { ChartValue } from './charts/chart-scale';
+export * from './charts/chart-scale';
 export type * from './charts/chart-types';
 export * from './charts/ChartCard';
 export * from './charts/Sparkline';

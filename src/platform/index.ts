@@ -1,11 +1,13 @@
 import { type ComponentType, createContext, use } from 'react';
 
 import type { DateTimePickerProps } from './date-time-picker';
+import type { DocumentService } from './documents';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { PhotoService } from './photos';
 
 export type * from './date-time-picker';
+export type * from './documents';
 export type * from './location';
 export type * from './map';
 export type * from './photos';
@@ -27,6 +29,7 @@ export interface PlatformServices {
   secureStorage: SecureStorage;
   location: LocationService;
   photos: PhotoService;
+  documents: DocumentService;
   /** Fills its parent with a document that runs no scripts and opens no links. */
   HtmlView: ComponentType<HtmlViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -1,6 +1,7 @@
 import { modelName } from 'expo-device';
 
 import type { PlatformServices } from '..';
+import { documents } from './documents';
 import { GoogleMap, hasGoogleMapsKey } from './GoogleMap';
 import { HtmlView } from './HtmlView';
 import { location } from './location';
@@ -13,6 +14,7 @@ export const nativeServices: PlatformServices = {
   secureStorage,
   location,
   photos,
+  documents,
   HtmlView,
   DateTimePicker: NativeDateTimePicker,
   MapView: hasGoogleMapsKey() ? GoogleMap : null,
