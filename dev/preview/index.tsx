@@ -8,4 +8,11 @@ import { browserServices } from '../stand-ins';
 const { hostname, port } = window.location;
 const apiUrl = `http://${hostname}:${Number(port) - PORT_OFFSETS.preview + PORT_OFFSETS.api}`;
 
+// In a browser NetInfo listens only to `navigator.connection`, which Chromium's offline
+// emulation does not always notify.
+const { connection } = navigator as { connection?: EventTarget };
+for (const type of ['online', 'offline']) {
+  window.addEventListener(type, () => connection?.dispatchEvent(new Event('change')));
+}
+
 registerRootComponent(createApp({ apiUrl, platform: browserServices }).App);
