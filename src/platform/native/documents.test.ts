@@ -12,7 +12,7 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system/legacy', () => ({
-  downloadAsync: jest.fn(),
+  createDownloadResumable: jest.fn(),
   FileSystemSessionType: { BACKGROUND: 0, FOREGROUND: 1 },
 }));
 jest.mock('expo-file-system', () => {
