@@ -21,11 +21,34 @@ function waitForExactPreview(page: Page): Promise<void> {
     .waitFor();
 }
 
-captureScreen('pages', { role, path: '/pages', states: ['loading', 'empty', 'error', 'offline'] });
+async function saveOffline(page: Page): Promise<void> {
+  await getField(page, 'Content').fill('Written without signal.');
+  await page.context().setOffline(true);
+  await getButton(page, 'Save').click();
+  await getButton(page, /You’re offline/).waitFor();
+}
+
+captureScreen('pages', { role, path: '/pages', states: ['loading', 'empty', 'error'] });
 
 captureScreen('page-new', { role, path: '/pages/new' });
 
-captureScreen('page-editor', { role, path: buildPagePath('visit'), states: ['offline'] });
+captureScreen('page-editor', { role, path: buildPagePath('visit') });
+
+captureScreen('page-editor-offline', {
+  role,
+  path: buildPagePath('wine-club'),
+  prepare: saveOffline,
+});
+
+captureScreen('pages-offline', {
+  role,
+  path: '/pages',
+  async prepare(page) {
+    await getButton(page, /Our wines/).click();
+    await saveOffline(page);
+    await getButton(page, 'Back').click();
+  },
+});
 
 captureScreen('page-instant-preview', {
   role,

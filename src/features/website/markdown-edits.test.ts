@@ -24,6 +24,8 @@ test.each([
   ['opens an empty pair between words', 'Our «»', 'Our **«»**'],
   ['removes an empty pair', 'Our **«»**', 'Our «»'],
   ['is removed from bold text', 'Our **«old»** vines', 'Our «old» vines'],
+  ['is removed from the whole span at the caret', '**old vi«»nes**', '«old vines»'],
+  ['merges the spans in the selection', '«**red** and **white**»', '**«red and white»**'],
   ['is added to italic text', '*«old»*', '***«old»***'],
   ['wraps each list item after its prefix', '«- red\n\n- white»', '«- **red**\n\n- **white»**'],
 ])('bold %s', (_, input, expected) => {
@@ -32,6 +34,7 @@ test.each([
 
 test.each([
   ['is added to bold text', '**«old»**', '***«old»***'],
+  ['is added to the last word of bold text', '**old «vines»**', '**old *«vines»***'],
   ['is removed from bold italic text', '***«old»***', '**«old»**'],
 ])('italic %s', (_, input, expected) => {
   expect(applyEdit(input, (state) => toggleEmphasis(state, 'italic'))).toBe(expected);

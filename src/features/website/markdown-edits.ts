@@ -22,9 +22,10 @@ const LINE_STYLES = {
 
 const ANY_LINE_PREFIX = /^(#{1,6}|[-*+>]|\d+[.)]) /;
 const WORD_SEPARATOR = /[\s*.,;:!?¿¡()[\]|"“”]/;
-const ASTERISK_COUNTS = { italic: 1, bold: 2 };
+const EMPHASIS_SPAN = /(\*{1,3})[^*\s](?:[^*\n]*[^*\s])?\1/g;
+const MARKERS = { italic: '*', bold: '**' };
 
-type Emphasis = keyof typeof ASTERISK_COUNTS;
+type Emphasis = keyof typeof MARKERS;
 
 /** Replaces `range`. The new `selection` is relative to `replacement`, and defaults to its end. */
 function replaceRange(
@@ -66,22 +67,43 @@ export function getSelectedText({ text, selection }: EditorState): string {
   return text.slice(selection.start, selection.end).trim();
 }
 
+function toggleMarker(content: string, marker: string): string {
+  const plainContent = content.replace(EMPHASIS_SPAN, (span, spanMarker) =>
+    spanMarker === marker && span !== content ? span.slice(marker.length, -marker.length) : span,
+  );
+  return includesMarker(/^(\*{1,3}).*\1$/.exec(plainContent)?.[1], marker)
+    ? plainContent.slice(marker.length, -marker.length)
+    : marker + plainContent + marker;
+}
+
+/** Three asterisks are both bold and italic. */
+function includesMarker(asterisks: string | undefined, marker: string): boolean {
+  return asterisks === marker || asterisks === '***';
+}
+
+/** Extends `range` over the spans with `marker` that it touches, and over enclosing asterisks. */
+function expandToMarkers(text: string, range: TextSelection, marker: string): TextSelection {
+  let { start, end } = range;
+  for (const span of text.matchAll(EMPHASIS_SPAN)) {
+    const spanEnd = span.index + span[0].length;
+    if (includesMarker(span[1], marker) && span.index <= range.end && range.start <= spanEnd) {
+      [start, end] = [Math.min(start, span.index), Math.max(end, spanEnd)];
+    }
+  }
+  while (text[start - 1] === '*' && text[end] === '*') {
+    [start, end] = [start - 1, end + 1];
+  }
+  return { start, end };
+}
+
 /** Keeps whitespace and a list or heading prefix outside the asterisks, as CommonMark requires. */
-function toggleLineEmphasis(line: string, emphasis: Emphasis): string {
+function toggleLineMarker(line: string, marker: string): string {
   const content = line.replace(ANY_LINE_PREFIX, '').trim();
   if (content === '') {
     return line;
   }
-  const markerLength = ASTERISK_COUNTS[emphasis];
-  const marker = '*'.repeat(markerLength);
-  const enclosingCount = /^(\*{1,3}).*\1$/.exec(content)?.[1]?.length;
-  // Three asterisks are both bold and italic.
-  const isApplied = enclosingCount === markerLength || enclosingCount === 3;
-  const toggled = isApplied
-    ? content.slice(markerLength, -markerLength)
-    : marker + content + marker;
   const index = line.lastIndexOf(content);
-  return line.slice(0, index) + toggled + line.slice(index + content.length);
+  return line.slice(0, index) + toggleMarker(content, marker) + line.slice(index + content.length);
 }
 
 /** Toggles `emphasis` on the selection or, without one, on the word at the caret. */
@@ -92,15 +114,16 @@ export function toggleEmphasis(state: EditorState, emphasis: Emphasis): EditorSt
     selection.start === selection.end
       ? expandRange(text, selection, (character) => !WORD_SEPARATOR.test(character))
       : selection;
-  const range = expandRange(text, words, (character) => character === '*');
+  const marker = MARKERS[emphasis];
+  const range = expandToMarkers(text, words, marker);
   if (range.start === range.end) {
-    const caret = ASTERISK_COUNTS[emphasis];
-    return replaceRange(text, range, '*'.repeat(2 * caret), { start: caret, end: caret });
+    const caret = marker.length;
+    return replaceRange(text, range, marker + marker, { start: caret, end: caret });
   }
   const replacement = text
     .slice(range.start, range.end)
     .split('\n')
-    .map((line) => toggleLineEmphasis(line, emphasis))
+    .map((line) => toggleLineMarker(line, marker))
     .join('\n');
   const start = replacement.search(/[^*]/);
   const middle = Math.floor(replacement.length / 2);

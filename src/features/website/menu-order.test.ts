@@ -1,6 +1,6 @@
 import { buildPage, buildSite, PUBLISHED_FIELDS } from '@dev/fake-api/records/website';
 
-import { findHomePage, listMenuPages } from './menu-order';
+import { findHomePage, listMenuPages, sortBySitePosition } from './menu-order';
 
 const pages = [
   buildPage({ id: 'newer', createdAt: 3, ...PUBLISHED_FIELDS }),
@@ -12,6 +12,12 @@ const site = buildSite({ menuPageIds: ['deleted', 'draft'], footerPageIds: ['leg
 
 test('the menu lists ordered pages first, then the others by age, without footer pages', () => {
   expect(listMenuPages(pages, site).map(({ id }) => id)).toEqual(['draft', 'older', 'newer']);
+});
+
+test('the page list starts with the home page and ends with the footer pages', () => {
+  const sortedPages = sortBySitePosition(pages, { ...site, homePageId: 'newer' });
+
+  expect(sortedPages.map(({ id }) => id)).toEqual(['newer', 'draft', 'older', 'legal']);
 });
 
 test('the first published menu page replaces an unpublished home page', () => {

@@ -24,6 +24,12 @@ export function findHomePage(
   );
 }
 
+/** Orders pages as a visitor meets them: the home page, the menu, then the footer. */
+export function sortBySitePosition(pages: Page[], site: SiteSettings): Page[] {
+  const homePage = findHomePage(pages, site);
+  return [...new Set([...(homePage ? [homePage] : []), ...listMenuPages(pages, site), ...pages])];
+}
+
 export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
   const reordered = [...items];
   reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));

@@ -67,6 +67,16 @@ describe('page list', () => {
     expect(screen.queryByText('About us')).not.toBeOnTheScreen();
   });
 
+  test('a search in a long list covers the content, without regard to accents', async () => {
+    await launchWebsite('pages', [...Array(8).fill({}), { title: 'Visit', bodyMd: 'El viñedo' }]);
+    await pressControl('Search');
+
+    await fillField('Search pages', 'vinedo');
+
+    expect(screen.getByText('Visit')).toBeOnTheScreen();
+    expect(screen.queryByText('About us')).not.toBeOnTheScreen();
+  });
+
   test('Undo returns a deleted page to the list', async () => {
     const { app } = await launchEditor();
     await app.setOffline(true);
@@ -387,6 +397,22 @@ describe('publishing', () => {
     update.resolve(Object.assign(pages[0]!, { bodyMd: 'Written offline' }));
 
     expect(await screen.findByText('Page published')).toBeOnTheScreen();
+  });
+
+  test('a page whose queued edit was refused is not published', async () => {
+    const { app } = await launchEditor();
+    await app.setOffline(true);
+    await fillField('Slug', 'wines');
+    await pressControl('Save');
+    await screen.findByText('Draft · Not sent yet');
+    app.api.refuse('PATCH /pages/:id', DUPLICATE_SLUG);
+    await app.setOffline(false);
+    await screen.findByText(DUPLICATE_SLUG_TEXT);
+
+    await pressControl('Publish');
+
+    await waitFor(() => expect(screen.getAllByText(DUPLICATE_SLUG_TEXT)).toHaveLength(2));
+    expect(app.api.listRequests('POST /pages/:id/publish')).toEqual([]);
   });
 
   test('Share link shares the public address', async () => {

@@ -22,7 +22,7 @@ import { useCollection, useValueQuery } from '@/core/queries';
 
 import { PageRow } from '../components/PageRow';
 import { SiteCard } from '../components/SiteCard';
-import { findHomePage } from '../menu-order';
+import { findHomePage, sortBySitePosition } from '../menu-order';
 import {
   useEditsKeyBuilder,
   useHasUnsavedEdits,
@@ -31,6 +31,8 @@ import {
 import { pageListQuery, siteQuery } from '../website.api';
 
 const FILTERS = ['all', 'published', 'draft', 'changed'] as const;
+/** A longer list gets a search button. */
+const MAX_UNSEARCHED_PAGE_COUNT = 8;
 
 type PageFilter = (typeof FILTERS)[number];
 
@@ -48,7 +50,8 @@ export function PageListScreen() {
   const result = useCollection(pageListQuery, undefined);
   const site = useValueQuery(siteQuery, undefined).data;
 
-  const pages = result.data ?? [];
+  const pagesByTitle = result.data ?? [];
+  const pages = site ? sortBySitePosition(pagesByTitle, site) : pagesByTitle;
   const publishedCount = filterPages(pages, 'published').length;
   const draftCount = pages.length - publishedCount;
   const homePage = site && findHomePage(pages, site);
@@ -73,7 +76,7 @@ export function PageListScreen() {
       )}
       actions={
         <>
-          {pages.length > 0 && search.button}
+          {(pages.length > MAX_UNSEARCHED_PAGE_COUNT || search.field) && search.button}
           <WebsiteMenu />
           <IconButton variant="primary" icon="add" label={t('pages.newPage')} onPress={addPage} />
         </>

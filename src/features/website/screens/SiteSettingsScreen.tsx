@@ -12,7 +12,7 @@ import {
 } from '@/components';
 import { type Site, type SiteChanges, updateSite } from '@/core/api';
 import { useAppForm } from '@/core/forms';
-import { useTranslate } from '@/core/i18n';
+import { isTranslationKey, type Translate, useTranslate } from '@/core/i18n';
 import { useOnlineAction } from '@/core/offline';
 import { useCollection, useValueQuery } from '@/core/queries';
 
@@ -25,20 +25,15 @@ import { normalizeSlug } from '../slug';
 import { pageListQuery, siteQuery } from '../website.api';
 import { type SiteContent, siteSchema } from '../website.schema';
 
-/** Native names of the languages offered for a site's pages, by BCP 47 tag. */
-const SITE_LANGUAGES = {
-  de: 'Deutsch',
-  en: 'English',
-  es: 'Español',
-  fr: 'Français',
-  it: 'Italiano',
-  pt: 'Português',
-};
+/** BCP 47 tags of the languages offered for a site's pages. */
+const SITE_LANGUAGES = ['en', 'es', 'pt', 'fr', 'it', 'de'];
 
 /** Includes `currentTag`, because the API accepts any language. */
-function listLanguageOptions(currentTag: string) {
-  const namesByTag = { [currentTag]: currentTag, ...SITE_LANGUAGES };
-  return Object.entries(namesByTag).map(([value, label]) => ({ value, label }));
+function listLanguageOptions(t: Translate, currentTag: string) {
+  return [...new Set([...SITE_LANGUAGES, currentTag])].map((tag) => {
+    const key = `values.site.language.${tag}`;
+    return { value: tag, label: isTranslationKey(key) ? t(key) : tag };
+  });
 }
 
 export function SiteSettingsScreen() {
@@ -120,7 +115,7 @@ function SiteSettingsForm({ site }: { site: Site }) {
         control={control}
         name="language"
         label={t('fields.site.language')}
-        options={listLanguageOptions(site.language)}
+        options={listLanguageOptions(t, site.language)}
       />
 
       {pages.length > 0 && (
