@@ -344,7 +344,7 @@ export.role.admin:
   es: Administrador
 export.role.manager:
   en: Manager
-  es: Responsable
+  es: Responsable de operaciones
 export.role.field:
   en: Field worker
   es: Personal de campo

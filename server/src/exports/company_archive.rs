@@ -59,7 +59,7 @@ async fn export_company(
     let file_name = format!("headland-{}.zip", state.now().to_date(access.time_zone));
     let readme = t!("export.archive_readme", locale = &access.user.locale).into_owned();
     let (services, company_id) = (state.clone(), access.company_id);
-    send_file(&state, file_name, "application/zip", move |snapshot, output| {
+    send_file(&state, company_id, file_name, "application/zip", move |snapshot, output| {
         let mut archive =
             CompanyArchive { zip: ZipWriter::new_stream(output), snapshot, company_id };
         archive.add_file("README.txt", readme.as_bytes())?;

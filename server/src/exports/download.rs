@@ -14,6 +14,7 @@ use tempfile::NamedTempFile;
 use tokio::io::AsyncReadExt;
 use tokio::sync::mpsc::{UnboundedReceiver, UnboundedSender, unbounded_channel};
 use tokio::sync::{Semaphore, SemaphorePermit};
+use uuid::Uuid;
 
 use super::cursor::Snapshot;
 use crate::http::{ApiError, ApiResult};
@@ -23,8 +24,9 @@ const CHUNK_BYTES: usize = 64 * 1024;
 
 /// Bounds the threads and connections that write files. Further requests wait.
 static WRITER_PERMITS: Semaphore = Semaphore::const_new(3);
-/// Bounds the temporary files. Further requests are refused.
-static FILE_PERMITS: Semaphore = Semaphore::const_new(64);
+/// Bounds the temporary files; further requests are refused. Sharded by company, so that one
+/// company's stalled downloads cannot take every permit.
+static FILE_PERMITS: [Semaphore; 32] = [const { Semaphore::const_new(8) }; 32];
 
 pub type Output<'a> = &'a mut (dyn Write + Send);
 
@@ -66,8 +68,10 @@ impl ChunkReader {
 }
 
 /// The file is unlinked at once, so it disappears with its two handles, also after a crash.
-fn open_temporary_file() -> ApiResult<(ChunkWriter, ChunkReader)> {
-    let permit = (FILE_PERMITS.try_acquire())
+fn open_temporary_file(company_id: Uuid) -> ApiResult<(ChunkWriter, ChunkReader)> {
+    let shard_index = company_id.as_u128() as usize % FILE_PERMITS.len();
+    let permit = FILE_PERMITS[shard_index]
+        .try_acquire()
         .map_err(|_| ApiError::unavailable("overloaded", "too many exports are in progress"))?;
     let file = NamedTempFile::new().map_err(ApiError::internal)?;
     let read_handle = file.reopen().map_err(ApiError::internal)?;
@@ -81,11 +85,12 @@ fn open_temporary_file() -> ApiResult<(ChunkWriter, ChunkReader)> {
 /// Runs `write_content` on a blocking thread. `file_name` must be ASCII without quotes.
 pub async fn send_file(
     state: &AppState,
+    company_id: Uuid,
     file_name: String,
     content_type: &'static str,
     write_content: impl FnOnce(&Snapshot, Output) -> ApiResult<()> + Send + 'static,
 ) -> ApiResult<Response> {
-    let (writer, mut reader) = open_temporary_file()?;
+    let (writer, mut reader) = open_temporary_file(company_id)?;
     let permit = WRITER_PERMITS.acquire().await.map_err(ApiError::internal)?;
     let snapshot = Snapshot::begin(&state.database).await?;
     let progress = writer.progress.clone();

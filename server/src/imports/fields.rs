@@ -58,7 +58,7 @@ impl ValueKind {
 
 impl ImportField {
     pub fn get_name(self) -> String {
-        heck::AsLowerCamelCase(format!("{self:?}")).to_string()
+        serde_json::json!(self).as_str().unwrap_or_default().to_owned()
     }
 
     pub fn from_name(name: &str) -> Option<Self> {

@@ -2,10 +2,15 @@
 
 mod period;
 mod sensors;
+mod sprays;
 mod transport;
+mod vineyard;
 
 use crate::http::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
-    sensors::build_routes().merge(transport::build_routes())
+    sensors::build_routes()
+        .merge(sprays::build_routes())
+        .merge(transport::build_routes())
+        .merge(vineyard::build_routes())
 }

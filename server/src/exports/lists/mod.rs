@@ -2,6 +2,7 @@
 
 mod administration;
 mod iot;
+mod traceability;
 mod transport;
 mod vineyard;
 
@@ -23,6 +24,7 @@ use crate::uploads::BinaryFile;
 pub fn build_routes() -> ApiRouter {
     administration::build_routes()
         .merge(iot::build_routes())
+        .merge(traceability::build_routes())
         .merge(transport::build_routes())
         .merge(vineyard::build_routes())
 }
@@ -111,10 +113,16 @@ impl Exporter {
         let (extension, content_type) = self.format.get_extension_and_content_type();
         let file_name =
             format!("{}-{}.{extension}", layout.name, self.state.now().to_date(time_zone));
-        send_file(&self.state, file_name, content_type, move |snapshot, output| {
-            let cursor = snapshot.open_cursor(layout.name, layout.build_query(list_query))?;
-            write_rows(ExportRows { layout, cursor, locale: &locale, time_zone }, output)
-        })
+        send_file(
+            &self.state,
+            member.company_id,
+            file_name,
+            content_type,
+            move |snapshot, output| {
+                let cursor = snapshot.open_cursor(layout.name, layout.build_query(list_query))?;
+                write_rows(ExportRows { layout, cursor, locale: &locale, time_zone }, output)
+            },
+        )
         .await
     }
 }

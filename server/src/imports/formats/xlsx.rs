@@ -14,7 +14,7 @@ use crate::imports::options::ImportOptions;
 use crate::imports::read_error::{ReadResult, map_parser_error};
 use crate::imports::table::{Cell, Row, Table, TableSource};
 
-const MAX_SHEET_COUNT: usize = 100;
+const MAX_SHEET_COUNT: usize = 30;
 
 type Workbook<'a> = Xlsx<Cursor<&'a [u8]>>;
 

@@ -3,6 +3,7 @@ use serde_json::json;
 use super::read_columns;
 use crate::imports::import_file;
 use crate::iot::TestDevice;
+use crate::reports::sprays::create_mixed_spray;
 use crate::support::{TestApp, get_id};
 use crate::transport::TestDriver;
 use crate::vineyard::create_plot;
@@ -128,4 +129,56 @@ async fn audit_entry_has_its_old_and_new_values() {
         read_columns(&company.admin, "audit?entity=customer&action=update", &["Changes"]).await;
 
     assert_eq!(rows, json!([["name: \"Adega\" → \"Bodega\"\nphone: null → \"600\""]]));
+}
+
+#[tokio::test]
+async fn spray_register_has_a_row_per_plot_and_product() {
+    let (_app, company) = TestApp::start_with_company().await;
+    create_mixed_spray(&company.admin).await;
+
+    let headers = [
+        "Date",
+        "Plot",
+        "Parcel reference",
+        "Treated area (ha)",
+        "BBCH stage",
+        "EPPO code",
+        "Authorisation number",
+        "Dose",
+        "Dose unit",
+    ];
+    let rows = read_columns(&company.admin, "sprays", &headers).await;
+
+    let expected = json!([
+        ["2026-06-01", "North", "17:4:22", "2", "65", "VITVI", "ES-1", "3", "kg/ha"],
+        ["2026-06-01", "North", "17:4:22", "2", "65", "VITVI", "ES-2", "0.5", "L/ha"],
+        ["2026-06-01", "South", "", "1", "", "VITVI", "ES-1", "3", "kg/ha"],
+        ["2026-06-01", "South", "", "1", "", "VITVI", "ES-2", "0.5", "L/ha"],
+    ]);
+    assert_eq!(rows, expected);
+}
+
+#[tokio::test]
+async fn products_have_their_copper_content() {
+    let (_app, company) = TestApp::start_with_company().await;
+    create_mixed_spray(&company.admin).await;
+
+    let rows = read_columns(&company.admin, "products", &["Name", "Copper (%)"]).await;
+
+    assert_eq!(rows, json!([["Copper", "20"], ["Oil", "0"]]));
+}
+
+#[tokio::test]
+async fn lots_and_samples_keep_the_unit_of_their_sugar() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let plot = create_plot(&company.admin, json!({})).await;
+    let body = json!({"plotId": plot["id"], "date": "2026-09-10", "weightKg": 900, "sugar": 95, "sugarUnit": "oechsle"});
+
+    for list in ["lots", "samples"] {
+        company.admin.create_record(&format!("/{list}"), body.clone()).await;
+
+        let rows = read_columns(&company.admin, list, &["Plot", "Sugar", "Sugar unit"]).await;
+
+        assert_eq!(rows, json!([["North Slope", "95", "°Oechsle"]]));
+    }
 }

@@ -59,6 +59,15 @@ async fn small_parcel_keeps_fractions_of_a_square_metre() {
 }
 
 #[tokio::test]
+async fn numeric_parcel_attribute_is_not_a_name() {
+    let feature = build_feature(build_unit_square(1.0), json!({"PARCELA": 17.0}));
+
+    let result = preview_file("plots", feature.to_string()).await;
+
+    assert_eq!(get_values(&result, "name"), json!(["Plot 1"]));
+}
+
+#[tokio::test]
 async fn point_with_an_area_is_a_pinned_plot() {
     let geometry = json!({"type": "Point", "coordinates": [-7.55, 41.16]});
     let feature = json!({"type": "Feature", "properties": {"Area (ha)": 2}, "geometry": geometry});

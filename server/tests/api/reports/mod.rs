@@ -1,6 +1,8 @@
 mod periods;
 mod sensors;
+pub mod sprays;
 mod transport;
+mod vineyard;
 
 use serde_json::Value;
 

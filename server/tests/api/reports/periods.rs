@@ -19,7 +19,7 @@ async fn header_names_the_company_and_a_whole_leap_year() {
 async fn end_before_the_start_is_refused() {
     let (_app, company) = TestApp::start_with_company().await;
 
-    let response = company.admin.get("/reports/transport?from=2026-06-02&to=2026-06-01").await;
+    let response = company.admin.get("/reports/vineyard?from=2026-06-02&to=2026-06-01").await;
 
     response.expect_field_error("to", "before_start");
 }
