@@ -11,7 +11,7 @@ export interface PhotoService {
   pickPhoto(source: PhotoSource): Promise<LocalImage | 'cancelled' | 'denied'>;
   storePng(base64: string): Promise<LocalImage>;
   getUri(image: LocalImage): string;
-  /** Returns the value for a multipart `file` field. */
+  /** Returns the value for a multipart `file` field. Rejects when the file no longer exists. */
   toFormPart(image: LocalImage): Promise<Blob>;
   deleteImage(image: LocalImage): void;
 }

@@ -11,6 +11,9 @@ export function buildDashboard(fields: Partial<Dashboard> = {}): Dashboard {
     transport: null,
     vineyard: null,
     website: null,
+    attention: [],
+    firstSteps: [],
+    unread: { commentCount: 0, notificationCount: 0 },
     ...fields,
   };
 }

@@ -20,8 +20,12 @@ declare module '@/core/features/registry' {
   interface ExtensionPoints {
     /** A `HeroFigure`. Only the first permitted one is shown. */
     dashboardHero: DashboardProps;
-    /** A `StatTile`. */
+    /** A `StatTile`. The first four are shown above the attention list. */
     dashboardTile: DashboardProps;
+    /** The section that presents `dashboard.attention`. */
+    dashboardAttention: DashboardProps;
+    /** An `IconButton` in the header. */
+    dashboardHeaderAction: object;
     /** A `Chip` that starts an action. */
     dashboardAction: object;
   }

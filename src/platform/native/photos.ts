@@ -13,26 +13,32 @@ function getFile({ fileName }: LocalImage): File {
   return new File(Paths.document, fileName);
 }
 
-async function storeResizedPhoto({
-  uri,
-  width,
-  height,
-  mimeType,
-}: ImagePicker.ImagePickerAsset): Promise<LocalImage> {
+/** Returns the URI of a copy in the cache directory, no larger than `MAX_EDGE_PIXELS`. */
+async function resizePhoto(
+  { uri, width, height }: ImagePicker.ImagePickerAsset,
+  format: SaveFormat,
+): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
   }
+  const bitmap = await context.renderAsync();
+  const result = await bitmap.saveAsync({ format, compress: JPEG_QUALITY });
+  // Both objects hold a decoded bitmap in native memory until they are released.
+  context.release();
+  bitmap.release();
+  return result.uri;
+}
+
+async function storeResizedPhoto(asset: ImagePicker.ImagePickerAsset): Promise<LocalImage> {
   // JPEG would lose the transparent background of a logo.
-  const isPng = mimeType === 'image/png';
-  const resized = await (
-    await context.renderAsync()
-  ).saveAsync({ format: isPng ? SaveFormat.PNG : SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const isPng = asset.mimeType === 'image/png';
+  const resizedUri = await resizePhoto(asset, isPng ? SaveFormat.PNG : SaveFormat.JPEG);
   const image: LocalImage = isPng
     ? { fileName: `${randomUUID()}.png`, mimeType: 'image/png' }
     : { fileName: `${randomUUID()}.jpg`, mimeType: 'image/jpeg' };
   // The system may empty the cache directory before the photo has been sent.
-  await new File(resized.uri).move(getFile(image));
+  await new File(resizedUri).move(getFile(image));
   return image;
 }
 
@@ -55,9 +61,15 @@ export const photos: PhotoService = {
 
   getUri: (image) => getFile(image).uri,
 
-  // React Native's FormData reads a file from this descriptor, where a browser takes a Blob.
-  toFormPart: async (image) =>
-    ({ uri: getFile(image).uri, name: image.fileName, type: image.mimeType }) as unknown as Blob,
+  async toFormPart(image) {
+    const file = getFile(image);
+    // React Native reports an unreadable part as a network error, which would be retried forever.
+    if (!file.exists) {
+      throw new Error(`image file ${image.fileName} does not exist`);
+    }
+    // React Native's FormData reads a file from this descriptor, where a browser takes a Blob.
+    return { uri: file.uri, name: image.fileName, type: image.mimeType } as unknown as Blob;
+  },
 
   deleteImage(image) {
     const file = getFile(image);

@@ -44,7 +44,14 @@ export function TripsTile({ dashboard: { transport } }: DashboardProps) {
         color="transport"
         label={t('trips.activeTrips')}
         value={formatter.formatNumber(transport.activeTripCount)}
-        caption={describeDay(t, transport)}
+        caption={
+          transport.activeTripCount > 0
+            ? t('trips.stopsDone', {
+                done: transport.completedStopCount,
+                count: transport.activeStopCount,
+              })
+            : describeDay(t, transport)
+        }
         onPress={() =>
           navigation.navigate('Trips', { view: transport.activeTripCount > 0 ? 'map' : 'list' })
         }

@@ -1,0 +1,60 @@
+import { Row, RowGroup, SectionTitle } from '@/components';
+import type { PhenologyRecord, Task } from '@/core/api';
+import { useTranslate } from '@/core/i18n';
+import { formatStage } from '@/features/vineyard';
+
+import { PhotoStrip } from './PhotoStrip';
+import type { PhotoTarget } from '../attachments.api';
+import { useAddPhoto, usePhotos } from '../hooks/use-photos';
+
+interface RecordPhotosProps {
+  target: PhotoTarget;
+  label: string;
+  emptyHint: string;
+}
+
+function RecordPhotos({ target, label, emptyHint }: RecordPhotosProps) {
+  const t = useTranslate();
+  const { data: photos, error } = usePhotos(target);
+  const { addPhoto, sheet } = useAddPhoto({ ...target, tripId: null }, label);
+  return (
+    <>
+      <SectionTitle title={t('photos.title')} />
+      {photos?.length ? (
+        <PhotoStrip photos={[...photos].reverse()} getTitle={() => label} onAdd={addPhoto} />
+      ) : (
+        <RowGroup>
+          <Row
+            icon="camera-outline"
+            title={t('photos.add')}
+            subtitle={!photos && error ? t('photos.listUnavailable') : emptyHint}
+            onPress={addPhoto}
+          />
+        </RowGroup>
+      )}
+      {sheet}
+    </>
+  );
+}
+
+export function TaskPhotos({ task }: { task: Task }) {
+  const t = useTranslate();
+  return (
+    <RecordPhotos
+      target={{ targetType: 'task', targetId: task.id }}
+      label={task.title}
+      emptyHint={t('photos.taskHint')}
+    />
+  );
+}
+
+export function PhenologyPhotos({ record }: { record: PhenologyRecord }) {
+  const t = useTranslate();
+  return (
+    <RecordPhotos
+      target={{ targetType: 'phenology', targetId: record.id }}
+      label={formatStage(record.bbch, t)}
+      emptyHint={t('photos.phenologyHint')}
+    />
+  );
+}
