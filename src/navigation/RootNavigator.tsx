@@ -1,4 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type ParamListBase,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { Portal } from 'react-native-paper';
@@ -10,18 +14,22 @@ import { useTheme } from '@/theme';
 
 import { buildLinkingOptions } from './linking';
 import { MainNavigator } from './MainNavigator';
+import { useDeferredLink } from './use-deferred-link';
 
 const Stack = createNativeStackNavigator();
 
 export function RootNavigator() {
   const features = useFeatures();
   const linking = useMemo(() => buildLinkingOptions(features), [features]);
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
+  useDeferredLink(navigationRef, linking);
   const stage = useAppStage();
   const companyId = useSelectedCompany()?.id;
   const stackScreens = useAvailableScreens().filter((screen) => !screen.tab);
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={useTheme().navigation}
       linking={linking}
       documentTitle={{ enabled: false }}
@@ -29,8 +37,6 @@ export function RootNavigator() {
       {/* Inside the container, so that the content of a sheet can navigate. */}
       <Portal.Host>
         <Stack.Navigator
-          // Opens a link that arrived before sign-in as soon as its screen becomes available.
-          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
           screenOptions={{ headerShown: false }}
           screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
         >

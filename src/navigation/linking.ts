@@ -15,7 +15,7 @@ function mapPaths(screens: ScreenDefinition[]): Record<string, string> {
 }
 
 /** Selects the company that the `companyId` parameter of `url` names, if the user is a member. */
-function selectLinkedCompany(url: string): void {
+export function selectLinkedCompany(url: string): void {
   const companyId = new URLSearchParams(url.split('?')[1]).get('companyId');
   const company = useCompanyStore.getState().companies?.find(({ id }) => id === companyId);
   if (company) {
