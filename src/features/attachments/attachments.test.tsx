@@ -202,5 +202,5 @@ test('a stop shows only its latest signature', async () => {
     attachments: [{ ...SIGNATURE, at: 0 }, SIGNATURE],
   });
 
-  expect(await screen.findByRole('button', { name: /^Signature/ })).toHaveAccessibleName(/Today/);
+  expect(await screen.findByRole('button', { name: /^Signature ·/ })).toHaveAccessibleName(/Today/);
 });

@@ -5,6 +5,7 @@ import type { Stop, StopReport, Trip } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
 import { useCompany } from '@/core/session';
+import { spacing } from '@/theme';
 
 import { PhotoStrip, ReadOnlyPhotoStrip } from './PhotoStrip';
 import type { Photo } from '../attachments.api';
@@ -80,4 +81,4 @@ export function StopReportProofs({ report }: { report: StopReport }) {
   return <ReadOnlyPhotoStrip filter={{ stopReportId: report.id }} />;
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: spacing.sm } });
