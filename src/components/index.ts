@@ -24,6 +24,7 @@ export * from './layout/Card';
 export * from './layout/Row';
 export * from './layout/Screen';
 export * from './layout/Stack';
+export * from './lists/DataExchangeActions';
 export * from './lists/FilterChip';
 export * from './lists/RecordList';
 export * from './lists/SearchField';
