@@ -30,11 +30,12 @@ export { PlotThumbnail } from './components/PlotThumbnail';
 export { StageCode } from './components/StageCode';
 export { WeatherCredit } from './components/weather/WeatherCredit';
 export { WeatherStatusNotice } from './components/weather/WeatherStatusNotice';
+export { buildPolygons, listExtent, listParts } from './geometry';
 export { useIsUnsentPlot, usePlotOptions, usePlots } from './hooks/use-plots';
 export { plotQuery } from './plots.api';
-export { formatSeason, getDefaultSeasonStart, getSeasonStart } from './season';
+export { formatSeason, getAnniversary, getDefaultSeasonStart, getSeasonStart } from './season';
 export { formatStage, getStageName } from './stages';
-export { formatArea, formatRain } from './vineyard-format';
+export { formatArea, formatRain, GDD_UNIT } from './vineyard-format';
 
 declare module '@/core/features/registry' {
   interface Translations {
@@ -62,14 +63,14 @@ declare module '@/core/features/registry' {
     plotDetail: { plot: Plot };
     /** A card on the plot's analysis screen, while it shows the current season. */
     plotAnalysis: { plot: Plot; period: AnalysisPeriod };
+    /** An `IconButton` in the header of the analysis of the season that starts on `seasonStart`. */
+    plotAnalysisAction: { plot: Plot; seasonStart: string };
     /** A `PlotBadge` on the plot's card and map marker. It must not run a query per plot. */
     plotBadge: PlotBadgeProps;
     /** A `PlotFilterChip` above the plot list. */
     plotFilter: PlotFilterProps;
     /** An `ActionMenuItem` in the plot list's menu. */
     plotListAction: object;
-    /** A secondary `Button` in the empty plot list. */
-    plotListEmptyAction: object;
     /** The photos of a saved stage record. */
     phenologyDetail: { record: PhenologyRecord };
   }

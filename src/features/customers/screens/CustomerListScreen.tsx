@@ -1,13 +1,15 @@
 import { useState } from 'react';
 
 import {
+  ActionMenu,
+  ActionMenuItem,
   Avatar,
   Button,
   EmptyState,
+  ExportAction,
   Icon,
   IconButton,
-  ActionMenu,
-  ActionMenuItem,
+  ImportAction,
   type ListSection,
   OfflineNotice,
   RecordList,
@@ -46,6 +48,8 @@ export function CustomerListScreen() {
       actions={
         <>
           <ActionMenu title={t('customers.title')}>
+            <ImportAction variant="menuItem" resource="customers" />
+            <ExportAction variant="menuItem" list="customers" filter={{ search }} />
             <ActionMenuItem
               icon="trash-outline"
               label={t('customers.deletedTitle')}
@@ -99,6 +103,7 @@ export function CustomerListScreen() {
             message={t('customers.emptyMessage')}
           >
             <Button icon="add" label={t('customers.addCustomer')} onPress={addCustomer} />
+            <ImportAction variant="button" resource="customers" />
           </EmptyState>
         }
       />

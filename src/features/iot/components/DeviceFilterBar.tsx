@@ -1,4 +1,4 @@
-import { Chip, ChipBar, FilterChip } from '@/components';
+import { Chip, ChipBar, ExportAction, FilterChip } from '@/components';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
@@ -8,6 +8,7 @@ import type { DeviceFilter } from '../device-list';
 
 interface DeviceFilterBarProps {
   filter: DeviceFilter;
+  search: string;
   onChange(filter: DeviceFilter): void;
   alertingCount: number;
   offlineCount: number;
@@ -15,6 +16,7 @@ interface DeviceFilterBarProps {
 
 export function DeviceFilterBar({
   filter,
+  search,
   onChange,
   alertingCount,
   offlineCount,
@@ -47,6 +49,17 @@ export function DeviceFilterBar({
         icon="time-outline"
         label={t('iot.alerts.history')}
         onPress={() => navigation.navigate('Alerts', { view: 'history' })}
+      />
+      <ExportAction
+        variant="chip"
+        list="devices"
+        filter={{
+          search,
+          type: filter.type ?? undefined,
+          status: filter.view === 'offline' ? 'offline' : undefined,
+          hasAlert: filter.view === 'alerts' || undefined,
+          archived: filter.view === 'archived' || undefined,
+        }}
       />
     </ChipBar>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { EmptyState, RecordList, Screen, SegmentedControl } from '@/components';
+import { EmptyState, ExportAction, RecordList, Screen, SegmentedControl } from '@/components';
 import { useAppNavigation, useRouteParams } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
@@ -24,6 +24,16 @@ export function AlertListScreen() {
     <Screen
       title={t('iot.alerts.title')}
       subtitle={deviceId ? device?.name : t('iot.alerts.allDevices')}
+      actions={
+        <ExportAction
+          variant="iconButton"
+          list="alerts"
+          filter={{
+            deviceId,
+            ...(view === 'history' ? { state: 'closed' } : { unresolved: true }),
+          }}
+        />
+      }
       toolbar={
         <SegmentedControl<typeof view> options={viewOptions} value={view} onChange={setView} />
       }

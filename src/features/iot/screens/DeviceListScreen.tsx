@@ -81,6 +81,7 @@ export function DeviceListScreen() {
             {search.field}
             <DeviceFilterBar
               filter={filter}
+              search={search.text}
               onChange={setFilter}
               alertingCount={alertingIds.size}
               offlineCount={countDevices('offline')}

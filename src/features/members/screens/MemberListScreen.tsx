@@ -5,6 +5,7 @@ import {
   Button,
   ChipBar,
   EmptyState,
+  ExportAction,
   FilterChip,
   IconButton,
   RecordList,
@@ -71,6 +72,12 @@ export function MemberListScreen() {
         !onlyMember && (
           <>
             {search.button}
+            <ExportAction
+              variant="iconButton"
+              list="memberships"
+              filter={{ role: filter.role ?? undefined, status: filter.status ?? undefined }}
+              hasLocalFilter={search.text !== ''}
+            />
             <IconButton
               variant="primary"
               icon="add"

@@ -1,4 +1,4 @@
-import { Chip, ChipBar, FilterChip } from '@/components';
+import { Chip, ChipBar, ExportAction, FilterChip } from '@/components';
 import { useTranslate } from '@/core/i18n';
 import { useCompany } from '@/core/session';
 import { usePlotOptions } from '@/features/vineyard';
@@ -8,9 +8,12 @@ import { listStatusOptions, listTypeOptions } from '../task-appearance';
 
 export function TaskFilterBar({
   filter,
+  dueDate,
   onChange,
 }: {
   filter: TaskFilter;
+  /** The day that the list is limited to. */
+  dueDate: string | null;
   onChange(filter: TaskFilter): void;
 }) {
   const t = useTranslate();
@@ -50,6 +53,17 @@ export function TaskFilterBar({
         options={listStatusOptions(t)}
         value={filter.status}
         onChange={(status) => onChange({ ...filter, status })}
+      />
+      <ExportAction
+        variant="chip"
+        list="tasks"
+        filter={{
+          assigneeId: filter.assigneeId ?? undefined,
+          plotId: filter.plotId ?? undefined,
+          type: filter.type ?? undefined,
+          status: filter.status ?? undefined,
+          dueDate: dueDate ?? undefined,
+        }}
       />
     </ChipBar>
   );

@@ -70,7 +70,7 @@ export function TaskListScreen() {
                 tasks={calendarTasks}
                 onSelect={(date) => setChosenDate(date === today ? null : date)}
               />
-              <TaskFilterBar filter={filter} onChange={setFilter} />
+              <TaskFilterBar filter={filter} dueDate={chosenDate} onChange={setFilter} />
             </>
           )
         }

@@ -1,6 +1,13 @@
 import { useMemo, useState } from 'react';
 
-import { Button, EmptyState, type ListSection, RecordList, useDebouncedValue } from '@/components';
+import {
+  Button,
+  EmptyState,
+  ExportAction,
+  type ListSection,
+  RecordList,
+  useDebouncedValue,
+} from '@/components';
 import type { Trip } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter, useToday } from '@/core/format';
@@ -53,6 +60,11 @@ export function TripList() {
         <TripFilterChips
           filter={filter}
           onChange={(changes) => setFilter({ ...filter, ...changes })}
+        />
+        <ExportAction
+          variant="chip"
+          list="trips"
+          filter={{ ...conditions, openOrPlannedSince: period === 'current' ? today : undefined }}
         />
       </ListToolbar>
       <RecordList

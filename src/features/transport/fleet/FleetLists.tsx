@@ -1,6 +1,14 @@
 import { useState } from 'react';
 
-import { Button, Chip, EmptyState, IconButton, RecordList } from '@/components';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  ExportAction,
+  IconButton,
+  ImportAction,
+  RecordList,
+} from '@/components';
 import type { Driver, Vehicle } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { matchesSearch, useToday } from '@/core/format';
@@ -85,6 +93,15 @@ export function FleetLists({
             onPress={() => setFilter(filter === value ? null : value)}
           />
         ))}
+        <ExportAction
+          variant="chip"
+          list={`${kind}s`}
+          filter={{
+            search: search.trim(),
+            onTrip: filter === 'onTheRoad' || undefined,
+            archived: archived || undefined,
+          }}
+        />
       </ListToolbar>
       <RecordList
         key={kind}
@@ -110,6 +127,7 @@ export function FleetLists({
               label={t(`fleet.${kind}.add`)}
               onPress={() => navigation.navigate(KINDS[kind].formRoute)}
             />
+            {kind === 'vehicle' && <ImportAction variant="button" resource="vehicles" />}
           </EmptyState>
         }
       />

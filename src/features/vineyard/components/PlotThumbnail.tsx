@@ -33,7 +33,7 @@ export const PlotThumbnail = memo(function PlotThumbnail({
   plot,
   size = VIEW_SIZE,
 }: {
-  plot: Plot;
+  plot: Pick<Plot, 'geometry' | 'currentStage'>;
   size?: number;
 }) {
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { Chip, ChipBar, FilterChip, useHeaderSearch } from '@/components';
+import { Chip, ChipBar, ExportAction, FilterChip, useHeaderSearch } from '@/components';
 import type { Plot } from '@/core/api';
 import { Extensions } from '@/core/features';
 import { compareNames, matchesSearch } from '@/core/format';
@@ -59,6 +59,14 @@ export function usePlotFilters(plots: Plot[]) {
     },
     /** Changes when the user changes a filter, and not when the plots do. */
     filterKey: JSON.stringify([contributedFilter?.id, variety, phaseId, searchText]),
+    exportItem: (
+      <ExportAction
+        variant="menuItem"
+        list="plots"
+        filter={{ search: searchText, variety: variety ?? undefined }}
+        hasLocalFilter={contributedFilter !== null || phaseId !== null}
+      />
+    ),
     chips: (
       <ChipBar>
         <Chip label={t('vineyard.allPlots')} isSelected={!hasChipFilter} onPress={clearChips} />

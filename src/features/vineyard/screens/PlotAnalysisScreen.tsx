@@ -57,12 +57,15 @@ function Analysis({ plot }: { plot: Plot }) {
       title={t('analysis.title')}
       subtitle={joinDetails(plot.name, t('vineyard.season', { season: formatSeason(seasonStart) }))}
       actions={
-        <SeasonButton
-          plot={plot}
-          currentYear={getYear(currentStart)}
-          value={seasonStart}
-          onChange={(start) => setEarlierStart(start === currentStart ? undefined : start)}
-        />
+        <>
+          <SeasonButton
+            plot={plot}
+            currentYear={getYear(currentStart)}
+            value={seasonStart}
+            onChange={(start) => setEarlierStart(start === currentStart ? undefined : start)}
+          />
+          <Extensions point="plotAnalysisAction" props={{ plot, seasonStart }} />
+        </>
       }
       toolbar={
         !earlierStart && (

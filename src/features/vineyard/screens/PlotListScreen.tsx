@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   ActionMenu,
   ActionMenuItem,
   IconButton,
+  ImportAction,
   Inline,
   RecordList,
   Screen,
@@ -36,7 +37,8 @@ export function PlotListScreen() {
   const [view, setView] = useState<PlotView>('list');
   const result = usePlotList();
   const plots = result.data ?? NO_PLOTS;
-  const { search, chips, matchingPlots, activeFilter, filterKey } = usePlotFilters(plots);
+  const { search, chips, exportItem, matchingPlots, activeFilter, filterKey } =
+    usePlotFilters(plots);
 
   const hasPlots = plots.length > 0;
   const showsMap = matchingPlots.length > 0 && (isTablet || view === 'map');
@@ -52,7 +54,7 @@ export function PlotListScreen() {
       actions={
         (hasPlots || result.error) && (
           <>
-            {isTablet && <PlotListMenu />}
+            {isTablet && <PlotListMenu exportItem={exportItem} />}
             {hasPlots && search.button}
             <IconButton
               variant="primary"
@@ -76,7 +78,7 @@ export function PlotListScreen() {
                     onChange={setView}
                   />
                 </Stack>
-                <PlotListMenu />
+                <PlotListMenu exportItem={exportItem} />
               </Inline>
             )}
             {chips}
@@ -103,7 +105,7 @@ export function PlotListScreen() {
   );
 }
 
-function PlotListMenu() {
+function PlotListMenu({ exportItem }: { exportItem: ReactNode }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   return (
@@ -114,6 +116,8 @@ function PlotListMenu() {
         onPress={() => navigation.navigate('PlotComparison')}
       />
       <Extensions point="plotListAction" props={{}} />
+      <ImportAction variant="menuItem" resource="plots" />
+      {exportItem}
       <ActionMenuItem
         icon="archive-outline"
         label={t('vineyard.archivedPlots')}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import {
   Button,
   EmptyState,
+  ExportAction,
   IconButton,
   RecordList,
   Row,
@@ -46,7 +47,12 @@ function StageHistory({ plot }: { plot: Plot }) {
       title={t('phenology.history')}
       subtitle={plot.name}
       actions={
-        !plot.archived && records.length > 0 && <IconButton variant="primary" {...recordButton} />
+        records.length > 0 && (
+          <>
+            <ExportAction variant="iconButton" list="phenology" filter={{ plotId: plot.id }} />
+            {!plot.archived && <IconButton variant="primary" {...recordButton} />}
+          </>
+        )
       }
     >
       <RecordList

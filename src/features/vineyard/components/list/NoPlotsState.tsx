@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { Button, EmptyState } from '@/components';
-import { Extensions, useAppNavigation } from '@/core/features';
+import { Button, EmptyState, ImportAction } from '@/components';
+import { useAppNavigation } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
 import { useCollection } from '@/core/queries';
 import { getTint, useTheme } from '@/theme';
@@ -58,7 +58,7 @@ export function NoPlotsState() {
         label={t('vineyard.addPlot')}
         onPress={() => navigation.navigate('PlotForm')}
       />
-      <Extensions point="plotListEmptyAction" props={{}} />
+      <ImportAction variant="button" resource="plots" />
       {archivedPlots.length > 0 && (
         <Button
           variant="text"
