@@ -1,9 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useMemo } from 'react';
 
-import { buildAccessHeaders } from '@/core/api';
-import { getApiUrl, useCompany } from '@/core/session';
-import { useSessionStore } from '@/store';
+import { useAuthenticatedSource } from '@/features/attachments';
 import { useTheme } from '@/theme';
 
 interface SiteImageViewProps extends Pick<ImageProps, 'style' | 'contentFit' | 'onLoad'> {
@@ -15,16 +12,7 @@ interface SiteImageViewProps extends Pick<ImageProps, 'style' | 'contentFit' | '
 /** Shows the reduced variant of a library image, which is private until a page publishes it. */
 export function SiteImageView({ imageId, label = '', style, ...props }: SiteImageViewProps) {
   const { colors } = useTheme();
-  const token = useSessionStore((state) => state.session?.token);
-  const companyId = useCompany().id;
-  const source = useMemo(
-    () =>
-      token && {
-        uri: `${getApiUrl()}/site-images/${imageId}/file?thumbnail=true`,
-        headers: buildAccessHeaders(token, companyId),
-      },
-    [imageId, token, companyId],
-  );
+  const source = useAuthenticatedSource(`/site-images/${imageId}/file?thumbnail=true`);
   return (
     <Image
       source={source}

@@ -1,11 +1,9 @@
 import { type SiteImage, uploadSiteImage } from '@/core/api';
 import { describeError } from '@/core/i18n';
 import { useOnlineAction } from '@/core/offline';
-import { usePhotoPicker } from '@/features/attachments';
+import { UPLOAD_TIMEOUT_MS, usePhotoPicker } from '@/features/attachments';
 import { type LocalImage, usePlatform } from '@/platform';
 import { showSnackbar } from '@/store';
-
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Picks a photo and adds it to the image library. The caller renders `sheet`. */
 export function useImageUpload() {
