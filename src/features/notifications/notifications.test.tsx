@@ -151,10 +151,14 @@ describe("an e-mail's link opens its record in its own company", () => {
   });
 
   test('while the app is running', async () => {
-    const addEventListener = jest.spyOn(Linking, 'addEventListener');
+    const addEventListener = jest.spyOn(Linking, 'addEventListener').mockClear();
     await createAppWithTwoCompanies().launch();
 
-    await act(() => addEventListener.mock.lastCall?.[1]({ url: `headland://${path}` }));
+    await act(() =>
+      addEventListener.mock.calls.forEach(([, listener]) =>
+        listener({ url: `headland://${path}` }),
+      ),
+    );
 
     await screen.findByRole('button', { name: 'Mark done' });
     expect(getSelectedCompany()?.id).toBe('company-2');
