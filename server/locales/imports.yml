@@ -3,3 +3,6 @@ _version: 2
 import.plot_name:
   en: Plot %{number}
   es: Parcela %{number}
+  pt: Parcela %{number}
+  it: Appezzamento %{number}
+  fr: Parcelle %{number}
