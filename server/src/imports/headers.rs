@@ -67,7 +67,7 @@ pub const VEHICLE_HEADERS: FieldHeaders = &[
         InspectionExpiryDate,
         "inspectionexpirydate inspectionexpiry inspectiondue nextinspection inspection
          vencimientoinspeccion caducidaditv proximaitv itv inspeccion validadeinspecao inspecao
-         scadenzarevisione revisione controletechnique",
+         scadenzarevisione revisione echeancecontroletechnique controletechnique",
     ),
     (Active, "active inservice activo ativo attivo actif"),
 ];
@@ -89,8 +89,8 @@ pub const PLOT_HEADERS: FieldHeaders = &[
     (Lon, "lon lng long longitude longitud longitudine"),
     (
         SeasonStart,
-        "seasonstart iniciotemporada iniciocampana iniciocampanha iniziostagione debutsaison
-         debutcampagne",
+        "seasonstart iniciotemporada iniciocampana iniciocampanha iniziostagione inizioannata
+         debutsaison debutcampagne",
     ),
     (Geometry, "geometry wkt wktgeom outline contorno geometria geometrie contour"),
 ];
@@ -116,12 +116,12 @@ pub const PHENOLOGY_HEADERS: FieldHeaders = &[
         Percent,
         "percent percentage percentplants percentageplants plantspercent porcentaje
          porcentajeplantas percentplantas plantaspercent percentagem porcentagem percentuale
-         percentpiante pourcentage",
+         percentcepas percentpiante pourcentage percentceps",
     ),
     (
         Note,
         "note notes comment comments remarks nota notas observaciones comentario comentarios
          observacoes osservazioni commentaire remarque remarques observations",
     ),
-    (PlotId, "plotid idparcela"),
+    (PlotId, "plotid idparcela idappezzamento idparcelle"),
 ];

@@ -23,7 +23,7 @@ async fn expect_round_trip(
     fields: &[&str],
 ) {
     let expected = list_values(source, list, fields).await;
-    for locale in ["en", "es"] {
+    for locale in ["en", "es", "pt", "it", "fr"] {
         source.patch("/me", json!({"locale": locale})).await.expect_status(200);
         for format in formats {
             let target = app.create_company().await.admin;
