@@ -7,6 +7,7 @@ module.exports = {
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     moduleNameMapper: {
       '^axios$': require.resolve('axios'),
+      '^yaml$': require.resolve('yaml'),
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@(dev|tests)/(.*)$': '<rootDir>/$1/$2',
     },
