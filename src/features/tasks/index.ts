@@ -3,12 +3,18 @@ import type { FeatureManifest } from '@/core/features';
 
 import { PlotTasks } from './components/PlotTasks';
 import { AddTaskAction, TasksTile } from './components/TasksDashboard';
+import type { HarvestCheckProps } from './hooks/use-task-status';
 import { translations } from './locales';
 import { TaskDetailScreen } from './screens/TaskDetailScreen';
 import { TaskFormScreen } from './screens/TaskFormScreen';
 import { TaskListScreen } from './screens/TaskListScreen';
+import type { TaskFieldsProps } from './tasks.schema';
 
+export type { HarvestCheckProps } from './hooks/use-task-status';
+export { isOpen } from './task-agenda';
+export { getHarvestDate } from './task-status';
 export { currentTasksQuery, taskMutations, taskQuery } from './tasks.api';
+export { buildDoseFields, type TaskFieldsProps } from './tasks.schema';
 
 declare module '@/core/features/registry' {
   interface Translations {
@@ -27,6 +33,14 @@ declare module '@/core/features/registry' {
   interface ExtensionPoints {
     /** A section at the end of the task's detail screen. */
     taskDetail: { task: Task };
+    /** A `Notice` at the top of the task's detail screen. */
+    taskNotice: { task: Task };
+    /** A line in the task's row. It must not run a query per task. */
+    taskWarning: { task: Task };
+    /** Fields of the task form that depend on the task's type. */
+    taskFields: TaskFieldsProps;
+    /** Mounted before a harvest task changes its status, until it calls one of its callbacks. */
+    harvestCheck: HarvestCheckProps;
   }
 }
 

@@ -19,6 +19,7 @@ import {
 import { defineCollectionQuery, defineRecordQuery } from '@/core/queries';
 
 import { compareTasks, type DateRange } from './task-agenda';
+import { deriveStatusFields } from './task-status';
 
 /** A task that was done stays in the list for this long. */
 const RECENTLY_DONE_MS = 12 * 3_600_000;
@@ -62,7 +63,7 @@ function buildTask(body: NewTask, write: QueuedWrite): Task {
     ...getRecordIdentity(write),
     title: body.title ?? write.label,
     status: body.status ?? 'planned',
-    doneAt: null,
+    doneAt: body.status === 'done' ? write.occurredAt : null,
     deleted: false,
   };
 }
@@ -74,6 +75,12 @@ export const taskMutations = defineRecordMutations<Task, NewTask, TaskChanges>({
   remove: deleteTask,
   removedFields: { deleted: true },
   buildRecord: buildTask,
+  applyChanges: (task, changes, write) => ({
+    ...task,
+    ...changes,
+    ...deriveStatusFields(task, changes.status ?? task.status, write.occurredAt),
+    flagged: task.flagged && !changes.earlyHarvestReason,
+  }),
   describeChanges: ({ status }) => (status === 'done' ? translate('tasks.markedDone') : undefined),
   getEditRoute: (taskId) => ['TaskForm', { taskId }],
 });

@@ -14,7 +14,7 @@ export function TaskMenu({ task }: { task: Task }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const setStatus = useTaskStatus(task);
+  const { setStatus } = useTaskStatus(task);
   const removeTask = useWrite(taskMutations.remove);
   const updateTask = useWrite(taskMutations.update);
   const removeSeries = useOnlineAction(

@@ -13,7 +13,7 @@ import {
   Touchable,
 } from '@/components';
 import type { Task } from '@/core/api';
-import { useAppNavigation } from '@/core/features';
+import { Extensions, useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { spacing } from '@/theme';
@@ -37,7 +37,7 @@ export const TaskRow = memo(function TaskRow({
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const setStatus = useTaskStatus(task);
+  const { setStatus, harvestCheck } = useTaskStatus(task);
   const isDone = task.status === 'done';
   const { icon, color } = TYPE_APPEARANCE[task.type];
   const details = showsDueDate
@@ -74,6 +74,7 @@ export const TaskRow = memo(function TaskRow({
               {details}
             </Text>
           </Inline>
+          <Extensions point="taskWarning" props={{ task }} />
         </Stack>
         <SyncBadge recordId={task.id}>
           {task.status === 'in_progress' ? (
@@ -83,6 +84,7 @@ export const TaskRow = memo(function TaskRow({
           )}
         </SyncBadge>
       </Touchable>
+      {harvestCheck}
     </Inline>
   );
 });

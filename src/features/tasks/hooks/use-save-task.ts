@@ -1,4 +1,4 @@
-import type { NewTask, Task, TaskType } from '@/core/api';
+import type { NewTask, Task, TaskChanges, TaskType } from '@/core/api';
 import { joinDetails } from '@/core/format';
 import { translate } from '@/core/i18n';
 import { generateId, useWrite } from '@/core/offline';
@@ -7,6 +7,19 @@ import { usePlots } from '@/features/vineyard';
 import { listOccurrences } from '../task-series';
 import { createSeriesMutation, taskMutations } from '../tasks.api';
 import type { TaskValues } from '../tasks.schema';
+
+/** The fields of the form that a `PATCH` accepts. */
+const EDITABLE_FIELDS = [
+  'type',
+  'title',
+  'plotId',
+  'dueDate',
+  'assigneeId',
+  'status',
+  'note',
+  'plannedProducts',
+  'earlyHarvestReason',
+] satisfies (keyof TaskChanges)[];
 
 export function buildDefaultTitle(type: TaskType, plotName?: string): string {
   return joinDetails(
@@ -35,6 +48,8 @@ export function useSaveTask(task: Partial<Task>) {
           assigneeId,
           status,
           note,
+          plannedProducts: type === 'spraying' ? values.plannedProducts : undefined,
+          earlyHarvestReason: type === 'harvest' ? values.earlyHarvestReason : undefined,
           deviceId: task.deviceId,
           title: resolveTitle(values, occurrence.plotId),
         }) satisfies NewTask,
@@ -61,9 +76,14 @@ export function useSaveTask(task: Partial<Task>) {
       return planTasks(values);
     }
     const title = resolveTitle(values, values.plotId);
+    const editedValues = { ...values, title };
+    // Saving a flagged task confirms its reason for the interval that applies now.
+    const changedFields = EDITABLE_FIELDS.filter(
+      (name) => name in changes || (name === 'earlyHarvestReason' && task.flagged),
+    );
     return updateTask.submit({
       recordId: task.id,
-      input: 'title' in changes ? { ...changes, title } : changes,
+      input: Object.fromEntries(changedFields.map((name) => [name, editedValues[name]])),
       label: title,
       message: translate('tasks.saved'),
     });

@@ -52,6 +52,7 @@ export function TaskDetailScreen() {
         <QueryView result={result} skeleton={<Skeleton blockHeights={[120]} rowCount={2} />}>
           {(loadedTask) => (
             <>
+              <Extensions point="taskNotice" props={{ task: loadedTask }} />
               <TaskSummary task={loadedTask} />
               <TaskRelations task={loadedTask} />
               <Extensions point="taskDetail" props={{ task: loadedTask }} />
@@ -159,7 +160,7 @@ function LinkedRecordRow({
 
 function TaskFooter({ task }: { task: Task }) {
   const t = useTranslate();
-  const setStatus = useTaskStatus(task);
+  const { setStatus, harvestCheck } = useTaskStatus(task);
   return (
     <ScreenFooter>
       {isOpen(task) ? (
@@ -187,6 +188,7 @@ function TaskFooter({ task }: { task: Task }) {
           onPress={() => setStatus('planned')}
         />
       )}
+      {harvestCheck}
     </ScreenFooter>
   );
 }

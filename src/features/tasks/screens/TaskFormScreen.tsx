@@ -11,7 +11,7 @@ import {
   TextField,
 } from '@/components';
 import type { Task } from '@/core/api';
-import { useRouteParams } from '@/core/features';
+import { Extensions, useRouteParams } from '@/core/features';
 import { useFormatter, useToday } from '@/core/format';
 import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
@@ -22,9 +22,9 @@ import { usePlotOptions } from '@/features/vineyard';
 import { buildRecurrenceDefaults, RecurrenceFields } from '../components/RecurrenceFields';
 import { buildDefaultTitle, useSaveTask } from '../hooks/use-save-task';
 import { listStatusOptions, listTypeOptions } from '../task-appearance';
-import { countOccurrences } from '../task-series';
+import { countOccurrences, listOccurrences, MAX_SERIES_LENGTH } from '../task-series';
 import { taskQuery } from '../tasks.api';
-import { taskSchema } from '../tasks.schema';
+import { buildDoseFields, taskSchema } from '../tasks.schema';
 
 export function TaskFormScreen() {
   const t = useTranslate();
@@ -58,6 +58,9 @@ function TaskForm({ task }: { task: Partial<Task> }) {
       assigneeId: task.assigneeId ?? null,
       status: task.status ?? 'planned',
       note: task.note ?? '',
+      plannedProducts: buildDoseFields(task.plannedProducts ?? [], formatter),
+      earlyHarvestReason: task.earlyHarvestReason ?? '',
+      isEarlyHarvest: false,
       repeats: false,
       ...buildRecurrenceDefaults(today),
     },
@@ -65,10 +68,9 @@ function TaskForm({ task }: { task: Partial<Task> }) {
   });
   const { control } = form;
   const values = useWatch({ control, compute: (current) => current });
-  const taskCount = countOccurrences({
-    ...values,
-    intervalDays: formatter.parseNumber(values.intervalDays),
-  });
+  const recurrence = { ...values, intervalDays: formatter.parseNumber(values.intervalDays) };
+  const taskCount = countOccurrences(recurrence);
+  const plannedOccurrences = taskCount <= MAX_SERIES_LENGTH ? listOccurrences(recurrence) : [];
   const firstPlotId = isNew ? values.plotIds[0] : values.plotId;
   const selectAllPlots = () =>
     form.setValue(
@@ -128,6 +130,14 @@ function TaskForm({ task }: { task: Partial<Task> }) {
         label={t('fields.task.assigneeId')}
         options={assigneeOptions}
         noneLabel={t('tasks.unassigned')}
+      />
+      <Extensions
+        point="taskFields"
+        props={{
+          form,
+          occurrences: isNew ? plannedOccurrences : [values],
+          workDate: task.doneAt && values.status === 'done' ? formatter.toDate(task.doneAt) : today,
+        }}
       />
       {isNew && <RecurrenceFields form={form} />}
       <MoreDetails isExpanded={!isNew || Boolean(task.note)}>

@@ -1,0 +1,15 @@
+import type { ColorName, IconName } from '@/theme';
+
+interface Appearance {
+  icon: IconName;
+  color: ColorName;
+}
+
+export const APPEARANCE = {
+  product: { icon: 'mdi:bottle-tonic-outline', color: 'sensor' },
+  spray: { icon: 'water-outline', color: 'sensor' },
+  sample: { icon: 'flask-outline', color: 'ripening' },
+  lot: { icon: 'mdi:fruit-grapes-outline', color: 'ripening' },
+} satisfies Record<string, Appearance>;
+
+export const RECALL_ICON: IconName = 'git-network-outline';
