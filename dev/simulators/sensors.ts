@@ -14,8 +14,8 @@ import { CACHE_DIRECTORY } from '../services/processes';
 
 const REPORT_INTERVAL_MS = 10_000;
 const HISTORY_MS = 30 * 24 * HOUR_MS;
-/** This much of the history has a reading every 15 minutes; the rest has one an hour. */
-const DENSE_HISTORY_MS = 26 * HOUR_MS;
+/** This much of the history has several readings an hour; the rest has one. */
+const DENSE_HISTORY_MS = 40 * HOUR_MS;
 const OUTAGE_MS = 3 * HOUR_MS;
 /** A replaced token or an archived device gives 401, and a disabled module 403. */
 const REFUSAL_STATUSES = [401, 403];
@@ -34,12 +34,12 @@ function getStatePath(basePort: number): string {
 }
 
 /** Returns timestamps after `start` up to and including `end`, oldest first. */
-function listTimestamps(start: number, end: number): number[] {
+function listTimestamps(start: number, end: number, denseIntervalMs: number): number[] {
   const timestamps = [];
   for (
     let ts = end;
     ts > Math.max(start, end - HISTORY_MS);
-    ts -= end - ts < DENSE_HISTORY_MS ? HOUR_MS / 4 : HOUR_MS
+    ts -= end - ts < DENSE_HISTORY_MS ? denseIntervalMs : HOUR_MS
   ) {
     timestamps.push(ts);
   }
@@ -61,6 +61,7 @@ class SensorSimulator {
       const timestamps = listTimestamps(
         this.state.lastReportAt,
         device.isOffline ? now - OUTAGE_MS : now,
+        device.isOnVehicle ? HOUR_MS / 12 : HOUR_MS / 4,
       );
       await this.sendReadings(
         device,
