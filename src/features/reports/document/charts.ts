@@ -22,6 +22,8 @@ export interface DocumentChart extends Pick<ChartData, 'series' | 'range'> {
 export interface RankedBar {
   label: string;
   value: number;
+  /** The value of a full bar. Defaults to the largest value. */
+  total?: number;
   /** `value` with its unit. */
   text: string;
 }
@@ -98,14 +100,16 @@ export function renderChart({ title, unit, series, range, axisLabels }: Document
     </figure>`;
 }
 
-/** Horizontal bars, scaled to the largest value. */
+export function getBarFraction({ value, total }: RankedBar, bars: RankedBar[]): number {
+  return value / (total ?? Math.max(...bars.map((bar) => bar.value))) || 0;
+}
+
 export function renderRanking(title: string, bars: RankedBar[], color: ColorName): Markup {
-  const maximum = Math.max(...bars.map(({ value }) => value)) || 1;
   const rows = bars.map(
-    ({ label, value, text }) => markup`
-      <span>${label}</span>
-      <div><i style="width: ${(100 * value) / maximum}%; background: ${lightColors[color]}"></i></div>
-      <strong>${text}</strong>`,
+    (bar) => markup`
+      <span>${bar.label}</span>
+      <div><i style="width: ${100 * getBarFraction(bar, bars)}%; background: ${lightColors[color]}"></i></div>
+      <strong>${bar.text}</strong>`,
   );
   return markup`<figure><figcaption><h3>${title}</h3></figcaption><div class="ranking">${rows}</div></figure>`;
 }

@@ -54,6 +54,7 @@ export function renderStylesheet({ width, height, margin }: PageLayout): Markup 
     .series.dashed { stroke-dasharray: 5 4 }
     .ranking { display: grid; grid-template-columns: fit-content(35%) 1fr auto; gap: 4pt 10pt; align-items: center }
     .ranking i { display: block; height: 6pt; border-radius: 3pt }
+    .ranking div { border-radius: 3pt; background: ${colors.surfaceVariant} }
     .ranking strong { text-align: right }
 
     table { width: 100%; margin-bottom: 8pt; border-collapse: collapse; font-variant-numeric: tabular-nums }
@@ -62,6 +63,8 @@ export function renderStylesheet({ width, height, margin }: PageLayout): Markup 
     th:first-child { border-radius: 5pt 0 0 5pt }
     th:last-child { border-radius: 0 5pt 5pt 0 }
     td { max-width: 180pt; border-bottom: 0.75pt solid ${colors.border} }
+    td:has(.lines) { width: 76%; max-width: none }
+    .lines { columns: 2; white-space: pre-line }
     .numeric { text-align: right }
     td.numeric { white-space: nowrap }
     .totals td { border-bottom: 0; font-weight: 700 }

@@ -1,0 +1,67 @@
+import {
+  Badge,
+  Card,
+  EmptyState,
+  Icon,
+  Inline,
+  Screen,
+  ScrollContent,
+  Stack,
+  Text,
+} from '@/components';
+import { useAppNavigation } from '@/core/features';
+import { useTranslate } from '@/core/i18n';
+import { spacing } from '@/theme';
+
+import { ReportThumbnail } from '../components/ReportThumbnail';
+import { type ReportKind, REPORTS } from '../content/report-kinds';
+
+export function ReportHubScreen() {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const kinds = (Object.keys(REPORTS) as ReportKind[]).filter((kind) =>
+    navigation.canNavigate(REPORTS[kind].route),
+  );
+  return (
+    <Screen title={t('reports.title')} subtitle={t('reports.subtitle')}>
+      <ScrollContent>
+        {kinds.map((kind) => (
+          <ReportCard key={kind} kind={kind} />
+        ))}
+        {kinds.length === 0 && (
+          <EmptyState
+            icon="bar-chart-outline"
+            title={t('reports.noReportsTitle')}
+            message={t('reports.noReportsMessage')}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function ReportCard({ kind }: { kind: ReportKind }) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const { route, color } = REPORTS[kind];
+  const formats = kind === 'sprays' ? ['PDF', 'Excel', 'CSV'] : ['PDF'];
+  return (
+    <Card onPress={() => navigation.navigate(route)} style={{ padding: spacing.md }}>
+      <Inline>
+        <ReportThumbnail kind={kind} />
+        <Stack fills gap="xs">
+          <Text variant="heading">{t(`reports.${kind}.title`)}</Text>
+          <Text variant="caption" color="textSubtle">
+            {t(`reports.${kind}.description`)}
+          </Text>
+          <Inline wraps gap="xs">
+            {formats.map((format) => (
+              <Badge key={format} label={format} color={color} />
+            ))}
+          </Inline>
+        </Stack>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </Inline>
+    </Card>
+  );
+}
