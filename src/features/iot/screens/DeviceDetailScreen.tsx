@@ -1,6 +1,7 @@
 import {
   Button,
   EmptyState,
+  ExportAction,
   Notice,
   QueryView,
   Screen,
@@ -58,7 +59,14 @@ function DeviceScreen({
     <Screen
       title={device?.name ?? t('entities.device')}
       subtitle={device && sensorFormatter.formatStatus(applyReadings(device, readings), now)}
-      actions={device && canManage && <DeviceMenu device={device} />}
+      actions={
+        device &&
+        (canManage ? (
+          <DeviceMenu device={device} />
+        ) : (
+          <ExportAction variant="iconButton" list="readings" filter={{ deviceId: device.id }} />
+        ))
+      }
     >
       {children}
     </Screen>
