@@ -41,7 +41,7 @@ void i18n.use(initReactI18next).init({
 });
 
 /** Merges `catalogs` into the one namespace, so that a feature can add keys under `errors`. */
-export function addTranslations(catalogs: Catalogs): void {
+export function addTranslations(catalogs: Partial<Catalogs>): void {
   for (const [language, catalog] of Object.entries(catalogs)) {
     i18n.addResourceBundle(language, 'translation', catalog, true);
   }

@@ -36,7 +36,7 @@ beforeAll(() => {
   addTranslations(translations);
   addTranslations(companiesFeature.translations);
   addTranslations(membersFeature.translations);
-  addTranslations({ en: SAMPLE_LABELS, es: {} });
+  addTranslations({ en: SAMPLE_LABELS });
 });
 
 beforeEach(() => applyLanguage('en'));

@@ -68,7 +68,7 @@ function DayColumn({ day, isToday }: { day: WeatherDay; isToday: boolean }) {
   return (
     <Stack fills align="center" style={styles.column}>
       <Text variant="caption" color="textSubtle" maxFontSizeMultiplier={1.3}>
-        {isToday ? t('dates.today') : formatter.formatDate(day.date, 'shortWeekday')}
+        {isToday ? t('weather.today') : formatter.formatDate(day.date, 'shortWeekday')}
       </Text>
       <Icon name={icon} size={24} color={color} />
       <Text variant="caption" color="textSubtle" align="center" maxFontSizeMultiplier={1.3}>
