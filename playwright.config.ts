@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
+    { name: 'bench', testDir: 'bench/app', testMatch: '*.bench.ts' },
     { name: 'demo', testDir: 'e2e/support', testMatch: 'demo.setup.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', dependencies: ['demo'] },
   ],
