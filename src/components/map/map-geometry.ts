@@ -4,7 +4,7 @@ import type { Coordinate, MapRegion } from '@/platform';
 const MIN_SPAN = 0.003;
 const PADDING_FACTOR = 1.5;
 
-export const WORLD_REGION: MapRegion = { lat: 20, lon: 0, latSpan: 120, lonSpan: 240 };
+const WORLD_REGION: MapRegion = { lat: 20, lon: 0, latSpan: 120, lonSpan: 240 };
 
 /** Returns a region that is `paddingFactor` times the extent of `coordinates`. */
 export function fitRegion(

@@ -10,7 +10,7 @@ import {
   Text,
   useBottomClearance,
 } from '@/components';
-import { useClusters } from '@/components/map/use-clusters';
+import { findClusters } from '@/components/map/clusters';
 import type { Plot } from '@/core/api';
 import { joinDetails } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
@@ -55,7 +55,7 @@ export function PlotMap({ plots, filterKey }: PlotMapProps) {
   const [isSatellite, setIsSatellite] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
   const [position, setPosition] = useState<Coordinate>();
-  const clusters = useClusters(plots, region, width);
+  const clusters = useMemo(() => findClusters(plots, region, width), [plots, region, width]);
   const selectedPlot = plots.find((plot) => plot.id === selectedId);
 
   const showAllPlots = useEffectEvent(() => map?.showRegion(fitPlots(plots)));
@@ -74,11 +74,11 @@ export function PlotMap({ plots, filterKey }: PlotMapProps) {
 
   const plotMarkers = useMemo(
     () =>
-      clusters.map(({ id, coordinate, items }): MapMarker => {
+      clusters.map(({ coordinate, items }): MapMarker => {
         const [plot] = items;
         if (!plot || items.length > 1) {
           return {
-            id,
+            id: `cluster-${plot?.id}`,
             coordinate,
             label: t('vineyard.plotCount', { count: items.length }),
             content: <ClusterMarker plotCount={items.length} />,
@@ -87,7 +87,7 @@ export function PlotMap({ plots, filterKey }: PlotMapProps) {
         }
         const showsName = measurePlot(plot, region, width) > MIN_NAMED_PLOT_SIZE;
         return {
-          id,
+          id: plot.id,
           coordinate,
           label: joinDetails(
             plot.name,
