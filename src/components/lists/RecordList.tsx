@@ -45,7 +45,7 @@ interface RecordListProps<Item> {
   header?: ReactNode;
 }
 
-export function NoMatchState({ search, onClear }: ActiveFilter) {
+function NoMatchState({ search, onClear }: ActiveFilter) {
   const t = useTranslate();
   return (
     <EmptyState

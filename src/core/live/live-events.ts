@@ -1,5 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
-
 import type { LiveEvent } from '../api';
 
 type EventType = LiveEvent['type'];
@@ -23,12 +21,4 @@ export function subscribeToLiveEvent<Type extends EventType>(
   };
   listeners.add(filteredListener);
   return () => listeners.delete(filteredListener);
-}
-
-export function useLiveEvent<Type extends EventType>(
-  type: Type,
-  listener: EventListener<Type>,
-): void {
-  const handleEvent = useEffectEvent(listener);
-  useEffect(() => subscribeToLiveEvent(type, (event) => handleEvent(event)), [type]);
 }

@@ -17,7 +17,7 @@ export const PHASES = [
 export type Phase = (typeof PHASES)[number];
 export type NamedStage = Phase['stages'][number];
 
-export const BUDBURST = 9;
+const BUDBURST = 9;
 export const LAST_STAGE = 89;
 
 const NAMED_STAGES: NamedStage[] = PHASES.flatMap((phase) => phase.stages);
