@@ -5,6 +5,57 @@ const BRAND_COLOR = '#1B6B47';
 /** Android's default of 6 MB cannot hold the query cache beside the write queue. */
 const ASYNC_STORAGE_SIZE_MB = 200;
 
+/** What iOS shows in its permission dialogs, by language. */
+const PERMISSION_PROMPTS = {
+  en: {
+    location:
+      'Headland uses your location to place plots on the map, and shares it with your company while you drive a trip.',
+    camera: 'Headland uses the camera for field photos and proof of delivery.',
+    photos: 'Headland attaches the photos that you choose to records and pages.',
+  },
+  es: {
+    location:
+      'Headland usa tu ubicación para situar parcelas en el mapa y la comparte con tu empresa mientras haces un viaje.',
+    camera: 'Headland usa la cámara para las fotos de campo y los comprobantes de entrega.',
+    photos: 'Headland adjunta a registros y páginas las fotos que elijas.',
+  },
+  pt: {
+    location:
+      'O Headland usa a sua localização para situar parcelas no mapa e partilha-a com a sua empresa durante uma viagem.',
+    camera: 'O Headland usa a câmara para fotografias de campo e comprovativos de entrega.',
+    photos: 'O Headland anexa a registos e páginas as fotografias que escolher.',
+  },
+  it: {
+    location:
+      'Headland usa la tua posizione per collocare gli appezzamenti sulla mappa e la condivide con la tua azienda durante un viaggio.',
+    camera: 'Headland usa la fotocamera per le foto in campo e le prove di consegna.',
+    photos: 'Headland allega a schede e pagine le foto che scegli.',
+  },
+  fr: {
+    location:
+      'Headland utilise votre position pour placer les parcelles sur la carte et la partage avec votre entreprise pendant une tournée.',
+    camera:
+      'Headland utilise l’appareil photo pour les photos de terrain et les preuves de livraison.',
+    photos: 'Headland joint aux fiches et aux pages les photos que vous choisissez.',
+  },
+};
+
+function buildLocales(): ExpoConfig['locales'] {
+  return Object.fromEntries(
+    Object.entries(PERMISSION_PROMPTS).map(([language, { location, camera, photos }]) => [
+      language,
+      {
+        ios: {
+          NSLocationWhenInUseUsageDescription: location,
+          NSLocationAlwaysAndWhenInUseUsageDescription: location,
+          NSCameraUsageDescription: camera,
+          NSPhotoLibraryUsageDescription: photos,
+        },
+      },
+    ]),
+  );
+}
+
 function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
   return withGradleProperties(config, (gradle) => {
     const key = 'AsyncStorage_db_size_in_MB';
@@ -29,6 +80,7 @@ export default function buildConfig(): ExpoConfig {
     platforms: ['ios', 'android'],
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
+    locales: buildLocales(),
     ios: {
       bundleIdentifier: 'app.headland',
       supportsTablet: true,
@@ -53,7 +105,7 @@ export default function buildConfig(): ExpoConfig {
     plugins: [
       '@react-native-community/datetimepicker',
       'expo-font',
-      'expo-localization',
+      ['expo-localization', { supportedLocales: { ios: Object.keys(PERMISSION_PROMPTS) } }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',
@@ -63,8 +115,9 @@ export default function buildConfig(): ExpoConfig {
       [
         'expo-location',
         {
-          locationWhenInUsePermission:
-            'Headland uses your location to place plots on the map, and shares it with your company while you drive a trip.',
+          locationWhenInUsePermission: PERMISSION_PROMPTS.en.location,
+          locationAlwaysAndWhenInUsePermission: PERMISSION_PROMPTS.en.location,
+          locationAlwaysPermission: PERMISSION_PROMPTS.en.location,
           isAndroidForegroundServiceEnabled: true,
           isIosBackgroundLocationEnabled: true,
         },
@@ -72,8 +125,8 @@ export default function buildConfig(): ExpoConfig {
       [
         'expo-image-picker',
         {
-          cameraPermission: 'Headland uses the camera for field photos and proof of delivery.',
-          photosPermission: 'Headland attaches the photos that you choose to records and pages.',
+          cameraPermission: PERMISSION_PROMPTS.en.camera,
+          photosPermission: PERMISSION_PROMPTS.en.photos,
           microphonePermission: false,
         },
       ],

@@ -2,6 +2,8 @@
 
 import { execFileSync } from 'node:child_process';
 
+import { LANGUAGES } from '@/core/i18n/languages';
+
 function introspectConfig(variables: Record<string, string>) {
   const env = {
     PATH: process.env.PATH,
@@ -60,5 +62,14 @@ test("AsyncStorage on Android exceeds the query cache's limit", () => {
     type: 'property',
     key: 'AsyncStorage_db_size_in_MB',
     value: '200',
+  });
+});
+
+test.each(Object.keys(LANGUAGES))('iOS has permission prompts in %s', (language) => {
+  expect(ios.infoPlist.CFBundleLocalizations).toContain(language);
+  expect(config.locales[language].ios).toMatchObject({
+    NSLocationWhenInUseUsageDescription: expect.stringContaining('Headland'),
+    NSCameraUsageDescription: expect.stringContaining('Headland'),
+    NSPhotoLibraryUsageDescription: expect.stringContaining('Headland'),
   });
 });
