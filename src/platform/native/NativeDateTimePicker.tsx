@@ -1,7 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useTheme } from '@/theme';
@@ -11,28 +11,30 @@ import type { DateTimePickerProps } from '..';
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** Parses and formats in the device's time zone, so that the value never shifts by an offset. */
-export function NativeDateTimePicker({
-  mode,
-  value,
-  locale,
-  onConfirm,
-  onDismiss,
-  renderSheet,
-}: DateTimePickerProps) {
+export function NativeDateTimePicker(props: DateTimePickerProps) {
+  return Platform.OS === 'android' ? <DialogPicker {...props} /> : <InlinePicker {...props} />;
+}
+
+/** Opens the dialog once. The library's component resets its selection whenever a callback changes. */
+function DialogPicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProps) {
+  const parseValue = useEffectEvent(() => parse(value, PATTERNS[mode], new Date()));
+  const confirmSelection = useEffectEvent((date: Date) => onConfirm(format(date, PATTERNS[mode])));
+  const handleDismiss = useEffectEvent(onDismiss);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: parseValue(),
+      onValueChange: (_, date) => confirmSelection(date),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function InlinePicker({ mode, value, locale, onConfirm, renderSheet }: DateTimePickerProps) {
   const { colors, scheme } = useTheme();
   const [selection, setSelection] = useState(() => parse(value, PATTERNS[mode], new Date()));
-  const confirmSelection = (date: Date) => onConfirm(format(date, PATTERNS[mode]));
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={selection}
-        onValueChange={(_, date) => confirmSelection(date)}
-        onDismiss={onDismiss}
-      />
-    );
-  }
   return renderSheet(
     <DateTimePicker
       mode={mode}
@@ -44,6 +46,6 @@ export function NativeDateTimePicker({
       style={{ alignSelf: 'center' }}
       onValueChange={(_, date) => setSelection(date)}
     />,
-    () => confirmSelection(selection),
+    () => onConfirm(format(selection, PATTERNS[mode])),
   );
 }

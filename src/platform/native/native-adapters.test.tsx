@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Button, Platform } from 'react-native';
@@ -11,8 +12,10 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => {
   const { View } = jest.requireActual('react-native');
-  return function DateTimePicker(props: object) {
-    return <View testID="picker" {...props} />;
+  return {
+    __esModule: true,
+    default: (props: object) => <View testID="picker" {...props} />,
+    DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
   };
 });
 
@@ -24,9 +27,12 @@ test('the session stays readable while the phone is locked', async () => {
   });
 });
 
-test('a date that is picked late in the evening keeps its calendar day', async () => {
-  const onConfirm = jest.fn();
-  await render(
+const openDialog = jest.mocked(DateTimePickerAndroid.open);
+
+beforeEach(() => openDialog.mockClear());
+
+function DatePicker({ onConfirm }: { onConfirm(value: string): void }) {
+  return (
     <NativeDateTimePicker
       mode="date"
       value="2026-08-05"
@@ -40,13 +46,33 @@ test('a date that is picked late in the evening keeps its calendar day', async (
           <Button title="Done" onPress={confirmValue} />
         </>
       )}
-    />,
+    />
   );
+}
 
-  await fireEvent(screen.getByTestId('picker'), 'valueChange', {}, new Date(2026, 7, 9, 23, 30));
-  if (Platform.OS === 'ios') {
+async function pickDate(date: Date): Promise<void> {
+  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
+  if (Platform.OS === 'android') {
+    openDialog.mock.lastCall?.[0].onValueChange?.(event, date);
+  } else {
+    await fireEvent(screen.getByTestId('picker'), 'valueChange', event, date);
     await fireEvent.press(screen.getByText('Done'));
   }
+}
+
+test('a date that is picked late in the evening keeps its calendar day', async () => {
+  const onConfirm = jest.fn();
+  await render(<DatePicker onConfirm={onConfirm} />);
+
+  await pickDate(new Date(2026, 7, 9, 23, 30));
 
   expect(onConfirm).toHaveBeenCalledWith('2026-08-09');
+});
+
+test("a re-render does not reopen Android's dialog, which would reset its selection", async () => {
+  await render(<DatePicker onConfirm={jest.fn()} />);
+
+  await screen.rerender(<DatePicker onConfirm={jest.fn()} />);
+
+  expect(openDialog).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
