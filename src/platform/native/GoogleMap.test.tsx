@@ -1,13 +1,18 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 import { Text } from 'react-native';
 
-import type { MapMarker, MapViewProps } from '..';
+import type { MapHandle, MapMarker, MapViewProps } from '..';
 import { GoogleMap, hasGoogleMapsKey } from './GoogleMap';
 
+const mockAnimateToRegion = jest.fn();
+
 jest.mock('react-native-maps', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   const createStub = (testID: string) =>
-    function NativeViewStub(props: object) {
+    function NativeViewStub({ ref, ...props }: { ref?: object }) {
+      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
       return <View testID={testID} {...props} />;
     };
   return {
@@ -113,5 +118,20 @@ describe('a drawn marker', () => {
     await fireEvent(screen.getByText('81').parent!, 'layout');
 
     expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', true);
+  });
+});
+
+test('a region that is requested early is shown once the map is ready', async () => {
+  const ref = createRef<MapHandle>();
+  await renderMap({ ref });
+  await act(() => ref.current?.showRegion({ ...coordinate, latSpan: 3, lonSpan: 4 }));
+  mockAnimateToRegion.mockClear();
+
+  await fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  expect(mockAnimateToRegion).toHaveBeenCalledWith({
+    ...nativeCoordinate,
+    latitudeDelta: 3,
+    longitudeDelta: 4,
   });
 });

@@ -51,11 +51,19 @@ export function GoogleMap({
   onRegionChange,
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
+  // The native map drops a camera move that arrives before it is ready.
+  const [isReady, setIsReady] = useState(false);
+  const [requestedRegion, setRequestedRegion] = useState<Region>();
   useImperativeHandle(
     ref,
-    () => ({ showRegion: (region) => mapRef.current?.animateToRegion(toNativeRegion(region)) }),
+    () => ({ showRegion: (region) => setRequestedRegion(toNativeRegion(region)) }),
     [],
   );
+  useEffect(() => {
+    if (isReady && requestedRegion) {
+      mapRef.current?.animateToRegion(requestedRegion);
+    }
+  }, [isReady, requestedRegion]);
 
   return (
     <MapView
@@ -71,6 +79,7 @@ export function GoogleMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
       onPress={({ nativeEvent }) => {
         // Android also reports the press of a polygon or a line here, with another `action`.
         if ((nativeEvent.action ?? 'press') === 'press') {
