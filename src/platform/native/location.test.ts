@@ -26,6 +26,8 @@ function loadAdapter({ isExpoGo = false, appState = 'active' } = {}) {
   const nativeModule = {
     addListener: jest.fn(() => ({ remove: jest.fn() })),
     getForegroundPermissionsAsync: jest.fn(),
+    requestForegroundPermissionsAsync: jest.fn().mockResolvedValue({ granted: true }),
+    getCurrentPositionAsync: jest.fn(),
     hasServicesEnabledAsync: jest.fn().mockResolvedValue(true),
     hasStartedLocationUpdatesAsync: jest.fn().mockResolvedValue(false),
     startLocationUpdatesAsync: jest.fn(),
@@ -148,4 +150,16 @@ test('access is blocked while location services are off', async () => {
   nativeModule.hasServicesEnabledAsync.mockResolvedValue(false);
 
   expect(await location.getAccess()).toBe('blocked');
+});
+
+test('the current position is null when no fix arrives before the timeout', async () => {
+  const { location, nativeModule } = loadAdapter();
+  nativeModule.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  jest.useFakeTimers();
+
+  const position = location.getCurrentPosition();
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+
+  expect(await position).toBeNull();
 });

@@ -7,6 +7,7 @@ import type { LocationAccess, LocationFix, LocationService, TrackingListener } f
 
 /** The system stores this name across restarts and updates of the app. */
 const TASK_NAME = 'trip-location';
+const POSITION_TIMEOUT_MS = 30_000;
 
 /** Android combines both intervals with AND and iOS ignores `timeInterval`, so the app samples. */
 const UPDATE_OPTIONS: Location.LocationOptions = {
@@ -44,6 +45,16 @@ async function toAccess(permission: Location.LocationPermissionResponse): Promis
   return !isApproximate && (await Location.hasServicesEnabledAsync()) ? 'granted' : 'blocked';
 }
 
+/** Resolves to `null` when location services are off. The library itself has no timeout. */
+function waitForPosition(): Promise<Location.LocationObject | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 // At module scope, because the system runs the task without mounting any component.
 TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
   TASK_NAME,
@@ -59,10 +70,7 @@ export const location: LocationService = {
     if (!permission.granted) {
       return null;
     }
-    // Rejects when location services are switched off.
-    const position = await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.High,
-    }).catch(() => null);
+    const position = await waitForPosition();
     return position && { lat: position.coords.latitude, lon: position.coords.longitude };
   },
 
