@@ -17,8 +17,20 @@ const DATE_STYLES = {
 const RELATIVE_DAY_KEYS = ['dates.yesterday', 'dates.today', 'dates.tomorrow'] as const;
 const MINUTE_MS = 60_000;
 
+/** Hermes takes its zones from the system, and an older one lacks names such as `Europe/Kyiv`. */
+function isKnownTimeZone(timeZone: string | undefined): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Formats values for one locale. Instants appear in `timeZone`; calendar dates are never converted. */
 export class Formatter {
+  /** `undefined` is the device's time zone. */
+  readonly timeZone: string | undefined;
   /** Constructing an `Intl` format is slow in Hermes, so each one is kept. */
   private readonly numberFormats = new Map<string, Intl.NumberFormat>();
   private readonly dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -26,8 +38,10 @@ export class Formatter {
   constructor(
     readonly language: Language,
     readonly locale: string,
-    readonly timeZone: string | undefined,
-  ) {}
+    timeZone: string | undefined,
+  ) {
+    this.timeZone = isKnownTimeZone(timeZone) ? timeZone : undefined;
+  }
 
   formatNumber(value: number, maximumFractionDigits = 1, minimumFractionDigits = 0): string {
     const key = `${minimumFractionDigits}-${maximumFractionDigits}`;
