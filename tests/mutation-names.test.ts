@@ -1,0 +1,55 @@
+import { listMutationNames } from '@/core/offline';
+import '@/navigation/features';
+
+/** Phones hold queued writes under these names. Add new names; never remove one. */
+const STORED_NAMES = [
+  'alert.update',
+  'attachment.remove',
+  'attachment.restore',
+  'attachment.upload',
+  'comment.create',
+  'comment.remove',
+  'comment.update',
+  'customer.create',
+  'customer.remove',
+  'customer.update',
+  'device.remove',
+  'device.update',
+  'driver.create',
+  'driver.remove',
+  'driver.update',
+  'page.create',
+  'page.remove',
+  'page.update',
+  'phenology.create',
+  'phenology.remove',
+  'phenology.update',
+  'plot.create',
+  'plot.remove',
+  'plot.update',
+  'stop_report.create',
+  'task.create',
+  'task.createSeries',
+  'task.remove',
+  'task.update',
+  'trip.abort',
+  'trip.addStop',
+  'trip.cancel',
+  'trip.create',
+  'trip.finish',
+  'trip.recordStopResult',
+  'trip.removeStop',
+  'trip.reorderStops',
+  'trip.reportLocation',
+  'trip.sendPositions',
+  'trip.start',
+  'trip.update',
+  'trip.updateStop',
+  'vehicle.create',
+  'vehicle.remove',
+  'vehicle.update',
+];
+
+test('every stored mutation name has a definition', () => {
+  expect(STORED_NAMES.filter((name) => !listMutationNames().includes(name))).toEqual([]);
+});
