@@ -14,9 +14,19 @@ export interface ConfirmationRequest {
   isDestructive?: boolean;
 }
 
+export interface SnackbarMessage {
+  key: number;
+  message: string;
+  action?: SnackbarAction;
+}
+
+export interface PendingConfirmation extends ConfirmationRequest {
+  resolve(isConfirmed: boolean): void;
+}
+
 interface FeedbackState {
-  snackbar: { key: number; message: string; action?: SnackbarAction } | null;
-  confirmation: (ConfirmationRequest & { resolve(isConfirmed: boolean): void }) | null;
+  snackbar: SnackbarMessage | null;
+  confirmation: PendingConfirmation | null;
 }
 
 export const useFeedbackStore = create<FeedbackState>(() => ({
@@ -49,4 +59,10 @@ export function requestConfirmation(request: ConfirmationRequest): Promise<boole
     };
     useFeedbackStore.setState({ confirmation: { ...request, resolve } });
   });
+}
+
+/** Hides the snackbar and cancels the confirmation dialog. */
+export function dismissFeedback(): void {
+  useFeedbackStore.getState().confirmation?.resolve(false);
+  useFeedbackStore.setState({ snackbar: null });
 }

@@ -83,6 +83,9 @@ export const fontFamilies = {
   headingExtraBold: 'PlusJakartaSans_800ExtraBold',
 } as const;
 
+/** Limits the system's text size, which reaches 350% on iOS. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: {
     fontFamily: fontFamilies.headingExtraBold,

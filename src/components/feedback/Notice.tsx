@@ -5,6 +5,7 @@ import { useTranslate } from '@/core/i18n';
 import { useIsOffline } from '@/store';
 import { type ColorName, getTint, type IconName, radius, spacing, useTheme } from '@/theme';
 
+import { useAnnouncement } from './use-announcement';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Inline, Stack } from '../layout/Stack';
@@ -25,6 +26,7 @@ export function Notice({
   action,
 }: NoticeProps) {
   const backgroundColor = getTint(useTheme().colors[color]);
+  useAnnouncement(color === 'error' ? message : undefined);
   return (
     <Inline style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} color={color} />

@@ -9,6 +9,7 @@ import { IconButton } from '../base/Button';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { useAnnouncement } from '../feedback/use-announcement';
 import { Stack } from '../layout/Stack';
 
 export interface FieldProps<Input extends FieldValues, Output> {
@@ -26,17 +27,18 @@ interface FieldMessageProps {
 export function FieldMessage({ error, hint }: FieldMessageProps) {
   const styles = useStyles();
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     Boolean(message) && (
-      <Text
-        role={error ? 'alert' : undefined}
-        aria-live="polite"
-        variant="caption"
-        color={error ? 'error' : 'textSubtle'}
-        style={styles.message}
-      >
-        {message}
-      </Text>
+      <View aria-live="polite" collapsable={false} style={styles.message}>
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'error' : 'textSubtle'}
+        >
+          {message}
+        </Text>
+      </View>
     )
   );
 }

@@ -22,8 +22,8 @@ import {
   ScrollContent,
 } from '../layout/Screen';
 
-/** Keeps the focused field and its error above the footer, which rides on the keyboard. */
-const FOCUSED_FIELD_OFFSET = 110;
+/** Room for the focused field's error above the footer, which rides on the keyboard. */
+const FIELD_MESSAGE_HEIGHT = 34;
 
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({
@@ -60,9 +60,12 @@ export function FormScreen({
   const isOffline = useIsOffline();
   const insets = useSafeAreaInsets();
   const isSavedRef = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const coveredFooterHeight = Math.max(insets.bottom - spacing.md, 0);
 
-  usePreventRemove(form.isDirty, async ({ data }) => {
-    if (isSavedRef.current || (await confirmDiscard())) {
+  // A submitted write is already on its way, so the form can no longer offer to discard it.
+  usePreventRemove(form.isDirty || form.isSubmitting, async ({ data }) => {
+    if (isSavedRef.current || (!form.isSubmitting && (await confirmDiscard()))) {
       navigation.dispatch(data.action);
     }
   });
@@ -77,13 +80,16 @@ export function FormScreen({
   return (
     <Screen {...screen}>
       <KeyboardAwareScrollView
-        bottomOffset={FOCUSED_FIELD_OFFSET}
+        bottomOffset={footerHeight - coveredFooterHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentWidthStyle, { gap: spacing.md, paddingBottom: spacing.xxl }]}
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: Math.max(insets.bottom - spacing.md, 0) }}>
+      <KeyboardStickyView
+        offset={{ opened: coveredFooterHeight }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
         <ScreenFooter>
           {requiresConnection && <OfflineNotice />}
           {form.errorMessage !== undefined && <Notice message={form.errorMessage} />}

@@ -4,7 +4,7 @@ import { Platform, TextInput, type TextInputProps, useWindowDimensions } from 'r
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useFormatter } from '@/core/format';
-import { createStyles, spacing, typography, useTheme } from '@/theme';
+import { createStyles, MAX_FONT_SCALE, spacing, typography, useTheme } from '@/theme';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Text } from '../base/Text';
@@ -38,7 +38,8 @@ export function TextField<Input extends FieldValues, Output>({
   const [isFocused, setIsFocused] = useState(false);
   // The input extends under the label, so that a tap anywhere in the frame focuses it.
   const paddingTop =
-    LABEL_TOP + typography.caption.lineHeight * Math.min(useWindowDimensions().fontScale, 2);
+    LABEL_TOP +
+    typography.caption.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   const handleBlur = () => {
     setIsFocused(false);
@@ -62,6 +63,7 @@ export function TextField<Input extends FieldValues, Output>({
         onBlur={handleBlur}
         placeholderTextColor={colors.textSubtle}
         cursorColor={colors.primary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={scheme}
         {...(!inputProps.multiline && {
           returnKeyType: 'next',

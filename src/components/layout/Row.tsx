@@ -103,7 +103,8 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={row.title}
           value={value}
           disabled={row.isDisabled}
           onValueChange={onChange}

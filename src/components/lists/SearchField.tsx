@@ -1,8 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { useBackButton } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
-import { createStyles, radius, sizes, spacing, typography, useTheme } from '@/theme';
+import {
+  createStyles,
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '@/theme';
 
 import { IconButton } from '../base/Button';
 import { Icon } from '../base/Icon';
@@ -34,6 +44,7 @@ export function SearchField({ value, onChange, placeholder, autoFocus }: SearchF
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         returnKeyType="search"
         style={styles.input}
       />
@@ -54,6 +65,7 @@ export function useHeaderSearch(placeholder: string) {
   const t = useTranslate();
   const [input, setInput] = useState<string | null>(null);
   const isOpen = input !== null;
+  useBackButton(() => setInput(null), useIsFocused() && isOpen);
   return {
     /** Trimmed; empty while the search is closed. */
     text: input?.trim() ?? '',

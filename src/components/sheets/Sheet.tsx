@@ -1,16 +1,19 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
 import { createStyles, radius, spacing } from '@/theme';
 
+import { useModalPresence } from './ModalUnderlay';
 import { IconButton } from '../base/Button';
 import { Text } from '../base/Text';
+import { useAnnouncement } from '../feedback/use-announcement';
 import { Inline, Stack } from '../layout/Stack';
 
 const TALL_SNAP_POINTS = ['92%'];
@@ -41,17 +44,9 @@ function OpenSheet({ onClose, title, children, isTall }: Omit<SheetProps, 'isOpe
   const t = useTranslate();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    if (Keyboard.isVisible()) {
-      Keyboard.dismiss();
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useModalPresence();
+  useAnnouncement(title);
+  useBackButton(onClose);
 
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
   const content = (

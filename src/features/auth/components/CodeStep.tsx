@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { Button, Inline, Notice, Text } from '@/components';
 import { toApiError } from '@/core/api';
+import { useBackButton } from '@/core/features';
 import { useNow } from '@/core/format';
 import { describeError, useTranslate } from '@/core/i18n';
 import { useOnlineAction } from '@/core/offline';
@@ -24,6 +26,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   });
   const isComplete = code.length === CODE_LENGTH;
   const [beforeEmail, afterEmail] = t('auth.codeMessage', { email }).split(email);
+  useBackButton(onChangeEmail, useIsFocused());
 
   const changeCode = (enteredCode: string) => {
     if (verification.isPending) {

@@ -37,6 +37,7 @@ function usePlotForm(plot: Plot | undefined) {
   const formatter = useFormatter();
   const createPlot = useWrite(plotMutations.create);
   const updatePlot = useWrite(plotMutations.update);
+  const [newPlotId] = useState(generateId);
   const [initialGeometry] = useState(plot?.geometry ?? null);
 
   return useAppForm({
@@ -53,7 +54,7 @@ function usePlotForm(plot: Plot | undefined) {
     onSubmit(values, changes) {
       const feedback = { label: values.name, message: t('vineyard.plotSaved') };
       if (!plot) {
-        return createPlot.submit({ recordId: generateId(), input: values, ...feedback });
+        return createPlot.submit({ recordId: newPlotId, input: values, ...feedback });
       }
       // A new outline is sent with the area on screen, which the server could otherwise replace.
       const { geometry, areaHa } = values;

@@ -48,12 +48,18 @@ export function RecordStageSheet({ plot, record, onClose }: RecordStageSheetProp
   // A swipe has already moved the sheet off screen, so "Keep editing" has to open it again.
   const requestClose = async () => {
     setIsOpen(false);
+    // A submitted record can no longer be discarded; `saveRecord` closes or reopens the sheet.
+    if (form.isSubmitting) {
+      return;
+    }
     return !form.isDirty || (await confirmDiscard()) ? onClose() : setIsOpen(true);
   };
   const saveRecord = async (onSaved?: () => void) => {
     if (await form.submit()) {
       onClose();
       onSaved?.();
+    } else {
+      setIsOpen(true);
     }
   };
   const getCaption = (bbch: number) => {
