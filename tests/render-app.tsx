@@ -1,5 +1,7 @@
 /** Renders the whole app against the in-memory API. Importing this file registers its cleanup. */
 
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -18,6 +20,9 @@ import { buildDashboard } from '@dev/fake-api/records/dashboard';
 import { testPlatform } from './test-platform';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+/** Longer than the delays that coalesce events and resynchronizations. */
+const QUIET_PERIOD_MS = 600;
 
 interface LaunchOptions {
   /** The deep link that starts the app, such as `tasks/form`. */
@@ -116,4 +121,9 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 
 export async function fillField(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function waitForIdle(): Promise<void> {
+  await act(() => sleep(QUIET_PERIOD_MS));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }

@@ -25,11 +25,9 @@ export async function startRuntime(
   features: FeatureManifest[],
 ): Promise<() => void> {
   features.forEach((feature) => addTranslations(feature.translations));
-  const [stopStoringSession] = await Promise.all([
-    restoreSession(platform.secureStorage),
-    useSettingsStore.persist.rehydrate(),
-    writeStorage.load(),
-  ]);
+  // First, because it waits for the first unlock, before which no storage is readable.
+  const stopStoringSession = await restoreSession(platform.secureStorage);
+  await Promise.all([useSettingsStore.persist.rehydrate(), writeStorage.load()]);
   applyLanguage(useSettingsStore.getState().language);
 
   const stopFunctions = [

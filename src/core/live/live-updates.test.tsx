@@ -1,21 +1,11 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCompany } from '@dev/fake-api/records/accounts';
 import { buildTask } from '@dev/fake-api/records/tasks';
-import { TestApp } from '@tests/render-app';
+import { TestApp, waitForIdle } from '@tests/render-app';
 
 import { cachePersister, queryClient } from '../queries';
-
-/** Longer than the delays that coalesce events and resynchronizations. */
-const QUIET_PERIOD_MS = 600;
-
-async function waitForIdle(): Promise<void> {
-  await act(() => sleep(QUIET_PERIOD_MS));
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-}
 
 async function launchTaskList(taskCount = 1) {
   const app = new TestApp();

@@ -8,7 +8,7 @@ import { WriteSender } from './write-sender';
 import { ApiError, buildAccessHeaders } from '../api';
 import { cachePersister } from '../queries/cache-persistence';
 import { invalidation } from '../queries/invalidation';
-import { getScope } from '../queries/query-client';
+import { buildScopeKey, getScope, queryClient } from '../queries/query-client';
 import { findCachedRecord, storeRecords } from '../queries/record-cache';
 
 function sendWrite(write: QueuedWrite): Promise<unknown> {
@@ -48,23 +48,29 @@ function listStoredRecords(write: QueuedWrite, response: unknown): Identified[] 
   }
   const record = isRecord(response, write.recordId)
     ? response
-    : applyWrite(findCachedRecord(write.entity, write.recordId)?.record, write);
+    : applyWrite(findCachedRecord(write.entity, write.recordId, write)?.record, write);
   return record ? [record] : [];
 }
 
+function isInSelectedCompany(write: QueuedWrite): boolean {
+  return getScope()?.companyId === write.companyId;
+}
+
 async function acknowledgeWrite(write: QueuedWrite, response: unknown): Promise<void> {
-  const scope = getScope();
-  if (
-    write.lane === 'positions' ||
-    scope?.userId !== write.userId ||
-    scope.companyId !== write.companyId
-  ) {
+  if (write.lane === 'positions' || getSession()?.user.id !== write.userId) {
     return;
   }
-  const records = listStoredRecords(write, response);
-  await storeRecords(scope, write.entity, records);
+  // The user may return to the write's company offline, and would then see the change undone.
+  if (!isInSelectedCompany(write)) {
+    await cachePersister.restoreScope(write);
+  }
+  await storeRecords(write, write.entity, listStoredRecords(write, response));
   await cachePersister.flush();
-  listRecordIds(write).forEach((id) => invalidation.scheduleTopic(write.entity, id));
+  if (isInSelectedCompany(write)) {
+    listRecordIds(write).forEach((id) => invalidation.scheduleTopic(write.entity, id));
+  } else {
+    queryClient.removeQueries({ queryKey: buildScopeKey(write) });
+  }
 }
 
 export const writeSender = new WriteSender({

@@ -1,10 +1,8 @@
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 
-import { getSelectedCompany } from '@/store';
-
 import { cachePersister } from './cache-persistence';
 import { type AnyQuery, listQueryDefinitions } from './definitions';
-import { buildScopeKey, getScope, queryClient, type Scope } from './query-client';
+import { buildScopeKey, getScope, isPermittedQuery, queryClient, type Scope } from './query-client';
 import { buildCollectionOptions, buildPagedOptions, buildValueOptions } from './query-options';
 
 /** Removes matching data from memory and from the device. Visible queries load again. */
@@ -44,9 +42,8 @@ export async function refetchEverything(): Promise<void> {
   await queryClient.cancelQueries();
   const requests = [queryClient.invalidateQueries()];
   const scope = getScope();
-  const permissions = getSelectedCompany()?.permissions ?? [];
   for (const definition of listQueryDefinitions()) {
-    if (scope && (!definition.permission || permissions.includes(definition.permission))) {
+    if (scope && isPermittedQuery(definition)) {
       requests.push(
         ...(definition.prefetch ?? []).map((params) => prefetchQuery(scope, definition, params)),
       );

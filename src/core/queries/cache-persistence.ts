@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { partialMatchKey, type Query, type QueryKey } from '@tanstack/react-query';
 
+import { getSession } from '@/store';
+
 import { BoundedStorage } from './bounded-storage';
 import {
   buildScopeKey,
@@ -24,7 +26,11 @@ class CachePersister {
 
   /** Returns the function that stops mirroring. */
   start(): () => void {
-    void this.runSerially(() => this.storage.load());
+    void this.runSerially(async () => {
+      await this.storage.load();
+      // The app may have been killed in the middle of a sign-out.
+      await this.storage.removeValues((key) => JSON.parse(key)[0] !== getSession()?.user.id);
+    });
     const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
       if (event.type === 'removed') {
         this.changedQueries.delete(event.query);

@@ -1,7 +1,14 @@
 import type { Query } from '@tanstack/react-query';
 
 import { getQueryEntity, listQueryDefinitions, type Topic } from './definitions';
-import { getScope, isPrefetchedQuery, parseQueryKey, queryClient } from './query-client';
+import {
+  fetchQueries,
+  getScope,
+  isPermittedQuery,
+  isPrefetchedQuery,
+  parseQueryKey,
+  queryClient,
+} from './query-client';
 import { buildRequestOptions } from './query-options';
 import { storeRecord } from './record-cache';
 import { spansSeveralPages } from '../api';
@@ -32,14 +39,21 @@ function isLargeCollection({ queryKey, state }: Query, topic: Topic): boolean {
   );
 }
 
+function isNeededOffline({ queryKey }: Query): boolean {
+  const { definition } = parseQueryKey(queryKey);
+  return definition !== undefined && isPermittedQuery(definition) && isPrefetchedQuery(queryKey);
+}
+
 /** Refetches the visible and the prefetched matches, and marks the others stale. */
 export async function refetchMatchingQueries(isMatch: (query: Query) => boolean): Promise<void> {
   // Without the cancellation, a first fetch that predates the change would be reused.
   await queryClient.cancelQueries({ predicate: isMatch });
   await queryClient.invalidateQueries({ predicate: isMatch, refetchType: 'none' });
-  await queryClient.refetchQueries({
-    predicate: (query) => isMatch(query) && (query.isActive() || isPrefetchedQuery(query.queryKey)),
-  });
+  await fetchQueries(
+    queryClient.getQueryCache().findAll({
+      predicate: (query) => isMatch(query) && (query.isActive() || isNeededOffline(query)),
+    }),
+  );
 }
 
 export function refetchTopics(topics: Topic[]): Promise<void> {

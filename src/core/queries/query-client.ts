@@ -1,4 +1,4 @@
-import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hashKey, type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { getSelectedCompany, getSession } from '@/store';
 
@@ -48,9 +48,23 @@ export function parseQueryKey(queryKey: QueryKey): {
   return { definition: findQueryDefinition(String(name)), params: (params ?? undefined) as never };
 }
 
+export function isPermittedQuery({ permission }: AnyQuery): boolean {
+  return !permission || Boolean(getSelectedCompany()?.permissions.includes(permission));
+}
+
 export function isPrefetchedQuery(queryKey: QueryKey): boolean {
   const { definition, params } = parseQueryKey(queryKey);
   return (
     definition?.prefetch?.some((prefetched) => hashKey([prefetched]) === hashKey([params])) ?? false
+  );
+}
+
+/**
+ * Unlike `queryClient.refetchQueries`, also fetches a query that has no observer and whose first
+ * fetch was cancelled. A query that was only restored from the device has no `queryFn` yet.
+ */
+export async function fetchQueries(queries: Query[]): Promise<void> {
+  await Promise.allSettled(
+    queries.filter((query) => query.options.queryFn).map((query) => query.fetch()),
   );
 }

@@ -3,7 +3,14 @@
 import type { InfiniteData, Query } from '@tanstack/react-query';
 
 import { getQueryEntity } from './definitions';
-import { buildScopeKey, getScope, parseQueryKey, queryClient, type Scope } from './query-client';
+import {
+  buildScopeKey,
+  fetchQueries,
+  getScope,
+  parseQueryKey,
+  queryClient,
+  type Scope,
+} from './query-client';
 import type { EntityKind, PageOf } from '../api';
 import type { Identified } from '../offline/mutations';
 
@@ -53,12 +60,13 @@ function transformRecords(
   }
 }
 
-/** Returns the most recently fetched copy of a record in the selected company. */
+/** Returns the most recently fetched copy of a record; `scope` defaults to the selected company. */
 export function findCachedRecord<Item extends Identified>(
   entity: EntityKind,
   id: string,
+  scope = getScope(),
 ): { record: Item; updatedAt: number } | undefined {
-  const queries = findEntityQueries(getScope(), entity).sort(
+  const queries = findEntityQueries(scope, entity).sort(
     (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt,
   );
   for (const query of queries) {
@@ -120,7 +128,7 @@ export async function storeRecords(
   queries.forEach((query) =>
     selectRecords(query).forEach((record) => storeRecordInQuery(query, record)),
   );
-  void queryClient.refetchQueries({ predicate: (query) => fetchingQueries.includes(query) });
+  void fetchQueries(fetchingQueries);
 }
 
 export function storeRecord(scope: Scope, entity: EntityKind, record: Identified): Promise<void> {

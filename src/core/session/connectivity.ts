@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { setOffline, useConnectionStore } from '@/store';
+import { confirmOutage, useConnectionStore } from '@/store';
 
 import { getReadiness } from '../api';
 
@@ -9,7 +9,11 @@ const PROBE_TIMEOUT_MS = 8000;
 
 /** Asks the server whether it is up. The API interceptors record the outcome. */
 export async function probeServer(): Promise<void> {
-  await getReadiness({ timeout: PROBE_TIMEOUT_MS }).catch(() => undefined);
+  await getReadiness({ timeout: PROBE_TIMEOUT_MS }).catch(() => {
+    if (useConnectionStore.getState().isOffline) {
+      confirmOutage();
+    }
+  });
 }
 
 /**
@@ -21,7 +25,7 @@ export function monitorConnectivity(): () => void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected === false) {
-      setOffline(true);
+      confirmOutage();
     } else if (useConnectionStore.getState().isOffline) {
       void probeServer();
     }

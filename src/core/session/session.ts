@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
 import type { SecureStorage } from '@/platform';
 import { type ActiveSession, getSession, useCompanyStore, useSessionStore } from '@/store';
@@ -15,11 +16,28 @@ import { cachePersister, queryClient } from '../queries';
 import { SerialExecutor } from '../serial-executor';
 
 const SESSION_KEY = 'session';
+const UNLOCK_POLL_INTERVAL_MS = 1000;
+
+/**
+ * iOS can start the app in the background before the first unlock, when the keychain is unreadable.
+ * An entry that is unreadable in the foreground is lost, which is equivalent to being signed out.
+ */
+async function readStoredSession(storage: SecureStorage): Promise<string | null> {
+  const isInForeground = AppState.currentState === 'active';
+  try {
+    return await storage.getItem(SESSION_KEY);
+  } catch {
+    if (isInForeground) {
+      return null;
+    }
+    await new Promise((resolve) => setTimeout(resolve, UNLOCK_POLL_INTERVAL_MS));
+    return readStoredSession(storage);
+  }
+}
 
 /** Loads the stored session and mirrors later changes. Returns the function that stops mirroring. */
 export async function restoreSession(storage: SecureStorage): Promise<() => void> {
-  // An unreadable keychain entry is equivalent to being signed out.
-  const json = await storage.getItem(SESSION_KEY).catch(() => null);
+  const json = await readStoredSession(storage);
   useSessionStore.setState(json ? JSON.parse(json) : useSessionStore.getInitialState());
   await useCompanyStore.persist.rehydrate();
   if (useCompanyStore.getState().userId !== getSession()?.user.id) {
@@ -35,6 +53,10 @@ export async function restoreSession(storage: SecureStorage): Promise<() => void
 }
 
 export function beginSession(session: ActiveSession): void {
+  const previousUserId = getSession()?.user.id;
+  if (previousUserId && previousUserId !== session.user.id) {
+    endSession();
+  }
   useSessionStore.setState({ session, expiredEmail: null });
 }
 

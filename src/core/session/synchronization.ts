@@ -1,6 +1,12 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
-import { getSession, useCompanyStore, useConnectionStore, useSessionStore } from '@/store';
+import {
+  dismissFeedback,
+  getSession,
+  useCompanyStore,
+  useConnectionStore,
+  useSessionStore,
+} from '@/store';
 
 import { getApiUrl } from './api-interceptors';
 import { probeServer } from './connectivity';
@@ -14,11 +20,13 @@ import {
   getScope,
   invalidation,
   refetchEverything,
+  refetchMatchingQueries,
 } from '../queries';
 
 const REFUSAL_CLOSE_CODES = [4401, 4403];
 /** A reconnect and the socket's `ready` usually fall within this time and then share one refetch. */
 const RESYNC_DELAY_MS = 300;
+const QUERY_RETRY_DELAY_MS = 3000;
 
 function refreshProfile(): void {
   getProfile().then(storeUser, () => undefined);
@@ -29,18 +37,24 @@ export class Synchronizer {
   private socket: LiveSocket | undefined;
   private connectionKey: string | undefined;
   private resyncTimer: ReturnType<typeof setTimeout> | undefined;
+  private queryRetryTimer: ReturnType<typeof setTimeout> | undefined;
+  private wasInBackground = AppState.currentState === 'background';
 
   /** Resolves, once cached data is in memory, to the function that stops synchronizing. */
   async start(): Promise<() => void> {
     const appStateSubscription = AppState.addEventListener('change', (status) =>
-      status === 'active' ? this.resume() : void cachePersister.flush(),
+      this.handleAppState(status),
     );
     const unsubscribers = [
       useSessionStore.subscribe(() => void this.followScope()),
       useCompanyStore.subscribe(() => void this.followScope()),
-      useConnectionStore.subscribe(
-        ({ isOffline }, previous) => previous.isOffline && !isOffline && this.resume(),
-      ),
+      useConnectionStore.subscribe(({ isOffline }, previous) => {
+        if (!isOffline && previous.isOutageConfirmed) {
+          this.resume();
+        } else if (!isOffline && previous.isOffline) {
+          this.scheduleQueryRetry();
+        }
+      }),
     ];
     await this.followScope();
     void revokeEndedSessions();
@@ -61,6 +75,8 @@ export class Synchronizer {
     }
     this.connectionKey = connectionKey;
     this.disconnect();
+    // Undo, or a confirmed dialog, would otherwise write as the next user or company.
+    dismissFeedback();
     if (token && scope) {
       this.socket = openLiveSocket({
         apiUrl: getApiUrl(),
@@ -79,8 +95,32 @@ export class Synchronizer {
     this.socket = undefined;
     clearTimeout(this.resyncTimer);
     this.resyncTimer = undefined;
+    clearTimeout(this.queryRetryTimer);
+    this.queryRetryTimer = undefined;
     invalidation.reset();
     useConnectionStore.setState({ isLive: false });
+  }
+
+  /** iOS is `inactive` behind a system dialog, and the socket stays open then. */
+  private handleAppState(status: AppStateStatus): void {
+    if (status !== 'active') {
+      this.wasInBackground ||= status === 'background';
+      void cachePersister.flush();
+    } else if (this.wasInBackground) {
+      this.wasInBackground = false;
+      this.resume();
+    }
+  }
+
+  /** Follows an isolated failure. `resume` would repeat the failing request, and so itself, forever. */
+  private scheduleQueryRetry(): void {
+    this.queryRetryTimer ??= setTimeout(() => {
+      this.queryRetryTimer = undefined;
+      void refreshCompaniesSilently();
+      void refetchMatchingQueries(
+        ({ state }) => state.status === 'error' && state.fetchStatus === 'idle',
+      );
+    }, QUERY_RETRY_DELAY_MS);
   }
 
   /** Runs when the connection returns and when the app comes to the foreground. */

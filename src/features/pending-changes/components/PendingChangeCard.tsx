@@ -11,6 +11,7 @@ import {
   findOrphanedWrites,
   type QueuedWrite,
   retryWrite,
+  useIsStalled,
 } from '@/core/offline';
 import { requestConfirmation, showSnackbar, useCompanyStore } from '@/store';
 
@@ -39,7 +40,9 @@ async function confirmDiscard(write: QueuedWrite): Promise<void> {
 }
 
 export function PendingChangeCard({ write }: { write: QueuedWrite }) {
+  const t = useTranslate();
   const formatter = useFormatter();
+  const isStalled = useIsStalled(write);
   const { icon, color } = useEntityPresentation(write.entity);
   const { companies, selectedCompanyId } = useCompanyStore();
   const isInSelectedCompany = write.companyId === selectedCompanyId;
@@ -63,6 +66,16 @@ export function PendingChangeCard({ write }: { write: QueuedWrite }) {
           </Text>
         </Stack>
       </Inline>
+      {isStalled && (
+        <>
+          <Notice color="warning" message={t('pendingChanges.stalled')} />
+          <Button
+            variant="destructive"
+            label={t('actions.discard')}
+            onPress={() => confirmDiscard(write)}
+          />
+        </>
+      )}
       {write.refusal && (
         <RefusalActions write={write} refusal={write.refusal} canEdit={isInSelectedCompany} />
       )}
