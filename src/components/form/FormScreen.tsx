@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation } from '@/core/features';
 import type { FormSubmission } from '@/core/forms';
@@ -12,14 +11,14 @@ import { spacing } from '@/theme';
 
 import { Button } from '../base/Button';
 import { Notice, OfflineNotice } from '../feedback/Notice';
-import { QueryView } from '../feedback/QueryView';
 import { Skeleton } from '../feedback/Skeleton';
 import {
   contentWidthStyle,
+  LoadingScreen,
   Screen,
   ScreenFooter,
   type ScreenProps,
-  ScrollContent,
+  useKeyboardOverlap,
 } from '../layout/Screen';
 
 /** Room for the focused field's error above the footer, which rides on the keyboard. */
@@ -58,10 +57,9 @@ export function FormScreen({
   const navigation = useNavigation();
   const { goBack } = useAppNavigation();
   const isOffline = useIsOffline();
-  const insets = useSafeAreaInsets();
   const isSavedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  const coveredFooterHeight = Math.max(insets.bottom - spacing.md, 0);
+  const keyboardOverlap = useKeyboardOverlap();
 
   // A submitted write is already on its way, so the form can no longer offer to discard it.
   usePreventRemove(form.isDirty || form.isSubmitting, async ({ data }) => {
@@ -80,14 +78,14 @@ export function FormScreen({
   return (
     <Screen {...screen}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight - coveredFooterHeight + FIELD_MESSAGE_HEIGHT}
+        bottomOffset={footerHeight - keyboardOverlap + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentWidthStyle, { gap: spacing.md, paddingBottom: spacing.xxl }]}
       >
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView
-        offset={{ opened: coveredFooterHeight }}
+        offset={{ opened: keyboardOverlap }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         <ScreenFooter>
@@ -122,16 +120,11 @@ export function FormLoader<Item>({ title, result, children }: FormLoaderProps<It
     return children(record);
   }
   return (
-    <Screen title={title}>
-      <ScrollContent>
-        <QueryView
-          result={result}
-          skeleton={<Skeleton blockHeights={[60, 60, 60, 60]} rowCount={0} />}
-        >
-          {children}
-        </QueryView>
-      </ScrollContent>
-    </Screen>
+    <LoadingScreen
+      title={title}
+      result={result}
+      skeleton={<Skeleton blockHeights={[60, 60, 60, 60]} rowCount={0} />}
+    />
   );
 }
 

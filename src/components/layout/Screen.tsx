@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
+import type { QueryResult } from '@/core/queries';
 import { createStyles, sizes, spacing, useTheme } from '@/theme';
 
 import { Inline, Stack } from './Stack';
 import { IconButton } from '../base/Button';
 import { Text } from '../base/Text';
+import { QueryView } from '../feedback/QueryView';
 import { SyncBanner } from '../feedback/SyncBanner';
 
 export interface ScreenProps {
@@ -138,6 +140,30 @@ export function ScrollContent({
       {children}
     </ScrollView>
   );
+}
+
+interface LoadingScreenProps {
+  title: string;
+  result: QueryResult<unknown>;
+  skeleton: ReactNode;
+}
+
+/** Takes the place of a screen while `result` has no data, with a skeleton or the error. */
+export function LoadingScreen({ title, result, skeleton }: LoadingScreenProps) {
+  return (
+    <Screen title={title}>
+      <ScrollContent>
+        <QueryView result={result} skeleton={skeleton}>
+          {() => null}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+/** Returns the part of a `ScreenFooter`'s bottom padding that the open keyboard may cover. */
+export function useKeyboardOverlap(): number {
+  return Math.max(useSafeAreaInsets().bottom - spacing.md, 0);
 }
 
 /** A bar of main actions that stays at the bottom of a stack screen. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryView, Screen, ScrollContent, Skeleton } from '@/components';
+import { LoadingScreen, Skeleton } from '@/components';
 import type { Plot } from '@/core/api';
 import { useRouteParams } from '@/core/features';
 
@@ -19,12 +19,10 @@ export function PlotLoader({ title, children }: PlotLoaderProps) {
     return children(result.data);
   }
   return (
-    <Screen title={title}>
-      <ScrollContent>
-        <QueryView result={result} skeleton={<Skeleton blockHeights={[180, 140]} rowCount={3} />}>
-          {children}
-        </QueryView>
-      </ScrollContent>
-    </Screen>
+    <LoadingScreen
+      title={title}
+      result={result}
+      skeleton={<Skeleton blockHeights={[180, 140]} rowCount={3} />}
+    />
   );
 }
