@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 
-import { ErrorBoundary, FeedbackHost } from '@/components';
+import { ErrorBoundary, FeedbackHost, ModalUnderlay } from '@/components';
 import { DRAWER_ROUTE, useAppStage, useAvailableScreens, useFeatures } from '@/core/features';
 import { useSelectedCompany } from '@/store';
 import { useTheme } from '@/theme';
@@ -36,20 +36,23 @@ export function RootNavigator() {
     >
       {/* Inside the container, so that the content of a sheet can navigate. */}
       <Portal.Host>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
-        >
-          {/* A new key closes the screens of the previous stage or company. */}
-          <Stack.Group navigationKey={stage === 'inCompany' ? companyId : stage}>
-            {stage === 'inCompany' && (
-              <Stack.Screen name={DRAWER_ROUTE} component={MainNavigator} />
-            )}
-            {stackScreens.map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Group>
-        </Stack.Navigator>
+        <ModalUnderlay>
+          <Stack.Navigator
+            // From iOS 26, a swipe anywhere goes back, also on a chart, a map or the signature pad.
+            screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+            screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+          >
+            {/* A new key closes the screens of the previous stage or company. */}
+            <Stack.Group navigationKey={stage === 'inCompany' ? companyId : stage}>
+              {stage === 'inCompany' && (
+                <Stack.Screen name={DRAWER_ROUTE} component={MainNavigator} />
+              )}
+              {stackScreens.map(({ name, component }) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Group>
+          </Stack.Navigator>
+        </ModalUnderlay>
         <FeedbackHost />
       </Portal.Host>
     </NavigationContainer>

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Inline, ScreenFooter, Text } from '@/components';
 import type { Mention } from '@/core/api';
@@ -18,11 +17,6 @@ import { completeMention, listSuggestions } from '../mentions';
 import { MAX_COMMENT_LENGTH, type ThreadTarget } from '../messages.api';
 
 const MAX_PHOTO_COUNT = 10;
-
-/** Returns the part of the composer's bottom padding that the open keyboard may cover. */
-export function useKeyboardOverlap(): number {
-  return Math.max(useSafeAreaInsets().bottom - spacing.md, 0);
-}
 
 interface ComposerProps {
   target: ThreadTarget;

@@ -1,6 +1,6 @@
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { Button, Row, RowGroup, SectionTitle, Stack } from '@/components';
+import { Button, Row, RowGroup, SectionTitle, Stack, useKeyboardOverlap } from '@/components';
 import type { Device, Task, Trip } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useToday } from '@/core/format';
@@ -9,7 +9,7 @@ import { formatUnreadCount, UnreadButton } from '@/features/notifications';
 import { spacing } from '@/theme';
 
 import { CommentBubble } from './CommentBubble';
-import { Composer, useKeyboardOverlap } from './Composer';
+import { Composer } from './Composer';
 import { useComments, useUnreadCommentCount } from '../hooks/use-comments';
 import { useMentionableMembers } from '../hooks/use-mentionable-members';
 import type { ThreadTarget } from '../messages.api';

@@ -12,6 +12,7 @@ import {
   ScrollContent,
   Skeleton,
   Spinner,
+  useKeyboardOverlap,
 } from '@/components';
 import type { Comment } from '@/core/api';
 import { useAppNavigation, useEntityPresentation, useRouteParams } from '@/core/features';
@@ -21,7 +22,7 @@ import type { QueryResult } from '@/core/queries';
 import { spacing } from '@/theme';
 
 import { CommentBubble } from '../components/CommentBubble';
-import { Composer, useKeyboardOverlap } from '../components/Composer';
+import { Composer } from '../components/Composer';
 import { useComments, useReadMarker } from '../hooks/use-comments';
 import { useTargetTitle } from '../hooks/use-target-title';
 

@@ -30,8 +30,8 @@ export function TripHero({ trip, badge, caption }: TripHeroProps) {
   const done = trip.stops.filter(isStopCompleted).length;
   return (
     <Card variant="hero">
-      <Inline wraps gap="sm" justify="space-between">
-        <Text aria-live="polite" variant="heading" color="onHero">
+      <Inline aria-live="polite" collapsable={false} wraps gap="sm" justify="space-between">
+        <Text variant="heading" color="onHero">
           {t('trips.stopsDone', { done, count })}
         </Text>
         {badge}

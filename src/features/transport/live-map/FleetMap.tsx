@@ -7,7 +7,6 @@ import { useTranslate } from '@/core/i18n';
 import type { Coordinate, MapHandle, MapRegion } from '@/platform';
 import { radius, spacing } from '@/theme';
 
-import { isLocated } from './clusters';
 import { useFleetMarkers } from './use-fleet-markers';
 import { listCoordinates } from '../components/RoutePreview';
 import { hasTrack, useRouteLayers } from '../components/use-route-layers';
@@ -39,7 +38,7 @@ export function FleetMap({ trips, selectedTrip, onSelect }: FleetMapProps) {
   const route = useRouteLayers(selectedTrip);
   const subject = selectedTrip
     ? listCoordinates(route)
-    : (trips ?? []).filter(isLocated).map(({ lastPosition }) => lastPosition);
+    : (trips ?? []).flatMap(({ lastPosition }) => lastPosition ?? []);
   const [initialRegion] = useState(() => fitClearOfControls(subject));
   const [region, setRegion] = useState(initialRegion);
 

@@ -1,13 +1,15 @@
 import { useMemo } from 'react';
 
-import type { ActiveTrip } from '@/core/api';
+import { type Cluster, findClusters } from '@/components';
+import type { ActiveTrip, TrackPoint } from '@/core/api';
 import { joinDetails, useNow } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
 import type { Coordinate, MapMarker, MapRegion } from '@/platform';
 
-import { clusterTrips, isLocated, type LocatedTrip, type TripCluster } from './clusters';
 import { isPositionStale } from './use-position-age';
 import { ClusterMarker, TruckMarker } from '../components/MapMarkers';
+
+type TripPosition = TrackPoint & { trip: ActiveTrip };
 
 // Google Maps redraws a marker's bitmap whenever its content changes identity, so content is shared.
 const CURRENT_TRUCK = <TruckMarker />;
@@ -20,22 +22,22 @@ function getClusterContent(count: number): React.ReactElement {
   return content;
 }
 
-function buildTruckMarker(trip: LocatedTrip, now: number): MapMarker {
-  const isCurrent = trip.locationAvailable && !isPositionStale(trip.lastPosition, now);
+function buildTruckMarker({ trip, ...position }: TripPosition, now: number): MapMarker {
+  const isCurrent = trip.locationAvailable && !isPositionStale(position, now);
   return {
     id: trip.id,
-    coordinate: trip.lastPosition,
+    coordinate: position,
     label: joinDetails(trip.vehiclePlate, trip.driverName),
     content: isCurrent ? CURRENT_TRUCK : OUTDATED_TRUCK,
   };
 }
 
-function buildClusterMarker(t: Translate, { coordinate, trips }: TripCluster): MapMarker {
+function buildClusterMarker(t: Translate, { coordinate, items }: Cluster<TripPosition>): MapMarker {
   return {
-    id: `cluster-${trips[0]?.id}`,
+    id: `cluster-${items[0]?.trip.id}`,
     coordinate,
-    label: t('liveMap.cluster', { count: trips.length }),
-    content: getClusterContent(trips.length),
+    label: t('liveMap.cluster', { count: items.length }),
+    content: getClusterContent(items.length),
   };
 }
 
@@ -59,15 +61,14 @@ export function useFleetMarkers({
   const t = useTranslate();
   const now = useNow();
   return useMemo(() => {
-    const locatedTrips = (trips ?? []).filter(isLocated).filter(({ id }) => id !== excludedTripId);
-    return clusterTrips(locatedTrips, region).map((cluster) => {
-      const [trip, otherTrip] = cluster.trips;
-      return trip && !otherTrip
-        ? { ...buildTruckMarker(trip, now), onPress: () => onTripPress(trip.id) }
-        : {
-            ...buildClusterMarker(t, cluster),
-            onPress: () => onClusterPress(cluster.trips.map(({ lastPosition }) => lastPosition)),
-          };
+    const positions = (trips ?? []).flatMap((trip) =>
+      trip.lastPosition && trip.id !== excludedTripId ? { ...trip.lastPosition, trip } : [],
+    );
+    return findClusters(positions, region).map((cluster) => {
+      const [position, otherPosition] = cluster.items;
+      return position && !otherPosition
+        ? { ...buildTruckMarker(position, now), onPress: () => onTripPress(position.trip.id) }
+        : { ...buildClusterMarker(t, cluster), onPress: () => onClusterPress(cluster.items) };
     });
   }, [t, now, trips, region, excludedTripId, onTripPress, onClusterPress]);
 }

@@ -6,7 +6,6 @@ import {
   KeyboardStickyView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   confirmDiscard,
@@ -17,6 +16,7 @@ import {
   ScrollContent,
   SegmentedControl,
   Stack,
+  useKeyboardOverlap,
 } from '@/components';
 import type { Page } from '@/core/api';
 import { joinDetails } from '@/core/format';
@@ -47,7 +47,7 @@ type EditorMode = (typeof MODES)[number];
 
 export function PageEditor({ loadedPage }: { loadedPage?: Page }) {
   const t = useTranslate();
-  const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const state = usePageForm(loadedPage);
   const { form, page, hasUnsavedEdits } = state;
@@ -106,7 +106,7 @@ export function PageEditor({ loadedPage }: { loadedPage?: Page }) {
       ) : (
         <EditorPreview state={state} isExact={mode === 'exact'} />
       )}
-      <KeyboardStickyView offset={{ opened: Math.max(insets.bottom - spacing.md, 0) }}>
+      <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
         <ScreenFooter>
           {errorMessage !== undefined && <Notice message={errorMessage} />}
           {mode === 'write' && (

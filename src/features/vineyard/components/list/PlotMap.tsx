@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import {
+  findClusters,
   fitRegion,
   Inline,
   MapView,
@@ -10,7 +11,6 @@ import {
   Text,
   useBottomClearance,
 } from '@/components';
-import { findClusters } from '@/components/map/clusters';
 import type { Plot } from '@/core/api';
 import { joinDetails } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
