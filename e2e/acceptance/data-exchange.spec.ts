@@ -35,7 +35,7 @@ test('a messy CSV imports its valid rows and names the invalid one', async ({
   const page = await openDevice(admin, '/customers');
   await getButton(page, 'Import from a file').click();
   await chooseFile(page, CUSTOMERS_FILE);
-  await answerQuestion(page, /windows-1252/i);
+  await answerQuestion(page, /Western European/);
   await confirmColumns(page);
 
   await expect(getVisibleText(page, 'Row 7 · E-mail')).toBeVisible();

@@ -80,6 +80,15 @@ describe('import', () => {
     await waitFor(() => expect(getLastParams(app)).toEqual({ epsgCode: '2154', dryRun: true }));
   });
 
+  test('an encoding is offered by its languages, with a passage of the file', async () => {
+    const choices = [{ answer: 'windows-1252', example: 'Muñoz;;0012' }];
+    await chooseFile({ columns: [], questions: [{ parameter: 'encoding', value: '', choices }] });
+
+    expect(
+      await screen.findByRole('radio', { name: /Muñoz · 0012.*Western European/ }),
+    ).toBeOnTheScreen();
+  });
+
   test('plots without attributes go straight to the map', async () => {
     const values = { name: 'Plot 1', lat: 41, lon: -7, areaHa: 2 };
     await chooseFile(

@@ -1,7 +1,7 @@
 import type { Option } from '@/components';
 import type { ImportChoice, ImportParameter, ImportQuestion } from '@/core/api';
 import type { Formatter } from '@/core/format';
-import { translate } from '@/core/i18n';
+import { isTranslationKey, translate } from '@/core/i18n';
 
 /** The systems of the main parcel registries, by EPSG code. */
 const COORDINATE_SYSTEMS = [
@@ -34,8 +34,13 @@ function describeChoice(
           answer === 'comma' ? 'imports.answers.decimalComma' : 'imports.answers.decimalPoint',
         ),
       };
-    case 'encoding':
-      return { label: example, description: answer };
+    case 'encoding': {
+      const key = `imports.encodings.${answer.toLowerCase().replace('-', '_')}`;
+      return {
+        label: example.replace(/\s*[;,|\t]+\s*/g, ' · '),
+        description: isTranslationKey(key) ? translate(key) : answer,
+      };
+    }
     default:
       return { label: answer, description: example === answer ? undefined : example };
   }

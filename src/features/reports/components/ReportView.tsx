@@ -11,13 +11,14 @@ import type {
 } from '../content/report-content';
 import { getBarFraction } from '../document/charts';
 
-function Chart({ title, headline, unit, ...chart }: ChartBlock) {
-  const hasLegend = chart.series.length > 1 || chart.range !== undefined;
+function Chart({ title, headline, unit, caption, ...chart }: ChartBlock) {
+  const hasLegend = chart.series.length > 1;
   return (
     <ChartCard
       title={title}
       value={headline}
       unit={unit}
+      caption={caption}
       legend={hasLegend ? chart.series : undefined}
     >
       <TimeSeriesChart

@@ -12,6 +12,8 @@ import type { Period } from '../period/periods';
 export interface ChartBlock extends DocumentChart {
   kind: 'chart';
   headline: string;
+  /** Says what `headline` is, unless it is the total. */
+  caption?: string;
   formatPoint(index: number): string;
   formatValue(value: number): string;
 }

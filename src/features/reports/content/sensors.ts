@@ -31,6 +31,7 @@ function buildGaugeChart(
     kind: 'chart',
     title: joinDetails(deviceName, getMetricLabel(series.metric, t)),
     headline: sensorFormatter.formatNumber(summary.mean ?? 0),
+    caption: t('iot.charts.mean'),
     unit: series.unit,
     series: [
       { label: t('iot.charts.mean'), values: points.map(({ mean }) => mean), color: 'sensor' },

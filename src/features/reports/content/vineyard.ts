@@ -107,7 +107,7 @@ function buildPlotTable(plots: PlotReport[], { t, formatter }: ReportContext) {
       getCell: ({ weather: { tMin, tMax } }) =>
         tMin === null || tMax === null
           ? null
-          : `${formatter.formatNumber(tMin)} / ${formatter.formatNumber(tMax)}`,
+          : `${formatter.formatNumber(tMin, 1, 1)} / ${formatter.formatNumber(tMax, 1, 1)}`,
     },
     {
       label: t('reports.vineyard.tasksDone'),
@@ -177,7 +177,8 @@ export function buildVineyardContent(
   context: ReportContext,
 ): ReportContent | null {
   const { t, formatter } = context;
-  const { plots, tasks, harvest, missingDayCount } = report;
+  const { plots, harvest, missingDayCount } = report;
+  const tasks = report.tasks.filter(({ taskCount }) => taskCount > 0);
   if (plots.length === 0) {
     return null;
   }
