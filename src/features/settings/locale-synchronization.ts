@@ -1,14 +1,21 @@
 import { updateProfile } from '@/core/api';
 import { getLanguage } from '@/core/i18n';
 import { subscribeToLiveEvent } from '@/core/live';
+import { queryClient } from '@/core/queries';
 import { storeUser } from '@/core/session';
 import { getSession, useSettingsStore } from '@/store';
+
+async function updateLocale(): Promise<void> {
+  storeUser(await updateProfile({ locale: getLanguage() }));
+  // Cached responses, such as risk messages, hold text in the previous language.
+  await queryClient.invalidateQueries();
+}
 
 function sendLocale(): void {
   const user = getSession()?.user;
   if (user && user.locale !== getLanguage()) {
     // After a failure, the next connection sends it again.
-    updateProfile({ locale: getLanguage() }).then(storeUser, () => undefined);
+    updateLocale().catch(() => undefined);
   }
 }
 
