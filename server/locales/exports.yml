@@ -165,7 +165,7 @@ export.column.assignee:
   fr: Attribuée à
 export.column.authorisation_number:
   en: Authorisation number
-  es: Número de autorización
+  es: Número de registro
   pt: Número de autorização
   it: Numero di registrazione
   fr: Numéro d’AMM
@@ -399,7 +399,7 @@ export.column.made_offline:
   fr: Fait hors ligne
 export.column.metric:
   en: Metric
-  es: Magnitud
+  es: Medida
   pt: Medição
   it: Misura
   fr: Mesure
@@ -682,7 +682,7 @@ export.role.admin:
   it: Amministratore
   fr: Administrateur
 export.role.manager:
-  en: Manager
+  en: Operations manager
   es: Responsable de operaciones
   pt: Gestor de operações
   it: Responsabile operativo

@@ -92,7 +92,7 @@ origin.product:
   fr: Produit
 origin.active_substance:
   en: Active substance
-  es: Materia activa
+  es: Sustancia activa
   pt: Substância ativa
   it: Sostanza attiva
   fr: Substance active
