@@ -44,11 +44,13 @@ export function useWrite<Item extends Identified, Input>(
         return true;
       },
       async submit(request) {
-        const isAcknowledged = await submitWrite(mutation, request);
-        announceWrite(
-          isAcknowledged ? request.message : translate('writes.savedOnDevice'),
-          request.onUndo,
-        );
+        const status = await submitWrite(mutation, request);
+        const messages = {
+          acknowledged: request.message,
+          deferred: translate('writes.savedOnDevice'),
+          blocked: translate('writes.savedBehindRefusal'),
+        };
+        announceWrite(messages[status], request.onUndo);
       },
     }),
     [mutation],

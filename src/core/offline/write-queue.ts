@@ -9,7 +9,7 @@ import {
   type MutationDefinition,
 } from './mutations';
 import { getOwnWrites, writeStorage } from './pending-writes';
-import { findDependents, type QueuedWrite, refersToCreate } from './queued-write';
+import { dependsOn, findDependents, type QueuedWrite, refersToCreate } from './queued-write';
 import type { WriteOutcome } from './write-sender';
 import { writeSender } from './write-transport';
 import { ApiError } from '../api';
@@ -81,6 +81,13 @@ export async function enqueueWrite<Item extends Identified, Input>(
   await appendWrite(generateId(), mutation, request, scope);
 }
 
+/** True when the write `id` cannot be sent until the user resolves a refused write. */
+function isBlockedByRefusal(id: string): boolean {
+  const writes = getOwnWrites();
+  const refusedWrites = writes.filter((write) => write.refusal);
+  return findDependents(writes, refusedWrites, dependsOn).some((write) => write.id === id);
+}
+
 /** Runs `queueWrite` and returns the first outcome of the write `id`; offline, that is `deferred`. */
 async function waitForOutcome(id: string, queueWrite: () => Promise<void>): Promise<WriteOutcome> {
   let stopWaiting = () => {};
@@ -96,7 +103,8 @@ async function waitForOutcome(id: string, queueWrite: () => Promise<void>): Prom
   });
   try {
     await queueWrite();
-    return useConnectionStore.getState().isOffline ? { status: 'deferred' } : await outcome;
+    const isDeferred = useConnectionStore.getState().isOffline || isBlockedByRefusal(id);
+    return isDeferred ? { status: 'deferred' } : await outcome;
   } finally {
     stopWaiting();
   }
@@ -128,13 +136,12 @@ async function amendWrites(
 
 /**
  * Queues a form's write and, when online, waits for the answer. A refusal rejects and leaves
- * nothing new in the queue, because the form still holds the input. Resolves to whether the
- * server has stored the write.
+ * nothing new in the queue, because the form still holds the input.
  */
 export async function submitWrite<Item extends Identified, Input>(
   mutation: MutationDefinition<Item, Input>,
   request: WriteRequest<Input>,
-): Promise<boolean> {
+): Promise<'acknowledged' | 'deferred' | 'blocked'> {
   const amendable = getOwnWrites().filter(
     (write) =>
       write.recordId === request.recordId && mutation.amendedNames?.includes(write.mutationName),
@@ -153,7 +160,7 @@ export async function submitWrite<Item extends Identified, Input>(
     }
     throw outcome.error;
   }
-  return outcome.status === 'acknowledged';
+  return isBlockedByRefusal(id) ? 'blocked' : outcome.status;
 }
 
 export function retryWrite(write: QueuedWrite): Promise<void> {

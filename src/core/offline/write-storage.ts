@@ -11,6 +11,16 @@ export type KeyValueStorage = Pick<
   'getAllKeys' | 'multiGet' | 'setItem' | 'removeItem'
 >;
 
+/** A damaged row stays in storage, and does not keep the other writes from loading. */
+function parseRow(key: string, json: string | null): QueuedWrite | null {
+  try {
+    return JSON.parse(json ?? 'null');
+  } catch {
+    console.warn(`queued write ${key} is not valid JSON`);
+    return null;
+  }
+}
+
 /** The queued writes of all users, one storage key each. `state` changes only after storage did. */
 export class WriteStorage {
   readonly state = createStore<{ writes: QueuedWrite[] }>(() => ({ writes: [] }));
@@ -27,7 +37,7 @@ export class WriteStorage {
     return this.executor.run(async () => {
       const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
       const rows = keys.length > 0 ? await this.storage.multiGet(keys) : [];
-      const writes = rows.flatMap(([, json]): QueuedWrite[] => (json ? [JSON.parse(json)] : []));
+      const writes = rows.flatMap(([key, json]) => parseRow(key, json) ?? []);
       this.state.setState({ writes: writes.sort((left, right) => left.sequence - right.sequence) });
     });
   }

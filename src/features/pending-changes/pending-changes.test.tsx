@@ -187,3 +187,17 @@ test('a write stored in format 1 is sent', async () => {
     expect(app.api.listRequests('PATCH /tasks/task-1')).toMatchObject([expectedRequest]),
   );
 });
+
+test('an edit that waits for a refused write says so', async () => {
+  const { app } = await launchWithTask('tasks/task-1');
+  app.api.refuse('DELETE /tasks/:id', { status: 403, code: 'role_forbidden' });
+  await pressControl('More actions');
+  await pressControl(/Delete$/);
+  await screen.findByRole('button', { name: /1 change wasn’t accepted/ });
+  await app.launchFromStorage({ path: 'tasks/form?taskId=task-1' });
+
+  await fillField('Title', 'Mend the gate');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/waits for a change that wasn’t accepted/)).toBeOnTheScreen();
+});
