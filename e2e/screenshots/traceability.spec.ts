@@ -4,6 +4,7 @@ import { listLots, listProducts, listSprays, listTasks, listTrips } from '@/core
 import type { DemoEstate } from '@dev/demo/estate';
 
 import { captureScreen } from '../support/capture-screen';
+import { getButton } from '../support/fixtures';
 import { buildPlotPath } from '../support/vineyard';
 
 function buildLotPath(pattern: string) {
@@ -70,6 +71,18 @@ captureScreen('lot-trace', { path: buildLotPath('/lots/:lotId') });
 captureScreen('lot-transport', {
   path: buildLotPath('/lots/:lotId'),
   prepare: scrollToHeading('On the road'),
+});
+
+captureScreen('lot-pdf', {
+  path: buildLotPath('/lots/:lotId'),
+  async prepare(page) {
+    await getButton(page, 'PDF').click();
+    const html = await page.locator('iframe[title$=".pdf"]').getAttribute('srcdoc');
+    await page.goto('about:blank');
+    await page.setContent(html!);
+    await page.setViewportSize({ width: 690, height: 1000 });
+    await page.screenshot({ path: '.cache/screenshots/lot-pdf/whole.png', fullPage: true });
+  },
 });
 
 captureScreen('lot-origin', { path: buildLotPath('/lots/:lotId/origin') });

@@ -57,7 +57,23 @@ export function TaskCalendar({ mode, selectedDate, tasks, onSelect }: TaskCalend
           onPress={() => onSelect(shiftPeriod(selectedDate, mode, 1))}
         />
       </Inline>
-      {weeks.map((week, weekIndex) => (
+      {mode === 'month' && (
+        <Inline aria-hidden gap="none">
+          {weeks[0]?.map((date) => (
+            <Text
+              key={date}
+              variant="caption"
+              color="textSubtle"
+              align="center"
+              maxFontSizeMultiplier={1.1}
+              style={styles.weekday}
+            >
+              {formatter.formatDate(date, 'shortWeekday')}
+            </Text>
+          ))}
+        </Inline>
+      )}
+      {weeks.map((week) => (
         <Inline key={week[0]} gap="none">
           {week.map((date) => (
             <CalendarDay
@@ -65,7 +81,7 @@ export function TaskCalendar({ mode, selectedDate, tasks, onSelect }: TaskCalend
               date={date}
               today={today}
               openCount={openCounts.get(date) ?? 0}
-              showsWeekday={weekIndex === 0}
+              showsWeekday={mode === 'week'}
               isSelected={date === selectedDate}
               isOutsidePeriod={mode === 'month' && date.slice(0, 7) !== selectedDate.slice(0, 7)}
               onPress={() => onSelect(date)}
@@ -135,6 +151,7 @@ function CalendarDay({
 const useStyles = createStyles((colors) => ({
   card: { gap: 0, padding: spacing.sm, paddingTop: 0 },
   period: { flex: 1, paddingLeft: spacing.sm },
+  weekday: { flex: 1 },
   day: {
     flex: 1,
     alignItems: 'center',

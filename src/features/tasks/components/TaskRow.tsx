@@ -70,7 +70,7 @@ export const TaskRow = memo(function TaskRow({
           </Text>
           <Inline gap="xs">
             <Icon name={icon} size={14} color={color} />
-            <Text variant="caption" color="textSubtle" numberOfLines={1} style={styles.details}>
+            <Text variant="caption" color="textSubtle" numberOfLines={2} style={styles.details}>
               {details}
             </Text>
           </Inline>

@@ -1,9 +1,12 @@
-import { Badge, Row, Stack, SyncBadge, Text } from '@/components';
+import { StyleSheet } from 'react-native';
+
+import { Badge, IconBox, Inline, Stack, SyncBadge, Text, Touchable } from '@/components';
 import type { Lot } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { formatLoad } from '@/features/transport';
+import { spacing } from '@/theme';
 
 import { APPEARANCE } from '../appearance';
 import { getLotTitle } from './lots.api';
@@ -14,19 +17,24 @@ export function LotRow({ lot, details }: { lot: Lot; details?: string }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const lines = [
-    joinDetails(lot.plotName, formatter.formatDate(lot.date, details ? 'medium' : 'short')),
-    details ?? joinDetails(lot.variety, formatSugar(lot.sugar, lot.sugarUnit, formatter)),
-  ];
   return (
-    <Row
-      icon={APPEARANCE.lot.icon}
-      iconColor={APPEARANCE.lot.color}
-      title={getLotTitle(lot)}
-      subtitle={lines.filter(Boolean).join('\n')}
-      trailing={
-        <Stack gap="xs" align="flex-end">
+    <Touchable
+      onPress={() => navigation.navigate('LotDetail', { lotId: lot.id })}
+      style={styles.row}
+    >
+      <IconBox name={APPEARANCE.lot.icon} color={APPEARANCE.lot.color} />
+      <Stack gap="none" fills>
+        <Inline wraps gap="xs" justify="space-between">
+          <Text variant="rowTitle">{getLotTitle(lot)}</Text>
           <Text variant="bodyStrong">{formatLoad(formatter, lot.weightKg)}</Text>
+        </Inline>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(lot.plotName, formatter.formatDate(lot.date, 'medium'))}
+        </Text>
+        <Inline wraps gap="xs" justify="space-between">
+          <Text variant="caption" color="textSubtle" style={styles.details}>
+            {details ?? joinDetails(lot.variety, formatSugar(lot.sugar, lot.sugarUnit, formatter))}
+          </Text>
           <SyncBadge recordId={lot.id}>
             {lot.harvestAllowedFrom !== null && (
               <Badge
@@ -36,9 +44,19 @@ export function LotRow({ lot, details }: { lot: Lot; details?: string }) {
               />
             )}
           </SyncBadge>
-        </Stack>
-      }
-      onPress={() => navigation.navigate('LotDetail', { lotId: lot.id })}
-    />
+        </Inline>
+      </Stack>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  details: { flexShrink: 1 },
+});

@@ -66,15 +66,13 @@ function ProductSections({ product }: { product: Product }) {
           icon="hand-left-outline"
           color="error"
           label={t('fields.product.reEntryHours')}
-          value={formatter.formatNumber(product.reEntryHours)}
-          caption={t('units.product.reEntryHours')}
+          value={t('products.hourCount', { count: product.reEntryHours })}
         />
         <StatTile
           icon="hourglass-outline"
           color="warning"
           label={t('fields.product.preHarvestDays')}
-          value={formatter.formatNumber(product.preHarvestDays)}
-          caption={t('units.product.preHarvestDays')}
+          value={t('products.dayCount', { count: product.preHarvestDays })}
         />
       </TileGrid>
       <RowGroup>

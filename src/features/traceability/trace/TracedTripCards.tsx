@@ -35,7 +35,7 @@ export function TracedTripCards({ trip }: { trip: TracedTrip }) {
             formatter.formatDate(getTripDate(trip, formatter)),
             trip.driverName,
             distanceM > 0 && formatDistance(formatter, distanceM),
-            t(`values.trip.status.${trip.status}`),
+            trip.status !== 'completed' && t(`values.trip.status.${trip.status}`),
           )}
           onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
         />
@@ -131,16 +131,18 @@ function TemperatureCard({ temperature }: { temperature: TripTemperature }) {
       title={joinDetails(t('trace.highestTemperature'), temperature.deviceName)}
       value={formatter.formatNumber(temperature.max, 1, 1)}
       unit="°C"
-      caption={summary}
+      caption={temperature.min < temperature.max ? summary : undefined}
     >
-      <TimeSeriesChart
-        {...chart}
-        height={110}
-        summary={summary}
-        axisValues={[Math.floor(temperature.min) - 1, Math.ceil(temperature.max) + 1]}
-        formatPoint={(index) => chart.axisLabels[index]?.label ?? ''}
-        formatValue={(value) => formatCelsius(value, formatter)}
-      />
+      {temperature.points.length > 1 && (
+        <TimeSeriesChart
+          {...chart}
+          height={110}
+          summary={summary}
+          axisValues={[Math.floor(temperature.min) - 1, Math.ceil(temperature.max) + 1]}
+          formatPoint={(index) => chart.axisLabels[index]?.label ?? ''}
+          formatValue={(value) => formatCelsius(value, formatter)}
+        />
+      )}
     </ChartCard>
   );
 }
