@@ -2,9 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { NewPosition, PositionReceipt, Trip } from '@/core/api';
-import { getOwnWrites } from '@/core/offline';
+import { getOwnWrites, writeSender } from '@/core/offline';
 import { cachePersister } from '@/core/queries';
-import { endSession } from '@/core/session';
+import { beginSession, endSession } from '@/core/session';
 import type { LocationAccess, LocationService, TrackingListener } from '@/platform';
 import { selectCompany, storeCompany } from '@/store';
 import { buildCompany } from '@dev/fake-api/records/accounts';
@@ -90,6 +90,14 @@ async function launchOnTrip(fields: Partial<Trip> = {}) {
   return context;
 }
 
+async function sendStopReport(app: TestApp) {
+  await pressControl(/wasn’t accepted/);
+  await pressControl('Send results to the managers');
+  await pressControl('Send results');
+  await waitFor(() => expect(getOwnWrites()).toEqual([]));
+  return app.api.listRequests('POST /stop-reports')[0]?.body;
+}
+
 describe('stops', () => {
   test('Finish is disabled while a stop has no result', async () => {
     await launchOnTrip();
@@ -162,6 +170,36 @@ describe('stops', () => {
     await waitFor(() => expect(trip.stops[1]?.status).toBe('delivered'));
   });
 
+  test('a Finish of a trip that a manager has ended leaves no refused change', async () => {
+    const { app, trip } = await launchOnTrip({ stops: [buildStop({ status: 'delivered' })] });
+    app.api.refuse('POST /trips/:id/finish', { status: 409, code: 'trip_completed' });
+    await app.setOffline(true);
+    await pressControl('Finish trip');
+    await waitFor(() => expect(getOwnWrites()).toHaveLength(1));
+    trip.status = 'completed';
+
+    await app.setOffline(false);
+
+    await waitFor(() => expect(getOwnWrites()).toEqual([]));
+  });
+
+  test('a stop report keeps the arrival and recipient that were sent before an abort', async () => {
+    const acceptedProgress = { arrivedAt: Date.now(), recipientName: 'Ana Lopes' };
+    const { app, trip } = await launchOnTrip({
+      stops: [buildStop({ status: 'arrived', ...acceptedProgress })],
+    });
+    await app.setOffline(true);
+    await pressControl('Delivered');
+    trip.status = 'completed';
+    Object.assign(trip.stops[0]!, { status: 'failed', failReason: 'Breakdown' });
+    app.api.refuse('PATCH /stops/:id', { status: 409, code: 'trip_completed' });
+    await app.setOffline(false);
+
+    expect(await sendStopReport(app)).toMatchObject({
+      results: [{ status: 'delivered', failReason: null, ...acceptedProgress }],
+    });
+  });
+
   test('a stop report replaces the writes of a refused trip', async () => {
     const { app, trip, location } = await launchAsDriver();
     app.api.refuse('POST /trips/:id/start', { status: 409, code: 'vehicle_on_trip' });
@@ -171,12 +209,7 @@ describe('stops', () => {
     await pressControl('Delivered');
     await app.setOffline(false);
 
-    await pressControl(/wasn’t accepted/);
-    await pressControl('Send results to the managers');
-    await pressControl('Send results');
-
-    await waitFor(() => expect(getOwnWrites()).toEqual([]));
-    expect(app.api.listRequests('POST /stop-reports')[0]?.body).toMatchObject({
+    expect(await sendStopReport(app)).toMatchObject({
       tripId: trip.id,
       refusalCode: 'vehicle_on_trip',
       results: [{ stopId: 'stop-1', status: 'delivered' }],
@@ -260,6 +293,44 @@ describe('location sharing', () => {
     await act(endSession);
 
     await waitFor(() => expect(location.isTracking).toBe(false));
+  });
+
+  test('tracking resumes after the driver signs in again', async () => {
+    const { app, location } = await launchOnTrip();
+    await act(endSession);
+    await waitFor(() => expect(location.isTracking).toBe(false));
+
+    await act(() => beginSession({ token: 'next-token', user: app.user }));
+
+    await waitFor(() => expect(location.isTracking).toBe(true));
+  });
+
+  test('tracking does not resume for a trip that ended while signed out', async () => {
+    const { app, trip, location } = await launchOnTrip();
+    await act(endSession);
+    await waitFor(() => expect(location.isTracking).toBe(false));
+    trip.status = 'completed';
+    const startTracking = jest.spyOn(location, 'startTracking');
+
+    await act(() => beginSession({ token: 'next-token', user: app.user }));
+
+    await screen.findByText('Completed');
+    expect(startTracking).not.toHaveBeenCalled();
+  });
+
+  test('positions are sent again after repeated server errors', async () => {
+    const { app, location } = await launchOnTrip();
+    const stopRefusing = app.api.refuse('POST /positions', { status: 500, code: 'internal' });
+    await location.reportFixes(1);
+    await waitFor(() => {
+      writeSender.retryNow();
+      expect(getOwnWrites()).toMatchObject([{ refusal: { status: 500 } }]);
+    });
+    stopRefusing();
+
+    await location.reportFixes(1);
+
+    await waitFor(() => expect(getOwnWrites()).toEqual([]));
   });
 
   test('tracking stops when a manager ends the trip', async () => {

@@ -4,7 +4,7 @@ import type { FeatureManifest } from '@/core/features';
 import { CustomerTrips } from './components/CustomerTrips';
 import { PlanTripAction, TransportHero, TripsTile } from './components/TransportDashboard';
 import type { DispatchViewName } from './dispatch/DispatchView';
-import { withdrawPrematureFinishes } from './driving/premature-finish';
+import { discardObsoleteFinishes } from './driving/refused-finish';
 import { followLivePositions } from './live-map/live-positions';
 import { translations } from './locales';
 import { DriverFormScreen } from './screens/DriverFormScreen';
@@ -22,8 +22,7 @@ import { TRUCK_ICON } from './trips/trip-appearance';
 
 export { RoutePreview } from './components/RoutePreview';
 export type { StopProps } from './components/StopCard';
-export { useVehicleOptions, vehicleQuery } from './fleet/fleet.api';
-export { stopReportMutation } from './stop-reports/stop-reports.api';
+export { useVehicleOptions } from './fleet/fleet.api';
 export { formatDistance, formatLoad, STOP_COLORS, TRUCK_ICON } from './trips/trip-appearance';
 export { changeStop, getTripTitle } from './trips/trip-state';
 export { getWriteTarget, stopMutations } from './trips/trips.mutations';
@@ -131,7 +130,7 @@ export const transportFeature: FeatureManifest = {
     const stopFunctions = [
       startLocationSharing(location),
       followLivePositions(),
-      withdrawPrematureFinishes(),
+      discardObsoleteFinishes(),
     ];
     return () => stopFunctions.forEach((stop) => stop());
   },

@@ -8,7 +8,12 @@ import { ButtonRow } from '../components/ButtonRow';
 import { ReasonSheet } from '../components/ReasonSheet';
 import type { StopProps } from '../components/StopCard';
 import { callPhone, openNavigation } from '../trips/external-links';
-import { isStopCompleted, isTripOpen, type StopResultChange } from '../trips/trip-state';
+import {
+  getReopenedStatus,
+  isStopCompleted,
+  isTripOpen,
+  type StopResultChange,
+} from '../trips/trip-state';
 import { getWriteTarget, stopMutations } from '../trips/trips.mutations';
 
 const QUICK_REASONS = {
@@ -60,7 +65,7 @@ function ResultButtons({ trip, stop, onCompleted }: DriverStopActionsProps) {
 
   const setStatus = (status: 'pending' | 'arrived') =>
     recordResult.enqueue({ ...target, input: { stopId, status } });
-  const reopenStop = () => setStatus(stop.arrivedAt === null ? 'pending' : 'arrived');
+  const reopenStop = () => setStatus(getReopenedStatus(stop));
   const completeStop = async (change: StopResultChange, message: string) => {
     const isStored = await recordResult.enqueue({
       ...target,

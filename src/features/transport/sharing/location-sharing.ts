@@ -2,7 +2,14 @@ import { AppState } from 'react-native';
 
 import type { PositionReceipt, Trip } from '@/core/api';
 import { translate } from '@/core/i18n';
-import { applyWrites, enqueueWrite, getOwnWrites, writeSender, writeStorage } from '@/core/offline';
+import {
+  applyWrites,
+  enqueueWrite,
+  getOwnWrites,
+  retryWrite,
+  writeSender,
+  writeStorage,
+} from '@/core/offline';
 import { buildQueryKey, getScope, parseQueryKey, queryClient, refetchTopics } from '@/core/queries';
 import { SerialExecutor } from '@/core/serial-executor';
 import type { LocationFix, LocationService } from '@/platform';
@@ -29,10 +36,20 @@ function runExclusively(operation: () => Promise<void>): Promise<void> {
   return executor.run(operation).catch((error) => console.warn('location sharing failed', error));
 }
 
-/** The trip of a signed-out user stays stored, and sharing resumes when that user signs in. */
+function isOwnerSignedIn({ userId }: TrackedTrip): boolean {
+  return userId === getSession()?.user.id;
+}
+
+/** Returns the signed-in user's tracked trip, unless it is suspended. */
 function getOwnTrackedTrip(): TrackedTrip | null {
   const { trackedTrip } = useSharingStore.getState();
-  return trackedTrip && trackedTrip.userId === getSession()?.user.id ? trackedTrip : null;
+  return trackedTrip && isOwnerSignedIn(trackedTrip) && !trackedTrip.isSuspended
+    ? trackedTrip
+    : null;
+}
+
+function getCachedTrips(tracked: TrackedTrip): Trip[] | undefined {
+  return queryClient.getQueryData<Trip[]>(buildQueryKey(tracked, ownTripsQuery.name, undefined));
 }
 
 function listTripWrites({ recordId }: TrackedTrip) {
@@ -46,9 +63,7 @@ function hasTripEnded(tracked: TrackedTrip): boolean {
     .companies?.some(
       ({ id, permissions }) => id === tracked.companyId && permissions.includes('use_trips'),
     );
-  const trips = queryClient.getQueryData<Trip[]>(
-    buildQueryKey(tracked, ownTripsQuery.name, undefined),
-  );
+  const trips = getCachedTrips(tracked);
   const isInProgress =
     trips &&
     applyWrites(trips, listTripWrites(tracked)).some(
@@ -70,6 +85,15 @@ async function flushSamples(): Promise<void> {
   }
 }
 
+/** Samples collect behind a refused batch, so a server error would otherwise freeze the live map. */
+async function retryServerErrors(tracked: TrackedTrip): Promise<void> {
+  for (const write of listTripWrites(tracked)) {
+    if (write.lane === 'positions' && write.refusal?.status === 500) {
+      await retryWrite(write);
+    }
+  }
+}
+
 async function bufferFixes(fixes: LocationFix[]): Promise<void> {
   for (let index = 0; index < fixes.length; index += MAX_BATCH_SIZE) {
     const tracked = getOwnTrackedTrip();
@@ -84,6 +108,7 @@ async function bufferFixes(fixes: LocationFix[]): Promise<void> {
     const bufferedSamples = [...tracked.bufferedSamples, ...samples];
     if (lastSample) {
       await storeTrackedTrip({ ...tracked, lastSample, bufferedSamples });
+      await retryServerErrors(tracked);
     }
     if (bufferedSamples.length >= MAX_BATCH_SIZE) {
       await flushSamples();
@@ -125,8 +150,21 @@ async function setTracking(location: LocationService, shouldTrack: boolean): Pro
   return isTracking;
 }
 
+async function updateSuspension(): Promise<void> {
+  const tracked = useSharingStore.getState().trackedTrip;
+  if (!tracked) {
+    return;
+  }
+  const isSuspended =
+    !isOwnerSignedIn(tracked) || (tracked.isSuspended && !getCachedTrips(tracked));
+  if (isSuspended !== tracked.isSuspended) {
+    await storeTrackedTrip({ ...tracked, isSuspended });
+  }
+}
+
 /** Makes tracking, and the trip's `locationAvailable`, match the session, the trip and the access. */
 async function reconcileSharing(location: LocationService): Promise<void> {
+  await updateSuspension();
   const previous = getOwnTrackedTrip();
   if (previous) {
     await (hasTripEnded(previous) ? endSharing() : flushSamplesIfIdle(previous));
@@ -170,6 +208,7 @@ export function shareTripLocation(location: LocationService, trip: Trip): Promis
         ...getWriteTarget(trip),
         trackedSince: Date.now(),
         locationAvailable: trip.locationAvailable === true,
+        isSuspended: false,
         lastSample: null,
         bufferedSamples: [],
       });

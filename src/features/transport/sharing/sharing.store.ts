@@ -14,6 +14,8 @@ export interface TrackedTrip extends Scope {
   trackedSince: number;
   /** The value that was last queued for the server. */
   locationAvailable: boolean;
+  /** True from sign-out until the user's trips have loaded again, since the trip may have ended. */
+  isSuspended: boolean;
   lastSample: LocationFix | null;
   /** Samples that are not yet in the write queue. */
   bufferedSamples: LocationFix[];

@@ -1,7 +1,13 @@
-import type { NewStopReport, NewStopResult } from '@/core/api';
+import type { NewStopReport, NewStopResult, Trip } from '@/core/api';
 import type { QueuedWrite } from '@/core/offline';
+import { findCachedRecord } from '@/core/queries';
 
-import { applyStopResult, NO_PROGRESS, type StopProgress } from '../trips/trip-state';
+import {
+  applyStopResult,
+  getReopenedStatus,
+  NO_PROGRESS,
+  type StopProgress,
+} from '../trips/trip-state';
 import { stopMutations, type StopResultInput, tripMutations } from '../trips/trips.mutations';
 
 const { start, finish, reportLocation, sendPositions } = tripMutations;
@@ -22,12 +28,31 @@ export function listReplacedWrites(tripWrites: QueuedWrite[]): QueuedWrite[] {
   );
 }
 
+/**
+ * Returns what the server accepted before the refusal. A report repeats it, because applying a
+ * result replaces all of a stop's progress. A stored failure is omitted: it can come from an abort.
+ */
+function getAcceptedProgress(tripId: string, stopId: string): StopProgress {
+  const stop = findCachedRecord<Trip>('trip', tripId)?.record.stops.find(({ id }) => id === stopId);
+  if (!stop) {
+    return NO_PROGRESS;
+  }
+  const isDelivered = stop.status === 'delivered';
+  return {
+    status: isDelivered ? 'delivered' : getReopenedStatus(stop),
+    failReason: null,
+    recipientName: stop.recipientName,
+    arrivedAt: stop.arrivedAt,
+    completedAt: isDelivered ? stop.completedAt : null,
+  };
+}
+
 function collectResults(tripWrites: QueuedWrite[]): NewStopResult[] {
   const progressByStopId = new Map<string, StopProgress>();
-  for (const { mutationName, input, occurredAt } of tripWrites) {
+  for (const { mutationName, recordId, input, occurredAt } of tripWrites) {
     if (mutationName === stopMutations.recordResult.name) {
       const { stopId, ...change } = input as StopResultInput;
-      const progress = progressByStopId.get(stopId) ?? NO_PROGRESS;
+      const progress = progressByStopId.get(stopId) ?? getAcceptedProgress(recordId, stopId);
       progressByStopId.set(stopId, applyStopResult(progress, change, occurredAt));
     }
   }
@@ -37,7 +62,7 @@ function collectResults(tripWrites: QueuedWrite[]): NewStopResult[] {
 }
 
 /**
- * Builds a report from the queue alone, because a reassigned trip has left the driver's cache.
+ * Builds a report of the stops in `tripWrites`, also when a reassigned trip has left the cache.
  * Returns `null` when no stop has a result.
  */
 export function buildStopReport(

@@ -72,6 +72,11 @@ export function findCurrentTrip(sortedTrips: Trip[], today: string): Trip | unde
   );
 }
 
+/** Returns the status that a stop had before its result. */
+export function getReopenedStatus({ arrivedAt }: StopProgress): 'pending' | 'arrived' {
+  return arrivedAt === null ? 'pending' : 'arrived';
+}
+
 export function applyStopResult(
   progress: StopProgress,
   change: StopResultChange,
