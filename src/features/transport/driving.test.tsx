@@ -333,6 +333,23 @@ describe('location sharing', () => {
     await waitFor(() => expect(getOwnWrites()).toEqual([]));
   });
 
+  test('discarding a refused Start leaves no positions to discard', async () => {
+    const { app, location } = await launchAsDriver();
+    app.api.refuse('POST /trips/:id/start', { status: 409, code: 'vehicle_on_trip' });
+    app.api.refuse('POST /positions', { status: 409, code: 'trip_not_started' });
+    await app.setOffline(true);
+    await startTrip();
+    await location.reportFixes(2);
+    await app.setOffline(false);
+
+    await pressControl(/wasn’t accepted/);
+    await pressControl('Discard');
+    await pressControl('Discard');
+
+    await waitFor(() => expect(location.isTracking).toBe(false));
+    await waitFor(() => expect(getOwnWrites()).toEqual([]));
+  });
+
   test('tracking stops when a manager ends the trip', async () => {
     const { app, trip, location } = await launchOnTrip();
 

@@ -4,7 +4,7 @@ import type { FeatureManifest } from '@/core/features';
 import { CustomerTrips } from './components/CustomerTrips';
 import { PlanTripAction, TransportHero, TripsTile } from './components/TransportDashboard';
 import type { DispatchViewName } from './dispatch/DispatchView';
-import { discardObsoleteFinishes } from './driving/refused-finish';
+import { discardObsoleteWrites } from './driving/obsolete-writes';
 import { followLivePositions } from './live-map/live-positions';
 import { translations } from './locales';
 import { DriverFormScreen } from './screens/DriverFormScreen';
@@ -130,7 +130,7 @@ export const transportFeature: FeatureManifest = {
     const stopFunctions = [
       startLocationSharing(location),
       followLivePositions(),
-      discardObsoleteFinishes(),
+      discardObsoleteWrites(),
     ];
     return () => stopFunctions.forEach((stop) => stop());
   },
