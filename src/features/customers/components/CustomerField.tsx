@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import {
@@ -23,7 +23,6 @@ interface CustomerFieldProps<Input extends FieldValues, Output> extends FieldPro
   noneLabel?: string;
   /** Shown when the selected customer cannot be loaded, such as a deleted one on an old trip. */
   fallbackName?: string | null;
-  footer?: ReactNode;
 }
 
 /** Holds a customer id. Its sheet searches the customers and can add one with the typed name. */
@@ -34,7 +33,6 @@ export function CustomerField<Input extends FieldValues, Output>({
   hint,
   noneLabel,
   fallbackName,
-  footer,
 }: CustomerFieldProps<Input, Output>) {
   const t = useTranslate();
   const { field, fieldState } = useController({ control, name });
@@ -58,7 +56,6 @@ export function CustomerField<Input extends FieldValues, Output>({
         <CustomerSheet
           title={label}
           noneLabel={noneLabel}
-          footer={footer}
           selectedId={customerId}
           onSelect={field.onChange}
           onClose={() => setIsOpen(false)}
@@ -71,20 +68,12 @@ export function CustomerField<Input extends FieldValues, Output>({
 interface CustomerSheetProps {
   title: string;
   noneLabel?: string;
-  footer?: ReactNode;
   selectedId: string | null;
   onSelect(customerId: string | null): void;
   onClose(): void;
 }
 
-function CustomerSheet({
-  title,
-  noneLabel,
-  footer,
-  selectedId,
-  onSelect,
-  onClose,
-}: CustomerSheetProps) {
+function CustomerSheet({ title, noneLabel, selectedId, onSelect, onClose }: CustomerSheetProps) {
   const t = useTranslate();
   const [search, setSearch] = useState('');
   const { data: customers = [], isPartial } = useCustomerSearch(search);
@@ -128,7 +117,6 @@ function CustomerSheet({
               onPress={addCustomer}
             />
           )}
-          {footer}
         </>
       }
     />
