@@ -29,9 +29,3 @@ export function sortBySitePosition(pages: Page[], site: SiteSettings): Page[] {
   const homePage = findHomePage(pages, site);
   return [...new Set([...(homePage ? [homePage] : []), ...listMenuPages(pages, site), ...pages])];
 }
-
-export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
-  const reordered = [...items];
-  reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
-  return reordered;
-}

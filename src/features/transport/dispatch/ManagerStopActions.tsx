@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Button, IconButton, Inline } from '@/components';
 import { useAppNavigation } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
+import { moveItem } from '@/core/move-item';
 import { useWrite } from '@/core/offline';
 import { requestConfirmation } from '@/store';
 
 import type { StopProps } from '../components/StopCard';
-import { moveItem } from '../planning/trip-checks';
 import { isTripOpen, needsRetry } from '../trips/trip-state';
 import { getWriteTarget, stopMutations } from '../trips/trips.mutations';
 

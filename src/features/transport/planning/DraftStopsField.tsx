@@ -5,13 +5,14 @@ import { Button, FieldMessage, Notice, RowGroup, SectionTitle } from '@/componen
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
+import { moveItem } from '@/core/move-item';
 import { showSnackbar } from '@/store';
 import { useTheme } from '@/theme';
 
 import { useDraftStopStore } from './draft-stop.store';
 import { DraftStopRow } from './DraftStopRow';
 import { MAX_STOP_COUNT, type TripInput, type TripValues } from './planning.schema';
-import { moveItem, suggestShorterOrder } from './trip-checks';
+import { suggestShorterOrder } from './trip-checks';
 import { RoutePreview } from '../components/RoutePreview';
 import { buildStopMarkers } from '../components/use-route-layers';
 import { formatDistance } from '../trips/trip-appearance';

@@ -72,10 +72,3 @@ export function suggestShorterOrder<Item extends NewTripStop>(
   const savingM = getPathLengthM(stops) - getPathLengthM(route);
   return savingM >= MIN_SAVING_M ? { stops: route, savingM } : null;
 }
-
-/** Returns `items` with the item at `index` moved by `offset`. */
-export function moveItem<Item>(items: Item[], index: number, offset: number): Item[] {
-  const result = [...items];
-  result.splice(index + offset, 0, ...result.splice(index, 1));
-  return result;
-}

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { FieldMessage, IconButton, Inline, Row, RowGroup, SelectField } from '@/components';
 import type { Page } from '@/core/api';
 import { useTranslate } from '@/core/i18n';
+import { moveItem } from '@/core/move-item';
 import { spacing } from '@/theme';
 
-import { listMenuPages, moveItem } from '../menu-order';
+import { listMenuPages } from '../menu-order';
 import type { SiteContent, SiteValues } from '../website.schema';
 
 interface MenuFieldsProps {
@@ -53,7 +54,7 @@ export function MenuFields({ control, pages }: MenuFieldsProps) {
                     icon="arrow-up"
                     label={t('site.moveUp', { title: page.title })}
                     isDisabled={index === 0}
-                    onPress={() => field.onChange(moveItem(menuPageIds, index, index - 1))}
+                    onPress={() => field.onChange(moveItem(menuPageIds, index, -1))}
                     style={index === 0 && styles.disabled}
                   />
                   <IconButton
@@ -61,7 +62,7 @@ export function MenuFields({ control, pages }: MenuFieldsProps) {
                     icon="arrow-down"
                     label={t('site.moveDown', { title: page.title })}
                     isDisabled={index === menuPages.length - 1}
-                    onPress={() => field.onChange(moveItem(menuPageIds, index, index + 1))}
+                    onPress={() => field.onChange(moveItem(menuPageIds, index, 1))}
                     style={index === menuPages.length - 1 && styles.disabled}
                   />
                 </Inline>
