@@ -5,8 +5,8 @@ import { documents } from './documents';
 import { GoogleMap, hasGoogleMapsKey } from './GoogleMap';
 import { HtmlView } from './HtmlView';
 import { location } from './location';
-import { photos } from './photos';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { photos } from './photos';
 import { secureStorage } from './secure-storage';
 
 export const nativeServices: PlatformServices = {
