@@ -39,6 +39,9 @@ export interface PlatformServices {
 
 export const PlatformContext = createContext<PlatformServices | null>(null);
 
+/** A native map shows a snapshot of each marker. Content that changes by itself requests a new one. */
+export const MarkerRedrawContext = createContext<(() => void) | null>(null);
+
 export function usePlatform(): PlatformServices {
   const platform = use(PlatformContext);
   if (!platform) {

@@ -4,11 +4,15 @@ import type {
   ExportCustomersParams,
   ExportDevicesParams,
   ExportDriversParams,
+  ExportLotsParams,
   ExportMembershipsParams,
   ExportPhenologyRecordsParams,
   ExportPlotsParams,
   ExportPositionsParams,
+  ExportProductsParams,
   ExportReadingsParams,
+  ExportSamplesParams,
+  ExportSpraysParams,
   ExportTasksParams,
   ExportTripsParams,
   ExportVehiclesParams,
@@ -22,11 +26,15 @@ interface ExportFilters {
   customers: ExportCustomersParams;
   devices: ExportDevicesParams;
   drivers: ExportDriversParams;
+  lots: ExportLotsParams;
   memberships: ExportMembershipsParams;
   phenology: ExportPhenologyRecordsParams;
   plots: ExportPlotsParams;
   positions: ExportPositionsParams;
+  products: ExportProductsParams;
   readings: ExportReadingsParams;
+  samples: ExportSamplesParams;
+  sprays: ExportSpraysParams;
   tasks: ExportTasksParams;
   trips: ExportTripsParams;
   vehicles: ExportVehiclesParams;

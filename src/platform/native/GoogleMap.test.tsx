@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
+import { createRef, use } from 'react';
 import { Text } from 'react-native';
 
-import type { MapHandle, MapMarker, MapViewProps } from '..';
+import { type MapHandle, type MapMarker, type MapViewProps, MarkerRedrawContext } from '..';
 import { GoogleMap, hasGoogleMapsKey } from './GoogleMap';
 
 const mockAnimateToRegion = jest.fn();
@@ -27,7 +27,11 @@ jest.mock('react-native-maps', () => {
 
 const coordinate = { lat: 41, lon: -7 };
 const nativeCoordinate = { latitude: 41, longitude: -7 };
-const marker: MapMarker = { id: 'pin', coordinate, label: 'Pin', content: <Text>81</Text> };
+const marker: MapMarker = { id: 'pin', coordinate, label: 'Pin', content: <MarkerContent /> };
+
+function MarkerContent() {
+  return <Text onPress={use(MarkerRedrawContext) ?? undefined}>81</Text>;
+}
 
 async function renderMap(props: Partial<MapViewProps>) {
   await render(
@@ -112,6 +116,12 @@ describe('a drawn marker', () => {
 
   test('is no longer redrawn on every frame', () => {
     expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', false);
+  });
+
+  test('is redrawn when its content requests it', async () => {
+    await fireEvent.press(screen.getByText('81'));
+
+    expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', true);
   });
 
   test('is redrawn when its content changes size', async () => {

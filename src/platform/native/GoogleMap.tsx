@@ -1,5 +1,13 @@
 import Constants from 'expo-constants';
-import { memo, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   type LatLng,
@@ -10,7 +18,13 @@ import MapView, {
   type Region,
 } from 'react-native-maps';
 
-import type { Coordinate, MapMarker, MapRegion, MapViewProps } from '..';
+import {
+  type Coordinate,
+  type MapMarker,
+  type MapRegion,
+  type MapViewProps,
+  MarkerRedrawContext,
+} from '..';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const MARKER_SNAPSHOT_DELAY_MS = 500;
@@ -129,6 +143,7 @@ const GoogleMarker = memo(function GoogleMarker({ marker }: { marker: MapMarker 
     const timer = setTimeout(() => setDrawnContent(marker.content), MARKER_SNAPSHOT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [marker.content, drawnContent]);
+  const requestRedraw = useCallback(() => setDrawnContent(null), []);
 
   return (
     <Marker
@@ -141,8 +156,8 @@ const GoogleMarker = memo(function GoogleMarker({ marker }: { marker: MapMarker 
       onDragEnd={({ nativeEvent }) => marker.onDragEnd?.(toCoordinate(nativeEvent.coordinate))}
     >
       {/* `content` can change by itself, as when a badge loads, and then needs a new snapshot. */}
-      <View collapsable={false} onLayout={() => setDrawnContent(null)}>
-        {marker.content}
+      <View collapsable={false} onLayout={requestRedraw}>
+        <MarkerRedrawContext value={requestRedraw}>{marker.content}</MarkerRedrawContext>
       </View>
     </Marker>
   );
