@@ -67,3 +67,9 @@ test("a time zone that the phone does not know falls back to the phone's own", (
 
   expect(new Formatter('en', 'en-GB', 'Europe/Unknown').formatTime(0)).toBe(expected);
 });
+
+test('a short weekday is abbreviated in European Portuguese', () => {
+  const portuguese = new Formatter('pt', 'pt-PT', 'Europe/Lisbon');
+
+  expect(portuguese.formatDate('2027-01-11', 'shortWeekday')).toBe('seg');
+});

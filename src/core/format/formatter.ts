@@ -1,3 +1,4 @@
+import type { Day } from 'date-fns';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { countDaysBetween, toUtcMidnight } from './calendar-date';
@@ -62,6 +63,11 @@ export class Formatter {
   }
 
   formatDate(date: string, style: keyof typeof DATE_STYLES = 'short'): string {
+    // In `pt-PT`, Intl's short weekdays are whole words, which overflow a calendar column.
+    if (style === 'shortWeekday' && this.language === 'pt') {
+      const weekday = new Date(toUtcMidnight(date)).getUTCDay() as Day;
+      return LANGUAGES.pt.dateLocale.localize.day(weekday, { width: 'abbreviated' });
+    }
     return this.getDateFormat({ ...DATE_STYLES[style], timeZone: 'UTC' }).format(
       toUtcMidnight(date),
     );
