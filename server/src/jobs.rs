@@ -29,9 +29,10 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedu
     for job in list_jobs() {
         let state = state.clone();
         let cron_job = Job::new_async(job.schedule, move |_, _| {
-            let run = (job.run)(state.clone());
+            let state = state.clone();
             Box::pin(async move {
-                if let Err(error) = run.await {
+                let run = (job.run)(state.clone());
+                if let Err(error) = state.watchdog.abort_on_outage(run).await {
                     tracing::error!(job = job.name, %error, "scheduled job failed");
                 }
             })

@@ -38,5 +38,5 @@ pub fn build_router(state: AppState) -> Router {
     let document = Bytes::from(render_openapi());
     let router = Router::from(build_api_routes())
         .route("/openapi.json", get(([(CONTENT_TYPE, "application/json")], document)));
-    apply_middleware(router, &state.config).with_state(state)
+    apply_middleware(router, &state).with_state(state)
 }

@@ -12,7 +12,7 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
 use crate::config::Config;
-use crate::database::{apply_migrations, connect_database};
+use crate::database::{DatabaseWatchdog, apply_migrations, connect_database};
 use crate::iot::{self, IngestService};
 use crate::jobs;
 use crate::live::{self, LiveHub};
@@ -52,7 +52,8 @@ impl Server {
     /// Applies migrations, starts the background workers and begins to accept connections.
     pub async fn start(config: Config, clock: Arc<dyn Clock>) -> Result<Self, StartError> {
         let mailer = Mailer::new(&config)?;
-        let database = connect_database(&config).await?;
+        let watchdog = Arc::new(DatabaseWatchdog::new(&config.database_url));
+        let database = connect_database(&config, watchdog.clone()).await?;
         apply_migrations(&database).await?;
         let notification_listener = live::connect_listener(&config).await?;
         let tcp_listener = TcpListener::bind(config.bind_address).await?;
@@ -66,6 +67,7 @@ impl Server {
             ingest,
             live,
             mailer,
+            watchdog,
             weather: WeatherService::new(&config)?,
             task_tracker: TaskTracker::new(),
             shutdown: CancellationToken::new(),

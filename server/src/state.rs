@@ -5,6 +5,7 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
 use crate::config::Config;
+use crate::database::DatabaseWatchdog;
 use crate::iot::IngestService;
 use crate::live::LiveHub;
 use crate::mail::Mailer;
@@ -20,6 +21,7 @@ pub struct Services {
     pub ingest: IngestService,
     pub live: LiveHub,
     pub mailer: Mailer,
+    pub watchdog: Arc<DatabaseWatchdog>,
     pub weather: WeatherService,
     /// Tasks that graceful shutdown waits for.
     pub task_tracker: TaskTracker,

@@ -4,9 +4,12 @@ use std::collections::HashMap;
 
 use axum::Json;
 use axum::extract::State;
+use chrono::TimeDelta;
 use rust_i18n::t;
 use sea_orm::sea_query::Expr;
-use sea_orm::{ActiveEnum, ColumnTrait, EntityTrait, Order, QueryFilter, Select};
+use sea_orm::{
+    ActiveEnum, ColumnTrait, EntityTrait, Order, QueryFilter, QueryOrder, QuerySelect, Select,
+};
 use serde::Serialize;
 use utoipa::ToSchema;
 use utoipa_axum::routes;
@@ -15,18 +18,45 @@ use uuid::Uuid;
 use super::find_company;
 use super::profile::{Company, find_own_company};
 use crate::access::{CurrentUser, Member};
+use crate::database::acquire_advisory_lock;
+use crate::entities::audit_entry::{self, EntityKind};
 use crate::entities::membership::{self, MembershipStatus, Role};
 use crate::entities::{company, user};
 use crate::http::{
     ApiError, ApiResult, ApiRouter, ListQuery, Paginated, Path, Query, SortKey, paginate,
 };
 use crate::mail::{MailContent, MailLink};
-use crate::records::lock_record;
+use crate::records::{lock_record, select_in_company};
 use crate::state::AppState;
 use crate::write::{Audited, Write};
 
+/// Invitations, resent ones included, that a company may send within `INVITATION_WINDOW`.
+const MAX_INVITATION_COUNT: u64 = 500;
+const INVITATION_WINDOW: TimeDelta = TimeDelta::hours(24);
+
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_invitations)).routes(routes!(accept_invitation))
+}
+
+/// Counts audit entries, so that revoking an invitation does not make room for another.
+async fn check_invitation_limit(write: &Write) -> ApiResult<()> {
+    acquire_advisory_lock(&write.transaction, &format!("invitations:{}", write.company_id)).await?;
+    let window_start = write.state.now() - INVITATION_WINDOW;
+    let limiting_entry = select_in_company::<audit_entry::Entity>(write.company_id)
+        .filter(audit_entry::Column::Entity.eq(EntityKind::Membership))
+        .filter(audit_entry::Column::At.gt(window_start))
+        .filter(Expr::cust("diff -> 'invitedAt' ->> 'new' IS NOT NULL"))
+        .order_by_desc(audit_entry::Column::At)
+        .offset(MAX_INVITATION_COUNT - 1)
+        .one(&write.transaction)
+        .await?;
+    match limiting_entry {
+        Some(entry) => Err(ApiError::rate_limited(
+            format!("a company may send {MAX_INVITATION_COUNT} invitations in 24 hours"),
+            (entry.at - window_start).num_seconds().unsigned_abs() + 1,
+        )),
+        None => Ok(()),
+    }
 }
 
 /// Writes in the recipient's language when the address has an account, else in the inviter's.
@@ -35,6 +65,7 @@ pub async fn queue_invitation_mail(
     inviter: &Member,
     membership: &membership::Model,
 ) -> ApiResult<()> {
+    check_invitation_limit(write).await?;
     let company = find_company(&write.transaction, membership.company_id).await?.name;
     let users = user::Entity::find()
         .filter(user::Column::Email.is_in([&inviter.user.email, &membership.email]))

@@ -1,10 +1,10 @@
 use std::time::{Duration, Instant};
 
 use axum::Router;
-use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
+use axum::extract::{DefaultBodyLimit, MatchedPath, Request, State};
 use axum::http::header::{CACHE_CONTROL, CONTENT_DISPOSITION, RETRY_AFTER, X_CONTENT_TYPE_OPTIONS};
 use axum::http::{HeaderName, HeaderValue, Method, StatusCode};
-use axum::middleware::{Next, from_fn};
+use axum::middleware::{Next, from_fn, from_fn_with_state};
 use axum::response::{IntoResponse, Response};
 use tower_http::CompressionLevel;
 use tower_http::catch_panic::CatchPanicLayer;
@@ -14,20 +14,19 @@ use tower_http::cors::{AllowHeaders, AllowMethods, CorsLayer};
 use tracing::Instrument;
 use uuid::Uuid;
 
-use super::ApiError;
-use crate::config::Config;
+use super::{ApiError, ApiResult};
 use crate::state::AppState;
 
 const MAX_BODY_BYTES: usize = 1024 * 1024;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(120);
 const REQUEST_ID: HeaderName = HeaderName::from_static("x-request-id");
 
-pub fn apply_middleware(router: Router<AppState>, config: &Config) -> Router<AppState> {
+pub fn apply_middleware(router: Router<AppState>, state: &AppState) -> Router<AppState> {
     let compression = CompressionLayer::new()
         .quality(CompressionLevel::Fastest)
         .compress_when(SizeAbove::new(1024).and(NotForContentType::IMAGES));
     let cors = CorsLayer::new()
-        .allow_origin(config.cors_origins.clone())
+        .allow_origin(state.config.cors_origins.clone())
         .allow_methods(AllowMethods::mirror_request())
         .allow_headers(AllowHeaders::mirror_request())
         .expose_headers([CONTENT_DISPOSITION, REQUEST_ID, RETRY_AFTER])
@@ -48,7 +47,7 @@ pub fn apply_middleware(router: Router<AppState>, config: &Config) -> Router<App
             cors,
             compression,
             CatchPanicLayer::custom(|_| ApiError::internal("handler panicked").into_response()),
-            from_fn(enforce_timeout),
+            from_fn_with_state(state.clone(), enforce_timeouts),
             DefaultBodyLimit::max(MAX_BODY_BYTES),
         ))
 }
@@ -78,9 +77,15 @@ async fn observe_request(request: Request, next: Next) -> Response {
     ([(REQUEST_ID, request_id)], response).into_response()
 }
 
-async fn enforce_timeout(request: Request, next: Next) -> Response {
-    tokio::time::timeout(REQUEST_TIMEOUT, next.run(request)).await.unwrap_or_else(|_| {
-        ApiError::unavailable("timeout", format!("the request exceeded {REQUEST_TIMEOUT:?}"))
-            .into_response()
-    })
+async fn enforce_timeouts(
+    State(state): State<AppState>,
+    request: Request,
+    next: Next,
+) -> ApiResult<Response> {
+    let response = async {
+        tokio::time::timeout(REQUEST_TIMEOUT, next.run(request)).await.map_err(|_| {
+            ApiError::unavailable("timeout", format!("the request exceeded {REQUEST_TIMEOUT:?}"))
+        })
+    };
+    state.watchdog.abort_on_outage(response).await
 }

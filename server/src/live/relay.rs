@@ -9,7 +9,7 @@ use std::sync::atomic::Ordering;
 use std::time::Duration;
 
 use sea_orm::sqlx::postgres::PgListener;
-use sea_orm::{ConnectionTrait, DbErr, sqlx};
+use sea_orm::{ConnectionTrait, sqlx};
 use tokio::sync::mpsc;
 use tokio::time::{sleep, timeout};
 use uuid::Uuid;
@@ -18,6 +18,7 @@ use super::Signal;
 use super::hub::RelayItem;
 use crate::config::Config;
 use crate::database::build_statement;
+use crate::http::ApiResult;
 use crate::state::AppState;
 
 const CHANNEL: &str = "headland_live";
@@ -79,10 +80,11 @@ fn pack_payloads(instance_id: Uuid, lines: &[String]) -> Vec<String> {
     payloads
 }
 
-async fn notify_instances(state: &AppState, lines: &[String]) -> Result<(), DbErr> {
+async fn notify_instances(state: &AppState, lines: &[String]) -> ApiResult<()> {
     let payloads = pack_payloads(state.live.instance_id, lines);
     let sql = "SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload";
-    state.database.execute_raw(build_statement(sql, [CHANNEL.into(), payloads.into()])).await?;
+    let statement = build_statement(sql, [CHANNEL.into(), payloads.into()]);
+    state.watchdog.abort_on_outage(state.database.execute_raw(statement)).await?;
     Ok(())
 }
 

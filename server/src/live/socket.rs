@@ -90,6 +90,12 @@ async fn receive_credentials(socket: &mut WebSocket) -> Option<LiveCredentials> 
     serde_json::from_slice(&message.into_data()).ok()
 }
 
+async fn load_member(state: &AppState, token: &str, company_id: Uuid) -> ApiResult<Member> {
+    // Boxed, so that an idle socket does not hold the memory of a query.
+    let lookup = Box::pin(resolve_member(state, Some(token), Some(company_id)));
+    state.watchdog.abort_on_outage(lookup).await
+}
+
 async fn authenticate_and_forward(state: &AppState, socket: &mut WebSocket) -> SocketResult<()> {
     let credentials = receive_credentials(socket)
         .await
@@ -97,8 +103,7 @@ async fn authenticate_and_forward(state: &AppState, socket: &mut WebSocket) -> S
     // Subscribing before the membership is read leaves no gap in which a revocation is missed.
     let receiver = state.live.subscribe(credentials.company_id);
     let result = async {
-        let member =
-            resolve_member(state, Some(&credentials.token), Some(credentials.company_id)).await?;
+        let member = load_member(state, &credentials.token, credentials.company_id).await?;
         let connection = Connection { state, socket, token: &credentials.token, member };
         connection.forward_signals(receiver).await
     }
@@ -178,8 +183,7 @@ impl Connection<'_> {
     }
 
     async fn reload_member(&mut self) -> SocketResult<()> {
-        self.member =
-            resolve_member(self.state, Some(self.token), Some(self.member.company_id)).await?;
+        self.member = load_member(self.state, self.token, self.member.company_id).await?;
         Ok(())
     }
 

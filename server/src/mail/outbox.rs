@@ -47,7 +47,7 @@ pub async fn insert_queued_mail(
 
 pub async fn run_outbox(state: AppState) {
     loop {
-        if let Err(error) = send_due_mails(&state).await {
+        if let Err(error) = state.watchdog.abort_on_outage(send_due_mails(&state)).await {
             tracing::warn!(%error, "cannot read the mail outbox");
         }
         tokio::time::timeout(POLL_INTERVAL, state.mailer.outbox_signal.notified()).await.ok();

@@ -10,7 +10,9 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::get_task_permission;
-use super::intervals::{check_harvest_task, list_affected_plots, prepare_spraying};
+use super::intervals::{
+    check_harvest_task, involves_intervals, list_affected_plots, prepare_spraying,
+};
 use super::queries::{TaskFilter, select_visible_tasks};
 use super::requests::{NewTask, TaskChanges};
 use crate::access::{Access, Member, Permission, can};
@@ -46,15 +48,28 @@ async fn find_task(state: &AppState, member: &Member, id: Uuid) -> ApiResult<Tas
     Ok(task)
 }
 
-async fn lock_task(write: &Write, member: &Member, id: Uuid) -> ApiResult<Task> {
-    lock_intervals(write).await?;
+/// Takes the company's interval lock too, when the task's type or `new_type` requires it.
+async fn lock_task(
+    write: &Write,
+    member: &Member,
+    id: Uuid,
+    new_type: Option<TaskType>,
+) -> ApiResult<Task> {
+    let old_type = find_record::<Tasks>(&write.transaction, write.company_id, id).await?.r#type;
+    if involves_intervals(old_type) || new_type.is_some_and(involves_intervals) {
+        lock_intervals(write).await?;
+    }
     let task = lock_record::<Tasks>(write, id).await?;
+    // A concurrent write changed the type. This lock order can deadlock, which gives a 503.
+    if task.r#type != old_type && involves_intervals(task.r#type) {
+        lock_intervals(write).await?;
+    }
     member.require_permission(get_task_permission(task.device_id))?;
     Ok(task)
 }
 
 pub(super) async fn insert_task(write: &mut Write, member: &Member, task: Task) -> ApiResult<Task> {
-    if matches!(task.r#type, TaskType::Spraying | TaskType::Harvest) {
+    if involves_intervals(task.r#type) {
         lock_intervals(write).await?;
     }
     store_task(write, member, None, task).await
@@ -167,7 +182,7 @@ async fn update_task(
     let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_task(&state, &access, id).await.map(Json);
     };
-    let old = lock_task(&write, &access, id).await?;
+    let old = lock_task(&write, &access, id, changes.r#type).await?;
     let task = store_task(&mut write, &access, Some(&old), changes.apply_to(old.clone())).await?;
     if task.assignee_id != old.assignee_id {
         notify_task_assignees(&mut write, slice::from_ref(&task)).await?;
@@ -184,7 +199,7 @@ async fn delete_task(
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
     if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
-        let old = lock_task(&write, &access, id).await?;
+        let old = lock_task(&write, &access, id, None).await?;
         store_task(&mut write, &access, Some(&old), Task { deleted: true, ..old.clone() }).await?;
         write.commit().await?;
     }

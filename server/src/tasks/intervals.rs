@@ -14,6 +14,10 @@ use crate::write::Write;
 /// A reopened task that ends later than this after its record was sprayed a second time.
 const MAX_DELAY_AFTER_RECORD: TimeDelta = TimeDelta::hours(12);
 
+pub fn involves_intervals(task_type: TaskType) -> bool {
+    matches!(task_type, TaskType::Spraying | TaskType::Harvest)
+}
+
 /// Checks the planned products, and derives their doses, `interrupted_at` and `spray_id`.
 pub async fn prepare_spraying(write: &Write, old: Option<&Task>, task: &mut Task) -> ApiResult<()> {
     if task.r#type != TaskType::Spraying {

@@ -72,7 +72,7 @@ pub struct TaskChanges {
     plot_id: Option<Option<Uuid>>,
     #[serde(default, with = "unwrap_or_skip")]
     #[schema(nullable = false)]
-    r#type: Option<TaskType>,
+    pub r#type: Option<TaskType>,
     /// An empty title restores the default.
     #[serde(default, with = "unwrap_or_skip")]
     #[schema(nullable = false)]

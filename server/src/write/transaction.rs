@@ -223,7 +223,7 @@ impl Write {
         // committed change is also published.
         let task_tracker = self.state.task_tracker.clone();
         let task = task_tracker.spawn(async move {
-            self.transaction.commit().await?;
+            self.state.watchdog.abort_on_outage(self.transaction.commit()).await?;
             for (company_id, signal) in self.signals {
                 self.state.live.publish(company_id, signal);
             }

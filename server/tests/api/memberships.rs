@@ -109,6 +109,25 @@ async fn resend_is_limited_to_once_a_minute() {
 }
 
 #[tokio::test]
+async fn company_sends_at_most_500_invitations_a_day() {
+    let (app, company) = TestApp::start_with_company().await;
+    let path = format!("/memberships/{}", get_id(&company.invite_member(EMAIL, "field").await));
+    app.clock.advance(TimeDelta::minutes(1));
+    company.admin.post(&format!("{path}/resend"), json!(null)).await.expect_status(200);
+    company.admin.delete(&path).await.expect_status(204);
+    for index in 2..500 {
+        company.invite_member(&format!("picker{index}@example.com"), "field").await;
+    }
+
+    let body = json!({"email": EMAIL, "role": "field"});
+    company.admin.post("/memberships", body).await.expect_problem(429, "rate_limited");
+
+    app.create_company().await.invite_member(EMAIL, "field").await;
+    app.clock.advance(TimeDelta::days(1));
+    company.invite_member(EMAIL, "field").await;
+}
+
+#[tokio::test]
 async fn admin_cannot_activate_an_invitation() {
     let (_app, company) = TestApp::start_with_company().await;
     let id = get_id(&company.invite_member(EMAIL, "admin").await);

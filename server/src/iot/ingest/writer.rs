@@ -70,7 +70,8 @@ impl RequestGroup {
     }
 
     async fn commit(self, state: &AppState, publisher: &ReadingPublisher) {
-        let results: Vec<_> = match commit_requests(state, publisher, &self.requests).await {
+        let commit = commit_requests(state, publisher, &self.requests);
+        let results: Vec<_> = match state.watchdog.abort_on_outage(commit).await {
             Ok(results) => results.into_iter().map(Ok).collect(),
             Err(error) => self.requests.iter().map(|_| Err(error.clone())).collect(),
         };

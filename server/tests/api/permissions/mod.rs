@@ -3,7 +3,7 @@
 
 mod administration;
 mod attachments;
-mod case;
+pub mod case;
 mod comments;
 mod exports;
 mod imports;
@@ -24,10 +24,13 @@ use uuid::Uuid;
 use self::case::{ALL_ROLES, Case, Fixture, Scope};
 use crate::support::TestApp;
 
-const ALL_MODULES: [&str; 5] = ["customers", "vineyard", "iot", "transport", "website"];
+pub const ALL_MODULES: [&str; 5] = ["customers", "vineyard", "iot", "transport", "website"];
 const SUCCESS: &[u16] = &[200, 201, 204];
 
-async fn build_cases<'a>(app: &'a TestApp, caller_role: &'static str) -> (Fixture<'a>, Vec<Case>) {
+pub async fn build_cases<'a>(
+    app: &'a TestApp,
+    caller_role: &'static str,
+) -> (Fixture<'a>, Vec<Case>) {
     let company = app.create_company().await;
     let fixture =
         Fixture { app, caller: app.add_member(&company, caller_role).await, company, caller_role };

@@ -17,7 +17,8 @@ pub struct TestApp {
     pub inbox: Inbox,
     pub smtp_proxy: TcpProxy,
     pub database: TestDatabase,
-    variables: HashMap<String, String>,
+    /// The environment variables of `server`.
+    pub variables: HashMap<String, String>,
     _upload_directory: TempDir,
 }
 

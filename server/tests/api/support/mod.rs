@@ -11,8 +11,9 @@ use std::time::Duration;
 pub use app::{TestApp, TestCompany};
 pub use client::{Client, TestResponse};
 pub use database::TestDatabase;
-pub use proxy::TcpProxy;
+pub use proxy::{ProxyMode, TcpProxy};
 use serde_json::Value;
+pub use socket::TestSocket;
 
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
 

@@ -1,3 +1,6 @@
+mod watchdog;
+
+use std::sync::Arc;
 use std::time::Duration;
 
 use headland_migration::Migrator;
@@ -7,12 +10,24 @@ use sea_orm::{
     DbErr, Statement, TransactionTrait, Value,
 };
 
+pub use self::watchdog::DatabaseWatchdog;
 use crate::config::Config;
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
 const STATEMENT_TIMEOUT: Duration = Duration::from_secs(20);
+/// Prepared statements per connection. The routes use more than sqlx's default of 100.
+const STATEMENT_CACHE_CAPACITY: usize = 300;
+const SESSION_SETTINGS: [(&str, &str); 2] = [
+    // Releases the locks of a transaction whose instance has lost its network.
+    ("idle_in_transaction_session_timeout", "60s"),
+    // Compiling a plan takes longer than any of these statements runs.
+    ("jit", "off"),
+];
 
-pub async fn connect_database(config: &Config) -> Result<DatabaseConnection, DbErr> {
+pub async fn connect_database(
+    config: &Config,
+    watchdog: Arc<DatabaseWatchdog>,
+) -> Result<DatabaseConnection, DbErr> {
     let mut options = ConnectOptions::new(&config.database_url);
     options
         .max_connections(config.database_pool_size)
@@ -20,7 +35,20 @@ pub async fn connect_database(config: &Config) -> Result<DatabaseConnection, DbE
         .statement_timeout(STATEMENT_TIMEOUT)
         .idle_timeout(Duration::from_secs(60))
         .test_before_acquire_if_idle_for(Duration::from_secs(1))
-        .sqlx_logging(false);
+        .sqlx_logging(false)
+        .map_sqlx_postgres_opts(|options| {
+            options.options(SESSION_SETTINGS).statement_cache_capacity(STATEMENT_CACHE_CAPACITY)
+        })
+        .map_sqlx_postgres_pool_opts(move |options| {
+            let watchdog = watchdog.clone();
+            options.after_release(move |connection, _| {
+                let watchdog = watchdog.clone();
+                Box::pin(async move {
+                    watchdog.check_released_connection(connection).await?;
+                    Ok(true)
+                })
+            })
+        });
     Database::connect(options).await
 }
 
