@@ -5,6 +5,7 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use axum::serve::ListenerExt;
+use tokio::fs::create_dir_all;
 use tokio::net::TcpListener;
 use tokio::task::JoinSet;
 use tokio_cron_scheduler::{JobScheduler, JobSchedulerError};
@@ -32,6 +33,8 @@ pub enum StartError {
     Listener(#[from] sea_orm::sqlx::Error),
     #[error("cannot listen on BIND_ADDRESS: {0}")]
     Bind(#[from] std::io::Error),
+    #[error("cannot create UPLOAD_DIRECTORY: {0}")]
+    UploadDirectory(std::io::Error),
     #[error("SMTP_URL is invalid: {0}")]
     Smtp(#[from] lettre::transport::smtp::Error),
     #[error("cannot build the weather client: {0}")]
@@ -51,6 +54,7 @@ pub struct Server {
 impl Server {
     /// Applies migrations, starts the background workers and begins to accept connections.
     pub async fn start(config: Config, clock: Arc<dyn Clock>) -> Result<Self, StartError> {
+        create_dir_all(&config.upload_directory).await.map_err(StartError::UploadDirectory)?;
         let mailer = Mailer::new(&config)?;
         let watchdog = Arc::new(DatabaseWatchdog::new(&config.database_url));
         let database = connect_database(&config, watchdog.clone()).await?;

@@ -11,7 +11,7 @@ use validator::Validate;
 
 use super::target::{find_attachment, find_target};
 use crate::access::{Access, Member, can};
-use crate::comments::{require_author, require_author_or_manager};
+use crate::comments::{require_author, require_author_or_manager, require_deleter_or_manager};
 use crate::database::acquire_advisory_lock;
 use crate::entities::messaging::attachment::{
     AttachmentKind, AttachmentTargetType, Column, Entity as Attachments, Model as Attachment,
@@ -159,6 +159,7 @@ async fn set_deleted(
     };
     let old = lock_record::<Attachments>(&write, id).await?;
     if old.deleted && !deleted {
+        require_deleter_or_manager(&write, member, id).await?;
         require_capacity(&write, &old).await?;
     }
     let attachment = Attachment { deleted, ..old.clone() };

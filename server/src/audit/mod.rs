@@ -14,7 +14,9 @@ use uuid::Uuid;
 
 use crate::access::{Access, Member, can};
 use crate::entities::audit_entry::{self, AuditAction, Column, EntityKind};
-use crate::http::{ApiResult, ApiRouter, ListQuery, Paginated, Query, SortKey, paginate};
+use crate::http::{
+    ApiResult, ApiRouter, ListQuery, Paginated, Query, SearchQuery, SortKey, paginate,
+};
 use crate::records::select_in_company;
 use crate::state::AppState;
 use crate::time::{TimeBound, Timestamp};
@@ -64,15 +66,16 @@ impl AuditFilter {
     }
 }
 
-/// Lists audit entries, newest first.
-#[utoipa::path(get, path = "/audit", tag = "audit", params(ListQuery, AuditFilter), responses((status = 200, body = Paginated<AuditEntry>)))]
+/// Lists audit entries, newest first. `search` covers the label.
+#[utoipa::path(get, path = "/audit", tag = "audit", params(ListQuery, SearchQuery, AuditFilter), responses((status = 200, body = Paginated<AuditEntry>)))]
 async fn list_audit_entries(
     State(state): State<AppState>,
     access: Access<can::ReadAudit>,
     Query(list): Query<ListQuery>,
+    Query(search): Query<SearchQuery>,
     Query(filter): Query<AuditFilter>,
 ) -> ApiResult<Json<Paginated<AuditEntry>>> {
-    let select = filter.build_select(&access);
+    let select = search.apply_to_text(filter.build_select(&access), "normalize_text(label)")?;
     let page = paginate(&state.database, select, NEWEST_FIRST, &list).await?;
     let names = names::load_names(&state.database, access.company_id, &page.items).await?;
     Ok(Json(page.map_items(|fields| {

@@ -2,7 +2,9 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use sea_orm::sea_query::Expr;
-use sea_orm::{ColumnTrait, Order, QueryFilter};
+use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait};
+use serde::Deserialize;
+use utoipa::IntoParams;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
@@ -11,11 +13,12 @@ use super::requests::{CommentChanges, NewComment};
 use super::target::{TargetQuery, find_comment, find_target};
 use super::threads::advance_thread;
 use super::view::{Comment, build_comment, build_comments};
-use super::{require_author, require_author_or_manager};
+use super::{require_author, require_author_or_manager, require_deleter_or_manager};
 use crate::access::{Access, Member, can};
 use crate::entities::messaging::comment::{Column, Entity as Comments};
 use crate::http::{
-    ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SortKey, paginate,
+    ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
+    paginate,
 };
 use crate::records::{lock_record, require_not_deleted, select_in_company};
 use crate::state::AppState;
@@ -40,20 +43,30 @@ async fn load_comment(state: &AppState, member: &Member, id: Uuid) -> ApiResult<
     build_comment(&state.database, comment).await
 }
 
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+struct CommentFilter {
+    user_id: Option<Uuid>,
+}
+
 /// Lists the comments of one target, the last to arrive first.
-#[utoipa::path(get, path = "/comments", tag = "comments", params(ListQuery, TargetQuery), responses((status = 200, body = Paginated<Comment>)))]
+#[utoipa::path(get, path = "/comments", tag = "comments", params(ListQuery, SearchQuery, TargetQuery, CommentFilter), responses((status = 200, body = Paginated<Comment>)))]
 async fn list_comments(
     State(state): State<AppState>,
     access: Access<can::UseMessages>,
     Query(list): Query<ListQuery>,
+    Query(search): Query<SearchQuery>,
     Query(query): Query<TargetQuery>,
+    Query(filter): Query<CommentFilter>,
 ) -> ApiResult<Json<Paginated<Comment>>> {
     find_target(&state.database, &access, query.target_type, query.target_id).await?;
     let select = select_in_company(access.company_id)
         .filter(Column::TargetType.eq(query.target_type))
         .filter(Column::TargetId.eq(query.target_id))
+        .apply_if(filter.user_id, |select, id| select.filter(Column::UserId.eq(id)))
         .filter(Expr::cust("NOT deleted"));
-    let page = paginate(&state.database, select, NEWEST_FIRST, &list).await?;
+    let page = paginate(&state.database, search.apply(select)?, NEWEST_FIRST, &list).await?;
     let items = build_comments(&state.database, access.company_id, page.items).await?;
     Ok(Json(Paginated { items, next_cursor: page.next_cursor }))
 }
@@ -127,6 +140,9 @@ async fn change_comment(
     let target = find_target(&write.transaction, member, old.target_type, old.target_id).await?;
     require_author_or_manager(member, old.membership_id)?;
     let mut fields = changes.apply_to(old.clone());
+    if old.deleted && !fields.deleted {
+        require_deleter_or_manager(&write, member, id).await?;
+    }
     if fields.text != old.text || fields.mention_ids != old.mention_ids {
         require_author(member, old.membership_id)?;
         retain_mentionable(&write, &target, &mut fields.mention_ids).await?;

@@ -10,7 +10,7 @@ mod target;
 mod threads;
 mod view;
 
-pub use parent::{Parent, require_author, require_author_or_manager};
+pub use parent::{Parent, require_author, require_author_or_manager, require_deleter_or_manager};
 pub use read_markers::count_unread_comments;
 pub use target::{find_comment, find_target};
 use uuid::Uuid;

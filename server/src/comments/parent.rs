@@ -1,11 +1,16 @@
 //! Access to, and writes of, the records that belong to another one: comments and attachments.
 
-use sea_orm::{ActiveEnum, ActiveModelTrait, EntityTrait, IntoActiveModel, ModelTrait};
+use sea_orm::{
+    ActiveEnum, ActiveModelTrait, ColumnTrait, EntityTrait, IntoActiveModel, ModelTrait,
+    QueryFilter, QueryOrder,
+};
 use uuid::Uuid;
 
 use crate::access::{Member, Permission};
+use crate::entities::audit_entry;
 use crate::http::{ApiError, ApiResult};
 use crate::live::Audience;
+use crate::records::select_in_company;
 use crate::write::{Audited, Change, Write};
 
 type ActiveModelOf<M> = <<M as ModelTrait>::Entity as EntityTrait>::ActiveModel;
@@ -76,4 +81,18 @@ pub fn require_author_or_manager(member: &Member, author_membership_id: Uuid) ->
         return Ok(());
     }
     require_author(member, author_membership_id)
+}
+
+/// Keeps an author from restoring the record `id` after a manager has deleted it.
+pub async fn require_deleter_or_manager(write: &Write, member: &Member, id: Uuid) -> ApiResult<()> {
+    let deletion = select_in_company::<audit_entry::Entity>(write.company_id)
+        .filter(audit_entry::Column::EntityId.eq(id))
+        .filter(audit_entry::Column::Action.eq(audit_entry::AuditAction::Delete))
+        .order_by_desc(audit_entry::Column::At)
+        .one(&write.transaction)
+        .await?;
+    if deletion.is_some_and(|entry| entry.user_id == Some(member.user.id)) {
+        return Ok(());
+    }
+    member.require_permission(Permission::WriteCompany)
 }

@@ -5,18 +5,21 @@ use std::collections::HashMap;
 use axum::Json;
 use axum::extract::State;
 use sea_orm::sea_query::Expr;
-use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, Order, QueryFilter, Select};
-use serde::Serialize;
-use utoipa::ToSchema;
+use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, Order, QueryFilter, QueryTrait, Select};
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::access::{Access, Permission, can};
 use crate::entities::membership::{self, MembershipStatus, Role};
 use crate::entities::user;
-use crate::http::{ApiError, ApiResult, ApiRouter, ListQuery, Paginated, Query, SortKey, paginate};
+use crate::http::{
+    ApiError, ApiResult, ApiRouter, ListQuery, Paginated, Query, SearchQuery, SortKey, paginate,
+};
 use crate::records::select_in_company;
 use crate::state::AppState;
+use crate::time::Timestamp;
 use crate::write::Write;
 
 pub fn build_routes() -> ApiRouter {
@@ -27,6 +30,13 @@ pub const BY_EMAIL: SortKey<membership::Entity, String> = SortKey {
     column: membership::Column::Email,
     order: Order::Asc,
     get_position: |membership| (membership.email.clone(), membership.id),
+};
+
+/// A cursor holds the sort value, so the directory must not be sorted by address.
+const BY_CREATION: SortKey<membership::Entity, Timestamp> = SortKey {
+    column: membership::Column::CreatedAt,
+    order: Order::Asc,
+    get_position: |membership| (membership.created_at, membership.id),
 };
 
 pub fn select_memberships(company_id: Uuid) -> Select<membership::Entity> {
@@ -102,15 +112,33 @@ struct DirectoryEntry {
     status: MembershipStatus,
 }
 
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct DirectoryFilter {
+    role: Option<Role>,
+    status: Option<MembershipStatus>,
+}
+
+/// The normalized result of `get_display_name`.
+const NAME_SEARCH_SQL: &str = "normalize_text(coalesce(
+    (SELECT nullif(display_name, '') FROM users WHERE users.id = user_id), split_part(email, '@', 1)))";
+
 /// Lists members without their addresses. Deactivated members stay listed, because old records name them.
-#[utoipa::path(get, path = "/directory", tag = "memberships", params(ListQuery), responses((status = 200, body = Paginated<DirectoryEntry>)))]
+#[utoipa::path(get, path = "/directory", tag = "memberships", params(ListQuery, SearchQuery, DirectoryFilter), responses((status = 200, body = Paginated<DirectoryEntry>)))]
 async fn list_directory(
     State(state): State<AppState>,
     access: Access<can::ReadDirectory>,
     Query(list): Query<ListQuery>,
+    Query(search): Query<SearchQuery>,
+    Query(filter): Query<DirectoryFilter>,
 ) -> ApiResult<Json<Paginated<DirectoryEntry>>> {
-    let page =
-        paginate(&state.database, select_memberships(access.company_id), BY_EMAIL, &list).await?;
+    let select = search
+        .apply_to_text(select_memberships(access.company_id), NAME_SEARCH_SQL)?
+        .apply_if(filter.role, |select, role| select.filter(membership::Column::Role.eq(role)))
+        .apply_if(filter.status, |select, value| {
+            select.filter(membership::Column::Status.eq(value))
+        });
+    let page = paginate(&state.database, select, BY_CREATION, &list).await?;
     let names = MemberNames::load(&state.database, &page.items).await?;
     Ok(Json(page.map_items(|membership| DirectoryEntry {
         id: membership.id,

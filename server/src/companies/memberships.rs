@@ -20,13 +20,15 @@ use crate::entities::audit_entry::EntityKind;
 use crate::entities::membership::{self, Column, MembershipStatus, Role};
 use crate::http::{
     ApiError, ApiResult, ApiRouter, Created, EmailAddress, ListQuery, Paginated, Path, Query,
-    apply_change, paginate,
+    SearchQuery, apply_change, paginate,
 };
 use crate::live::{Audience, Signal};
 use crate::records::{find_record, lock_record, require_not_deleted};
 use crate::state::AppState;
 use crate::write::{Audited, Begun, Write, WriteMetadata, WriteRequest};
 
+const SEARCH_TEXT_SQL: &str = "normalize_text(concat_ws(' ', email,
+    (SELECT display_name FROM users WHERE users.id = user_id)))";
 const MIN_RESEND_INTERVAL: TimeDelta = TimeDelta::minutes(1);
 
 pub fn build_routes() -> ApiRouter {
@@ -74,8 +76,11 @@ async fn load_membership(state: &AppState, member: &Member, id: Uuid) -> ApiResu
 }
 
 #[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct MembershipFilter {
+    email: Option<String>,
+    user_id: Option<Uuid>,
     role: Option<Role>,
     status: Option<MembershipStatus>,
 }
@@ -83,19 +88,24 @@ pub struct MembershipFilter {
 impl MembershipFilter {
     pub fn build_select(self, company_id: Uuid) -> Select<membership::Entity> {
         select_memberships(company_id)
+            .apply_if(self.email, |select, email| {
+                select.filter(Column::Email.eq(email.trim().to_lowercase()))
+            })
+            .apply_if(self.user_id, |select, value| select.filter(Column::UserId.eq(value)))
             .apply_if(self.role, |select, role| select.filter(Column::Role.eq(role)))
             .apply_if(self.status, |select, status| select.filter(Column::Status.eq(status)))
     }
 }
 
-#[utoipa::path(get, path = "/memberships", tag = "memberships", params(ListQuery, MembershipFilter), responses((status = 200, body = Paginated<Membership>)))]
+#[utoipa::path(get, path = "/memberships", tag = "memberships", params(ListQuery, SearchQuery, MembershipFilter), responses((status = 200, body = Paginated<Membership>)))]
 async fn list_memberships(
     State(state): State<AppState>,
     access: Access<can::ManageMembers>,
     Query(list): Query<ListQuery>,
+    Query(search): Query<SearchQuery>,
     Query(filter): Query<MembershipFilter>,
 ) -> ApiResult<Json<Paginated<Membership>>> {
-    let select = filter.build_select(access.company_id);
+    let select = search.apply_to_text(filter.build_select(access.company_id), SEARCH_TEXT_SQL)?;
     let page = paginate(&state.database, select, BY_EMAIL, &list).await?;
     let names = MemberNames::load(&state.database, &page.items).await?;
     Ok(Json(page.map_items(|fields| Membership { name: names.get_name(&fields), fields })))

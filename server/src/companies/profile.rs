@@ -7,12 +7,12 @@ use isocountry::CountryCode;
 use sea_orm::sea_query::LockType;
 use sea_orm::{
     ActiveModelTrait, ColumnTrait, ConnectionTrait, EntityTrait, IntoActiveModel, Iterable, Order,
-    QueryFilter, QuerySelect,
+    QueryFilter, QuerySelect, QueryTrait,
 };
 use serde::{Deserialize, Serialize};
 use serde_json::{Value, json};
 use serde_with::rust::unwrap_or_skip;
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 use validator::{Validate, ValidationError};
@@ -23,8 +23,8 @@ use crate::entities::audit_entry::EntityKind;
 use crate::entities::company::{self, Module, Modules, Sector};
 use crate::entities::membership::{self, MembershipStatus, Role};
 use crate::http::{
-    ApiError, ApiResult, ApiRouter, Created, ListQuery, Paginated, Query, SortKey, Text,
-    apply_change, paginate,
+    ApiError, ApiResult, ApiRouter, Created, ListQuery, Paginated, Query, SearchQuery, SortKey,
+    Text, apply_change, paginate,
 };
 use crate::live::{Audience, Signal};
 use crate::state::AppState;
@@ -101,20 +101,34 @@ fn validate_time_zone(time_zone: &Text) -> Result<(), ValidationError> {
     time_zone.parse::<Tz>().map(drop).map_err(|_| ValidationError::new("invalid"))
 }
 
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct CompanyFilter {
+    name: Option<String>,
+    sector: Option<Sector>,
+    country: Option<String>,
+}
+
 /// Lists the companies in which the caller is an active member.
-#[utoipa::path(get, path = "/companies", tag = "companies", params(ListQuery), responses((status = 200, body = Paginated<Company>)))]
+#[utoipa::path(get, path = "/companies", tag = "companies", params(ListQuery, SearchQuery, CompanyFilter), responses((status = 200, body = Paginated<Company>)))]
 async fn list_companies(
     State(state): State<AppState>,
     user: CurrentUser,
     Query(list): Query<ListQuery>,
+    Query(search): Query<SearchQuery>,
+    Query(filter): Query<CompanyFilter>,
 ) -> ApiResult<Json<Paginated<Company>>> {
     let memberships: HashMap<_, _> = find_active_memberships(&state.database, user.id)
         .await?
         .into_iter()
         .map(|membership| (membership.company_id, membership))
         .collect();
-    let select =
-        company::Entity::find().filter(company::Column::Id.is_in(memberships.keys().copied()));
+    let select = company::Entity::find()
+        .filter(company::Column::Id.is_in(memberships.keys().copied()))
+        .apply_if(filter.name, |select, name| select.filter(company::Column::Name.eq(name)))
+        .apply_if(filter.sector, |select, value| select.filter(company::Column::Sector.eq(value)))
+        .apply_if(filter.country, |select, code| select.filter(company::Column::Country.eq(code)));
+    let select = search.apply_to_text(select, r#"normalize_text(name COLLATE "default")"#)?;
     let sort_key = SortKey {
         column: company::Column::Name,
         order: Order::Asc,

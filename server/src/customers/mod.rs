@@ -6,7 +6,7 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use sea_orm::sea_query::Expr;
-use sea_orm::{ConnectionTrait, Order, QueryFilter, Select};
+use sea_orm::{ColumnTrait, ConnectionTrait, Order, QueryFilter, QueryTrait, Select};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
@@ -24,6 +24,7 @@ use crate::http::{
 use crate::live::Audience;
 use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
 use crate::state::AppState;
+use crate::transport::announce_customer_change;
 use crate::write::{Audited, Begun, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
@@ -61,8 +62,13 @@ const BY_NAME: SortKey<Customers, String> = SortKey {
 };
 
 #[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct CustomerFilter {
+    name: Option<String>,
+    tax_id: Option<String>,
+    email: Option<String>,
+    phone: Option<String>,
     /// `true` lists the deleted customers instead of the current ones.
     #[serde(default)]
     deleted: bool,
@@ -71,7 +77,14 @@ pub struct CustomerFilter {
 impl CustomerFilter {
     pub fn build_select(self, company_id: Uuid) -> Select<Customers> {
         let condition = if self.deleted { "deleted" } else { "NOT deleted" };
-        select_in_company(company_id).filter(Expr::cust(condition))
+        select_in_company(company_id)
+            .filter(Expr::cust(condition))
+            .apply_if(self.name, |select, value| select.filter(Column::Name.eq(value)))
+            .apply_if(self.tax_id, |select, value| select.filter(Column::TaxId.eq(value)))
+            .apply_if(self.phone, |select, value| select.filter(Column::Phone.eq(value)))
+            .apply_if(self.email, |select, email| {
+                select.filter(Expr::cust_with_values("lower(email) = lower($1)", [email.trim()]))
+            })
     }
 }
 
@@ -131,6 +144,9 @@ async fn update_customer(
     };
     let old = lock_record::<Customers>(&write, id).await?;
     let customer = write.update(&old, changes.apply_to(old.clone())).await?;
+    if customer.name != old.name || customer.phone != old.phone {
+        announce_customer_change(&mut write, id).await?;
+    }
     write.commit().await?;
     Ok(Json(customer))
 }
@@ -162,8 +178,11 @@ pub struct CustomerSummary {
 }
 
 pub async fn load_summary(state: &AppState, member: &Member) -> ApiResult<CustomerSummary> {
+    // The order selects the index. A table scan would read other companies' rows first.
     let statement = build_statement(
-        "SELECT count(*) FROM (SELECT FROM customers WHERE company_id = $1 AND NOT deleted LIMIT $2) AS capped",
+        "SELECT count(*) FROM (
+             SELECT FROM customers WHERE company_id = $1 AND NOT deleted ORDER BY name LIMIT $2
+         ) AS capped",
         [member.company_id.into(), (MAX_COUNTED_CUSTOMERS + 1).into()],
     );
     let row = state.database.query_one_raw(statement).await?;

@@ -40,7 +40,7 @@ pub struct Model {
     pub planned_products: PlannedProducts,
     /// The record of a spraying task.
     pub spray_id: Option<Uuid>,
-    /// When a spraying task in progress was cancelled. Its plot counts as sprayed until then.
+    /// When work on a cancelled spraying task ended. Its plot counts as sprayed until then.
     pub interrupted_at: Option<Timestamp>,
     /// Set only for a harvest inside a pre-harvest interval: the first day outside it.
     pub harvest_allowed_from: Option<NaiveDate>,

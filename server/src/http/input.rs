@@ -7,6 +7,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use validator::{ValidateEmail, ValidateLength, ValidationError};
 
+use super::{ApiError, ApiResult};
+
 /// Text whose leading and trailing whitespace is removed.
 #[derive(Clone, Debug, Default, Serialize, Deserialize, ToSchema)]
 #[serde(try_from = "String")]
@@ -83,6 +85,19 @@ pub fn apply_change<T>(target: &mut T, change: Option<impl Into<T>>) {
 /// Applies one optional text field of a `PATCH`; `null` and empty text clear it.
 pub fn apply_text_change(target: &mut Option<String>, change: Option<Option<Text>>) {
     apply_change(target, change.map(convert_optional_text));
+}
+
+/// Refuses a `PATCH` of a status that changes only through `action_routes`.
+pub fn require_unchanged_status<T: PartialEq>(
+    requested: Option<T>,
+    current: T,
+    action_routes: &str,
+) -> ApiResult<()> {
+    if requested.is_some_and(|status| status != current) {
+        let detail = format!("status changes only through the record's {action_routes}");
+        return Err(ApiError::conflict("status_not_editable", detail));
+    }
+    Ok(())
 }
 
 pub fn validate_date(date: &NaiveDate) -> Result<(), ValidationError> {

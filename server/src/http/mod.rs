@@ -12,8 +12,8 @@ pub use client_address::ClientNetwork;
 pub use error::{ApiError, ApiResult, Problem};
 pub use extract::{Path, Query, ValidJson, get_bearer_token, parse_valid_json, read_body};
 pub use input::{
-    EmailAddress, Text, apply_change, apply_text_change, convert_optional_text, validate_date,
-    validate_optional_email,
+    EmailAddress, Text, apply_change, apply_text_change, convert_optional_text,
+    require_unchanged_status, validate_date, validate_optional_email,
 };
 pub use middleware::apply_middleware;
 pub use pagination::{ListQuery, Paginated, SearchQuery, SortKey, paginate};

@@ -1,5 +1,7 @@
 //! Lists stored readings.
 
+use std::sync::LazyLock;
+
 use axum::Json;
 use axum::extract::State;
 use sea_orm::{ColumnTrait, FromQueryResult, QueryFilter, QueryTrait};
@@ -17,19 +19,27 @@ use crate::records::select_in_company;
 use crate::state::AppState;
 use crate::time::{TimeBound, Timestamp};
 
-/// Reads one page from each series' index and merges the pages.
-const READINGS_SQL: &str = "
-    SELECT series.id AS series_id, series.device_id, series.metric, series.unit, page.ts, page.value
-    FROM series CROSS JOIN LATERAL (
-        SELECT ts, value FROM readings
-        WHERE series_id = series.id
-          AND ts >= coalesce($2::timestamptz, '-infinity')
-          AND ts <= least($3::timestamptz, $4::timestamptz, 'infinity')
-          AND (ts IS DISTINCT FROM $4 OR series_id < $5)
-        ORDER BY ts DESC LIMIT $6
-    ) AS page
-    WHERE series.id = ANY($1)
-    ORDER BY page.ts DESC, series.id DESC LIMIT $6";
+/// The readings of a row of `series` that are in range and after the cursor.
+const SERIES_READINGS_SQL: &str = "
+    SELECT ts, value FROM readings
+    WHERE series_id = series.id
+      AND ts >= coalesce($2::timestamptz, '-infinity')
+      AND ts <= least($3::timestamptz, $4::timestamptz, 'infinity')
+      AND (ts IS DISTINCT FROM $4 OR series_id < $5)
+    ORDER BY ts DESC";
+
+/// A page of `$6` readings comes from the `$6` series whose newest readings are the latest.
+/// Reads one page from the index of each, and merges the pages.
+static READINGS_SQL: LazyLock<String> = LazyLock::new(|| {
+    format!(
+        "SELECT series.id AS series_id, device_id, metric, unit, page.ts, page.value
+         FROM (
+             SELECT series.* FROM series, LATERAL ({SERIES_READINGS_SQL} LIMIT 1) AS newest
+             WHERE series.id = ANY($1) ORDER BY newest.ts DESC, series.id DESC LIMIT $6
+         ) AS series, LATERAL ({SERIES_READINGS_SQL} LIMIT $6) AS page
+         ORDER BY page.ts DESC, series.id DESC LIMIT $6"
+    )
+});
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_readings))
@@ -55,6 +65,7 @@ struct Reading {
 pub struct ReadingFilter {
     device_id: Option<Uuid>,
     metric: Option<String>,
+    unit: Option<String>,
     /// Inclusive; Unix milliseconds, or a date in the company's time zone.
     #[param(value_type = Option<String>)]
     pub from: Option<TimeBound>,
@@ -76,6 +87,7 @@ pub async fn list_series_ids(
 ) -> ApiResult<Vec<i64>> {
     let mut series_list = select_in_company::<series::Entity>(company_id)
         .apply_if(filter.device_id, |select, id| select.filter(series::Column::DeviceId.eq(id)))
+        .apply_if(filter.unit.as_ref(), |select, unit| select.filter(series::Column::Unit.eq(unit)))
         .all(&state.database)
         .await?;
     if let Some(metric) = &filter.metric {
@@ -95,7 +107,7 @@ async fn list_readings(
     let limit = list.get_limit()?;
     let (cursor_ts, cursor_series_id) = list.decode_cursor::<(Timestamp, i64)>()?.unzip();
     let statement = build_statement(
-        READINGS_SQL,
+        &READINGS_SQL,
         [
             list_series_ids(&state, access.company_id, &filter).await?.into(),
             filter.from.map(|bound| bound.to_first_instant(access.time_zone)).into(),

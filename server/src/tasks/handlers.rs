@@ -11,7 +11,8 @@ use uuid::Uuid;
 
 use super::get_task_permission;
 use super::intervals::{
-    check_harvest_task, involves_intervals, list_affected_plots, prepare_spraying,
+    check_harvest_task, check_offline_deletion, involves_intervals, list_affected_plots,
+    prepare_spraying,
 };
 use super::queries::{TaskFilter, select_visible_tasks};
 use super::requests::{NewTask, TaskChanges};
@@ -200,6 +201,7 @@ async fn delete_task(
 ) -> ApiResult<StatusCode> {
     if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_task(&write, &access, id, None).await?;
+        check_offline_deletion(&write, &old)?;
         store_task(&mut write, &access, Some(&old), Task { deleted: true, ..old.clone() }).await?;
         write.commit().await?;
     }

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use crate::access::Member;
 use crate::entities::task::{Model as Task, TaskStatus, TaskType};
 use crate::entities::traceability::spray;
-use crate::http::ApiResult;
+use crate::http::{ApiError, ApiResult};
 use crate::records::find_record;
 use crate::traceability::{HarvestCheck, check_harvest, find_products};
 use crate::write::Write;
@@ -37,6 +37,7 @@ pub async fn prepare_spraying(write: &Write, old: Option<&Task>, task: &mut Task
     };
     task.interrupted_at = match (old.status, task.status) {
         (TaskStatus::InProgress, TaskStatus::Cancelled) => Some(write.occurred_at),
+        (TaskStatus::Done, TaskStatus::Cancelled) => old.done_at,
         (_, TaskStatus::Cancelled) => old.interrupted_at,
         _ => None,
     };
@@ -53,6 +54,17 @@ async fn is_sprayed_again(write: &Write, old: &Task, task: &Task) -> ApiResult<b
     };
     let spray = find_record::<spray::Entity>(&write.transaction, task.company_id, spray_id).await?;
     Ok(end_time - spray.sprayed_at > MAX_DELAY_AFTER_RECORD)
+}
+
+/// A deletion that was queued before the spraying began must not lift the plot's restrictions.
+pub fn check_offline_deletion(write: &Write, task: &Task) -> ApiResult<()> {
+    let has_begun = task.status == TaskStatus::InProgress || task.get_end_time().is_some();
+    let is_unrecorded_spray = task.r#type == TaskType::Spraying && task.spray_id.is_none();
+    if write.made_offline && is_unrecorded_spray && has_begun {
+        let detail = format!("task {} has been sprayed; delete it online", task.id);
+        return Err(ApiError::conflict("task_sprayed", detail));
+    }
+    Ok(())
 }
 
 /// Returns the plots that the task counts as sprayed before or after its change.

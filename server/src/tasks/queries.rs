@@ -29,6 +29,7 @@ pub fn select_visible_tasks(member: &Member) -> Select<Tasks> {
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct TaskFilter {
+    title: Option<String>,
     plot_id: Option<Uuid>,
     device_id: Option<Uuid>,
     series_id: Option<Uuid>,
@@ -50,6 +51,7 @@ impl TaskFilter {
     pub fn apply(self, select: Select<Tasks>) -> Select<Tasks> {
         let is_open = || Condition::any().add(Expr::cust(IS_OPEN_SQL));
         select
+            .apply_if(self.title, |select, title| select.filter(Column::Title.eq(title)))
             .apply_if(self.plot_id, |select, id| select.filter(Column::PlotId.eq(id)))
             .apply_if(self.device_id, |select, id| select.filter(Column::DeviceId.eq(id)))
             .apply_if(self.series_id, |select, id| select.filter(Column::SeriesId.eq(id)))

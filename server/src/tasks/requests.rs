@@ -117,6 +117,8 @@ impl TaskChanges {
         apply_change(&mut task.planned_products.0, self.planned_products);
         task.flagged &= self.early_harvest_reason.is_none();
         apply_text_change(&mut task.early_harvest_reason, self.early_harvest_reason);
+        // An offline worker can start or complete a task that was deleted meanwhile.
+        task.deleted &= !matches!(self.status, Some(TaskStatus::InProgress | TaskStatus::Done));
         apply_change(&mut task.deleted, self.deleted);
         task
     }

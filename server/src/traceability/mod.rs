@@ -17,7 +17,7 @@ mod stop_details;
 mod trace;
 pub mod weight;
 
-pub use allocations::copy_allocations_to_retry;
+pub use allocations::{copy_allocations_to_retry, release_retry_allocations};
 pub use intervals::{
     HarvestCheck, IS_UNRECORDED_SPRAY_SQL, apply_treatment_change, check_harvest, lock_intervals,
 };

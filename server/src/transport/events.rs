@@ -1,13 +1,17 @@
-//! The one place that reacts to what happens to a trip, inside the write that causes it.
+//! The only module that reacts to what happens to a trip, inside the write that causes it.
 
+use sea_orm::QueryFilter;
+use sea_orm::sea_query::Expr;
 use uuid::Uuid;
 
+use super::trips::{IS_OPEN_SQL, has_customer};
 use crate::entities::audit_entry::{AuditAction, EntityKind};
 use crate::entities::messaging::notification::CancellationCause;
 use crate::entities::transport::{stop, stop_report, trip};
 use crate::http::ApiResult;
 use crate::live::{Audience, LiveEvent, Signal};
 use crate::notifications::{TripNotice, notify_trip_event};
+use crate::records::select_in_company;
 use crate::write::{Audited, Write};
 
 pub enum TripEvent<'a> {
@@ -71,4 +75,15 @@ pub fn publish_trip_change(write: &mut Write, trip: &trip::Model) {
         action: AuditAction::Update,
     };
     write.publish(Signal::from_event(trip.get_audience(), &event));
+}
+
+/// A driver reads a customer's name and phone only from their trips.
+pub async fn announce_customer_change(write: &mut Write, customer_id: Uuid) -> ApiResult<()> {
+    let select = select_in_company::<trip::Entity>(write.company_id)
+        .filter(Expr::cust(IS_OPEN_SQL))
+        .filter(has_customer(write.company_id, customer_id));
+    for trip in select.all(&write.transaction).await? {
+        publish_trip_change(write, &trip);
+    }
+    Ok(())
 }

@@ -16,7 +16,7 @@ mod time_of_day;
 pub mod trips;
 pub mod visibility;
 
-pub use events::publish_trip_change;
+pub use events::{announce_customer_change, publish_trip_change};
 pub use positions::{NewPosition, PositionEvent, TripTrack, load_track, record_vehicle_positions};
 pub use summary::{TransportSummary, load_summary};
 pub use trips::require_no_trip_in_progress;

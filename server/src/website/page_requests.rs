@@ -53,6 +53,8 @@ impl NewPage {
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PageChanges {
+    /// Anything but the current status gives 409 `status_not_editable`.
+    pub status: Option<PageStatus>,
     #[serde(default, with = "unwrap_or_skip")]
     #[schema(nullable = false)]
     #[validate(length(min = 1, max = 200))]

@@ -19,6 +19,7 @@ use crate::entities::website::page::{Column, Entity as Pages, Model as PageField
 use crate::entities::website::site;
 use crate::http::{
     ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
+    require_unchanged_status,
 };
 use crate::live::Audience;
 use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
@@ -111,6 +112,7 @@ const BY_TITLE: SortKey<Pages, String> = SortKey {
 #[into_params(parameter_in = Query)]
 struct PageFilter {
     status: Option<PageStatus>,
+    title: Option<String>,
     slug: Option<String>,
     has_unpublished_changes: Option<bool>,
     /// `true` lists the deleted pages instead of the current ones.
@@ -130,6 +132,7 @@ async fn list_pages(
     let select = select_in_company::<Pages>(access.company_id)
         .filter(Column::Deleted.eq(filter.deleted))
         .apply_if(filter.status, |select, status| select.filter(Column::Status.eq(status)))
+        .apply_if(filter.title, |select, title| select.filter(Column::Title.eq(title)))
         .apply_if(filter.slug, |select, slug| select.filter(Column::Slug.eq(slug)))
         .apply_if(filter.has_unpublished_changes, |select, expected| {
             select.filter(Column::HasUnpublishedChanges.eq(expected))
@@ -175,6 +178,7 @@ async fn update_page(
 ) -> ApiResult<Json<Page>> {
     if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Pages>(&write, id).await?;
+        require_unchanged_status(changes.status, old.status, "/publish or /unpublish")?;
         save_working_copy(&mut write, &old, changes.apply_to(old.clone())).await?;
         write.commit().await?;
     }

@@ -10,6 +10,7 @@ use super::markdown::list_image_ids;
 use super::pages::{Page, load_page};
 use super::settings::reserve_site;
 use crate::access::{Access, Member, can};
+use crate::companies::get_display_name;
 use crate::entities::user;
 use crate::entities::website::page::{Entity as Pages, Model as PageFields, PageStatus};
 use crate::entities::website::page_version::{
@@ -178,7 +179,7 @@ async fn insert_version(
 ) -> ApiResult<PageVersion> {
     let latest_version = find_latest_version(write, page).await?;
     let publisher = user::Entity::find_by_id(member.user.id).one(&write.transaction).await?;
-    let display_name = publisher.map(|user| user.display_name).filter(|name| !name.is_empty());
+    let display_name = publisher.map(|user| user.display_name).unwrap_or_default();
     let version = PageVersion {
         id: Uuid::now_v7(),
         company_id: page.company_id,
@@ -190,7 +191,7 @@ async fn insert_version(
         cover_image_id: page.cover_image_id,
         body_md: page.body_md.clone(),
         image_ids: list_image_ids(&page.body_md).into_iter().chain(page.cover_image_id).collect(),
-        publisher_name: display_name.unwrap_or_else(|| member.user.email.clone()),
+        publisher_name: get_display_name(&display_name, &member.user.email),
         published_at: write.state.now(),
     };
     PageVersions::insert(version.clone().into_active_model())

@@ -42,7 +42,7 @@ const OMITTED_FIELDS: [&str; 3] = ["id", "companyId", "createdAt"];
 
 impl Diff {
     /// `old` is `null` for a create and `new` is `null` for a hard delete.
-    fn between(old: &Value, new: &Value) -> Self {
+    fn from_values(old: &Value, new: &Value) -> Self {
         let fields =
             new.as_object().or(old.as_object()).into_iter().flat_map(|object| object.keys());
         let changes = fields
@@ -66,17 +66,17 @@ pub struct Change {
 
 impl Change {
     pub fn from_insert<M: Audited>(record: &M) -> Self {
-        Self::new(record, AuditAction::Create, Diff::between(&Value::Null, &json!(record)))
+        Self::new(record, AuditAction::Create, Diff::from_values(&Value::Null, &json!(record)))
     }
 
     pub fn from_update<M: Audited>(old: &M, new: &M) -> Self {
         let is_delete = new.is_soft_deleted() && !old.is_soft_deleted();
         let action = if is_delete { AuditAction::Delete } else { AuditAction::Update };
-        Self::new(new, action, Diff::between(&json!(old), &json!(new)))
+        Self::new(new, action, Diff::from_values(&json!(old), &json!(new)))
     }
 
     pub fn from_delete<M: Audited>(record: &M) -> Self {
-        Self::new(record, AuditAction::Delete, Diff::between(&json!(record), &Value::Null))
+        Self::new(record, AuditAction::Delete, Diff::from_values(&json!(record), &Value::Null))
     }
 
     fn new<M: Audited>(record: &M, action: AuditAction, diff: Diff) -> Self {

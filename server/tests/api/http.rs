@@ -1,3 +1,4 @@
+use headland_server::{Config, Server};
 use reqwest::Method;
 use serde_json::json;
 
@@ -67,16 +68,9 @@ async fn pages_return_each_record_once_despite_equal_sort_values() {
         expected_ids.push(get_id(&create_customer(&company.admin, "Adega").await));
     }
 
-    let mut listed_ids = Vec::new();
-    let mut path = Some("/customers?limit=2".to_owned());
-    while let Some(page_path) = path {
-        let page = company.admin.get(&page_path).await.expect_status(200);
-        listed_ids.extend(page["items"].as_array().unwrap().iter().map(get_id));
-        path =
-            page["nextCursor"].as_str().map(|cursor| format!("/customers?limit=2&cursor={cursor}"));
-    }
+    let customers = company.admin.list_all_pages("/customers?limit=2").await;
 
-    assert_eq!(listed_ids, expected_ids);
+    assert_eq!(Vec::from_iter(customers.iter().map(get_id)), expected_ids);
 }
 
 #[tokio::test]
@@ -124,6 +118,17 @@ async fn instances_that_start_together_both_migrate_and_serve() {
             .await
             .expect_status(401);
     }
+}
+
+#[tokio::test]
+async fn unusable_upload_directory_stops_the_start() {
+    let mut app = TestApp::start().await;
+    app.variables.insert("UPLOAD_DIRECTORY".into(), env!("CARGO_MANIFEST_PATH").into());
+
+    let config = Config::from_variables(&app.variables).unwrap();
+    let error = Server::start(config, app.clock.clone()).await.err().unwrap();
+
+    assert!(error.to_string().contains("UPLOAD_DIRECTORY"), "{error}");
 }
 
 #[test]

@@ -12,6 +12,7 @@ mod http;
 mod idempotency;
 mod imports;
 mod iot;
+mod list_filters;
 mod live;
 mod malformed_input;
 mod memberships;

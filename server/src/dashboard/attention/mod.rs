@@ -14,7 +14,7 @@ use uuid::Uuid;
 use crate::entities::audit_entry::EntityKind;
 use crate::vineyard::risks::RiskGroup;
 
-/// Keeps a flood from one source from hiding the others.
+/// Keeps a burst from one source from hiding the others.
 const MAX_ITEMS_PER_SOURCE: usize = 5;
 /// How many rows a source loads. The extra row tells that more exist.
 const SOURCE_LIMIT: u64 = MAX_ITEMS_PER_SOURCE as u64 + 1;

@@ -95,7 +95,11 @@ const TASKS: Layout = Layout {
         Column("status", Label("task_status"), "tasks.status"),
         Column("plot", Text, "plots.name"),
         Column("device", Text, "devices.name"),
-        Column("assignee", Text, "coalesce(nullif(users.display_name, ''), memberships.email)"),
+        Column(
+            "assignee",
+            Text,
+            "coalesce(nullif(users.display_name, ''), split_part(memberships.email, '@', 1))",
+        ),
         Column("done_at", Instant, "tasks.done_at"),
         Column("note", Text, "tasks.note"),
     ],

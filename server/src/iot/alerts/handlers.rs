@@ -18,12 +18,16 @@ use crate::entities::iot::alert::{
 };
 use crate::entities::iot::device;
 use crate::http::{
-    ApiError, ApiResult, ApiRouter, ListQuery, Paginated, Path, Query, SortKey, paginate,
+    ApiError, ApiResult, ApiRouter, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
+    paginate,
 };
 use crate::records::{find_record, lock_record, select_in_company};
 use crate::state::AppState;
 use crate::time::Timestamp;
 use crate::write::{Begun, Write, WriteRequest};
+
+const SEARCH_TEXT_SQL: &str = "concat_ws(' ', normalize_text(metric),
+    (SELECT search_text FROM devices WHERE devices.id = device_id))";
 
 const NEWEST_FIRST: SortKey<Alerts, Timestamp> = SortKey {
     column: Column::OpenedAt,
@@ -112,15 +116,17 @@ fn apply_state(mut alert: Alert, state: AlertState, occurred_at: Timestamp) -> A
     Ok(Alert { state, ..alert })
 }
 
-/// Lists alerts, newest first.
-#[utoipa::path(get, path = "/alerts", tag = "alerts", params(ListQuery, AlertFilter), responses((status = 200, body = Paginated<AlertView>)))]
+/// Lists alerts, newest first. `search` covers the metric and the device's name.
+#[utoipa::path(get, path = "/alerts", tag = "alerts", params(ListQuery, SearchQuery, AlertFilter), responses((status = 200, body = Paginated<AlertView>)))]
 async fn list_alerts(
     State(state): State<AppState>,
     access: Access<can::ReadDevices>,
     Query(list): Query<ListQuery>,
+    Query(search): Query<SearchQuery>,
     Query(filter): Query<AlertFilter>,
 ) -> ApiResult<Json<Paginated<AlertView>>> {
     let select = select_in_company(access.company_id).filter(filter.into_condition());
+    let select = search.apply_to_text(select, SEARCH_TEXT_SQL)?;
     let page = paginate(&state.database, select, NEWEST_FIRST, &list).await?;
     let items = build_alert_views(&state, page.items).await?;
     Ok(Json(Paginated { items, next_cursor: page.next_cursor }))

@@ -21,6 +21,7 @@ pub fn select_current_devices(company_id: Uuid) -> Select<Devices> {
 #[into_params(parameter_in = Query)]
 #[serde(rename_all = "camelCase")]
 pub struct DeviceFilter {
+    name: Option<String>,
     r#type: Option<DeviceType>,
     status: Option<DeviceStatus>,
     /// The id of a plot or of a vehicle.
@@ -41,6 +42,7 @@ impl DeviceFilter {
         select_in_company(company_id).filter(
             Condition::all()
                 .add(Column::Archived.eq(self.archived))
+                .add_option(self.name.map(|name| Column::Name.eq(name)))
                 .add_option(self.r#type.map(|device_type| Column::Type.eq(device_type)))
                 .add_option(self.status.map(|status| status.to_condition(now)))
                 .add_option(self.link_id.map(|id| Column::LinkId.eq(id)))

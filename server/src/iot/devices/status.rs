@@ -58,7 +58,7 @@ pub fn publish_status_changes(write: &mut Write, company_ids: impl Iterator<Item
     }
 }
 
-/// Reports each outage exactly once across instances. The next reading rearms the device.
+/// Reports each outage exactly once across instances. The next reading clears `offline_reported`.
 pub async fn report_offline_devices(state: AppState) -> ApiResult<()> {
     let sql = format!(
         "UPDATE devices SET offline_reported = true

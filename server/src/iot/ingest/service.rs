@@ -15,7 +15,7 @@ use super::validation::{MAX_READINGS_PER_REQUEST, ValidReading};
 use crate::http::{ApiError, ApiResult};
 
 const MAX_REQUESTS_PER_SECOND: NonZeroU32 = NonZeroU32::new(1000).unwrap();
-/// Readings that one company may have queued or in a commit. This bounds how long its flood can
+/// Readings that one company may have queued or in a commit. This bounds how long its burst can
 /// delay another company's request in the shared queue.
 const MAX_COMPANY_BACKLOG: usize = 2 * MAX_READINGS_PER_REQUEST;
 /// A request counts as at least this many readings, because it has a fixed cost.

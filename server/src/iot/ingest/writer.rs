@@ -24,7 +24,7 @@ async fn dispatch_groups(
     publisher: &Arc<ReadingPublisher>,
     mut receiver: IngestReceiver,
 ) {
-    // Commits use at most 40% of the connection pool, so that a flood leaves the app its share.
+    // Commits use at most 40% of the connection pool, so that a burst leaves the app its share.
     let connection_count = (state.config.database_pool_size as usize * 2).div_ceil(5);
     let connections = Arc::new(Semaphore::new(connection_count));
     while let Ok(permit) = connections.clone().acquire_owned().await

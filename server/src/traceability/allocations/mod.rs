@@ -7,4 +7,4 @@ mod writes;
 
 pub use handlers::build_routes;
 pub use totals::{AllocatedWeight, load_allocated_weight, load_allocated_weights};
-pub use writes::copy_allocations_to_retry;
+pub use writes::{copy_allocations_to_retry, release_retry_allocations};

@@ -1,9 +1,10 @@
+use sea_orm::sea_query::Expr;
 use sea_orm::{ColumnTrait, QueryFilter, QueryOrder};
 use uuid::Uuid;
 
 use super::totals::{load_remaining_kg, select_allocations};
 use crate::entities::traceability::lot;
-use crate::entities::traceability::lot_allocation::{Column, Model as LotAllocation};
+use crate::entities::traceability::lot_allocation::{Column, Entity, Model as LotAllocation};
 use crate::entities::transport::stop::{self, StopStatus};
 use crate::entities::transport::trip::{self, TripStatus};
 use crate::http::{ApiError, ApiResult};
@@ -131,6 +132,24 @@ pub async fn copy_allocations_to_retry(write: &mut Write, stop: &stop::Model) ->
         if weight_kg > 0.0 && !target.lot.deleted {
             target.insert_allocation(write, Uuid::now_v7(), Some(weight_kg)).await?;
         }
+    }
+    Ok(())
+}
+
+/// Deletes the copies of a delivered stop's allocations from its pending retry stops.
+pub async fn release_retry_allocations(write: &mut Write, stop_id: Uuid) -> ApiResult<()> {
+    let is_copy = Expr::cust_with_values(
+        "stop_id IN (SELECT id FROM stops WHERE retry_of_stop_id = $1 AND status = 'pending')
+         AND lot_id IN (SELECT lot_id FROM lot_allocations WHERE stop_id = $1 AND NOT deleted)",
+        [stop_id],
+    );
+    let select = select_allocations(write.company_id).filter(is_copy).order_by_asc(Column::LotId);
+    for copy in select.all(&write.transaction).await? {
+        let target = AllocationTarget::lock_records(write, copy.lot_id, copy.stop_id).await?;
+        let old = lock_record::<Entity>(write, copy.id).await?;
+        target
+            .update_allocation(write, &old, LotAllocation { deleted: true, ..old.clone() })
+            .await?;
     }
     Ok(())
 }

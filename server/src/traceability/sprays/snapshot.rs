@@ -63,7 +63,7 @@ pub async fn copy_plots(
         .filter(plot::Column::Id.eq_any(ids.clone()))
         .all(&write.transaction)
         .await?;
-    let stages = load_current_stages(&write.transaction, &plots, date).await?;
+    let stages = load_current_stages(&write.transaction, &plots, date, date).await?;
     let mut parcel_references = load_parcel_references(write, ids.clone()).await?;
 
     let mut copies = Vec::new();

@@ -64,7 +64,11 @@ impl VehicleSeries {
 const VEHICLE_SERIES_SQL: &str = "
     SELECT series.id, device_id, devices.name AS device_name, metric, unit
     FROM devices JOIN series ON series.device_id = devices.id
-    WHERE devices.company_id = $1 AND to_jsonb($2::uuid) = coalesce(
+    WHERE devices.company_id = $1 AND devices.id = ANY(ARRAY(
+        SELECT id FROM devices WHERE link_id = $2
+        UNION ALL
+        SELECT entity_id FROM audit_entries WHERE company_id = $1 AND entity = 'device' AND at > $3
+    )) AND to_jsonb($2::uuid) = coalesce(
         (SELECT diff -> 'linkId' -> 'old' FROM audit_entries
          WHERE company_id = $1 AND entity_id = devices.id AND at > $3 AND action <> 'create'
            AND diff -> 'linkId' IS NOT NULL

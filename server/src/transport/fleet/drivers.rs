@@ -1,9 +1,12 @@
 use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
-use sea_orm::{ConnectionTrait, Order};
-use serde::Serialize;
-use utoipa::ToSchema;
+use sea_orm::sea_query::LockType;
+use sea_orm::{
+    ColumnTrait, ConnectionTrait, Order, QueryFilter, QueryOrder, QuerySelect, QueryTrait,
+};
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
@@ -12,12 +15,12 @@ use super::{FleetFilter, find_current_trip_id, load_current_trip_ids};
 use crate::access::{Access, Permission, can};
 use crate::companies::require_assignable_member;
 use crate::entities::transport::driver::{self, Entity as Drivers};
-use crate::entities::transport::trip::Column::DriverId;
+use crate::entities::transport::trip::{self, Column::DriverId};
 use crate::http::{
     ApiError, ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery,
     SortKey,
 };
-use crate::records::{find_record, lock_record};
+use crate::records::{find_record, lock_record, select_in_company};
 use crate::state::AppState;
 use crate::transport::events::publish_resync;
 use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
@@ -57,7 +60,24 @@ async fn find_driver(
     })
 }
 
+/// A change of `membership_id` cascades to the driver's trips, which precede it in the lock order.
+async fn lock_driver_trips(write: &Write, driver_id: Uuid) -> ApiResult<()> {
+    select_in_company::<trip::Entity>(write.company_id)
+        .filter(DriverId.eq(driver_id))
+        .select_only()
+        .column(trip::Column::Id)
+        .order_by_asc(trip::Column::Id)
+        .lock(LockType::NoKeyUpdate)
+        .into_tuple::<Uuid>()
+        .all(&write.transaction)
+        .await?;
+    Ok(())
+}
+
 async fn change_driver(write: &mut Write, id: Uuid, changes: DriverChanges) -> ApiResult<Driver> {
+    if changes.membership_id.is_some() {
+        lock_driver_trips(write, id).await?;
+    }
     let old = lock_record::<Drivers>(write, id).await?;
     let driver = changes.apply_to(old.clone());
     let current_trip_id =
@@ -81,16 +101,34 @@ async fn change_driver(write: &mut Write, id: Uuid, changes: DriverChanges) -> A
     Ok(Driver { fields: write.update(&old, driver).await?, current_trip_id })
 }
 
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+struct DriverFilter {
+    membership_id: Option<Uuid>,
+    name: Option<String>,
+    licence_no: Option<String>,
+}
+
 /// Lists drivers by name. `search` covers name and licence number.
-#[utoipa::path(get, path = "/drivers", tag = "drivers", params(ListQuery, SearchQuery, FleetFilter), responses((status = 200, body = Paginated<Driver>)))]
+#[utoipa::path(get, path = "/drivers", tag = "drivers", params(ListQuery, DriverFilter, SearchQuery, FleetFilter), responses((status = 200, body = Paginated<Driver>)))]
 async fn list_drivers(
     State(state): State<AppState>,
     access: Access<can::ManageTransport>,
     Query(list): Query<ListQuery>,
+    Query(fields): Query<DriverFilter>,
     Query(search): Query<SearchQuery>,
     Query(filter): Query<FleetFilter>,
 ) -> ApiResult<Json<Paginated<Driver>>> {
-    let select = filter.build_select(access.company_id, DriverId);
+    let select = filter
+        .build_select::<Drivers>(access.company_id, DriverId)
+        .apply_if(fields.membership_id, |select, value| {
+            select.filter(driver::Column::MembershipId.eq(value))
+        })
+        .apply_if(fields.name, |select, value| select.filter(driver::Column::Name.eq(value)))
+        .apply_if(fields.licence_no, |select, value| {
+            select.filter(driver::Column::LicenceNo.eq(value))
+        });
     let page = search.paginate(&state.database, select, BY_NAME, &list).await?;
     let ids = page.items.iter().map(|driver| driver.id).collect();
     let mut trip_ids =

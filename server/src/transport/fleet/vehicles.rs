@@ -1,9 +1,10 @@
 use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
-use sea_orm::{ColumnTrait, ConnectionTrait, Order, QueryFilter};
-use serde::Serialize;
-use utoipa::ToSchema;
+use sea_orm::sea_query::Expr;
+use sea_orm::{ColumnTrait, ConnectionTrait, Order, QueryFilter, QueryTrait};
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
@@ -89,16 +90,32 @@ async fn announce_plate_change(write: &mut Write, vehicle_id: Uuid) -> ApiResult
     Ok(())
 }
 
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+struct VehicleFilter {
+    /// Compared without case, spaces or hyphens.
+    plate: Option<String>,
+    kind: Option<String>,
+}
+
 /// Lists vehicles by plate. `search` covers plate and kind.
-#[utoipa::path(get, path = "/vehicles", tag = "vehicles", params(ListQuery, SearchQuery, FleetFilter), responses((status = 200, body = Paginated<Vehicle>)))]
+#[utoipa::path(get, path = "/vehicles", tag = "vehicles", params(ListQuery, VehicleFilter, SearchQuery, FleetFilter), responses((status = 200, body = Paginated<Vehicle>)))]
 async fn list_vehicles(
     State(state): State<AppState>,
     access: Access<can::ManageTransport>,
     Query(list): Query<ListQuery>,
+    Query(fields): Query<VehicleFilter>,
     Query(search): Query<SearchQuery>,
     Query(filter): Query<FleetFilter>,
 ) -> ApiResult<Json<Paginated<Vehicle>>> {
-    let select = filter.build_select(access.company_id, VehicleId);
+    let select = filter
+        .build_select::<Vehicles>(access.company_id, VehicleId)
+        .apply_if(fields.kind, |select, value| select.filter(vehicle::Column::Kind.eq(value)))
+        .apply_if(fields.plate, |select, plate| {
+            let sql = "normalize_plate(plate) = normalize_plate($1)";
+            select.filter(Expr::cust_with_values(sql, [plate]))
+        });
     let page = search.paginate(&state.database, select, BY_PLATE, &list).await?;
     let ids = page.items.iter().map(|vehicle| vehicle.id).collect();
     let mut trip_ids =

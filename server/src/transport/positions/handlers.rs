@@ -7,9 +7,9 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 use validator::Validate;
 
-use super::screening::NewPosition;
 use super::storage::{PositionReceipt, load_points, record_positions, select_positions};
 use super::track::simplify_track;
+use super::validation::NewPosition;
 use crate::access::{Access, can};
 use crate::entities::transport::position::{Column, Entity as Positions, TrackPoint};
 use crate::entities::transport::trip;
@@ -37,7 +37,7 @@ pub fn select_track(trip_id: Uuid) -> Select<Positions> {
 struct PositionBatch {
     trip_id: Uuid,
     /// 1 to 1,000 positions, in any order.
-    #[validate(length(min = 1, max = 1000), nested)]
+    #[validate(length(min = 1, max = 1000))]
     positions: Vec<NewPosition>,
 }
 

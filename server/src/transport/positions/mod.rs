@@ -1,10 +1,10 @@
 //! Positions from drivers' phones and vehicle trackers. They are measurements and are not audited.
 
 pub mod handlers;
-mod screening;
 mod storage;
 mod track;
+mod validation;
 
 pub use handlers::{TripTrack, build_routes, load_track};
-pub use screening::NewPosition;
 pub use storage::{PositionEvent, record_vehicle_positions, trim_track};
+pub use validation::NewPosition;

@@ -10,8 +10,8 @@ use serde_json::json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::screening::{NewPosition, RejectedPosition, screen_positions};
 use super::track::{is_continuous, measure_distance, remove_outliers};
+use super::validation::{NewPosition, RejectedPosition, validate_positions};
 use crate::database::build_statement;
 use crate::entities::transport::position::{Column, Entity as Positions, TrackPoint};
 use crate::entities::transport::trip::{self, Model as Trip};
@@ -98,7 +98,7 @@ pub async fn record_positions(
     positions: &[NewPosition],
 ) -> ApiResult<PositionReceipt> {
     let now = write.state.now();
-    let (points, rejected) = screen_positions(old, positions, now);
+    let (points, rejected) = validate_positions(old, positions, now);
     let statement = build_statement(INSERT_SQL, [old.id.into(), now.into(), json!(points).into()]);
     let inserted = Positions::find().from_raw_sql(statement).all(&write.transaction).await?;
 

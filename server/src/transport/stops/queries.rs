@@ -21,6 +21,7 @@ use crate::http::{
 use crate::records::select_in_company;
 use crate::state::AppState;
 use crate::time::Timestamp;
+use crate::transport::trips::has_customer;
 use crate::transport::visibility::select_visible_trips;
 use crate::write::Write;
 
@@ -64,6 +65,8 @@ const BY_CREATION: SortKey<Stops, Timestamp> = SortKey {
 #[into_params(parameter_in = Query)]
 pub struct StopFilter {
     trip_id: Option<Uuid>,
+    /// The stop's own customer.
+    customer_id: Option<Uuid>,
     plot_id: Option<Uuid>,
     status: Option<StopStatus>,
 }
@@ -73,6 +76,7 @@ impl StopFilter {
         select_stops(member.company_id)
             .filter(is_in_trips(select_visible_trips(member)))
             .apply_if(self.trip_id, |select, id| select.filter(Column::TripId.eq(id)))
+            .apply_if(self.customer_id, |select, id| select.filter(Column::CustomerId.eq(id)))
             .apply_if(self.plot_id, |select, id| select.filter(Column::PlotId.eq(id)))
             .apply_if(self.status, |select, status| select.filter(Column::Status.eq(status)))
     }
@@ -131,7 +135,12 @@ async fn list_stop_suggestions(
         let trips = select_visible_trips(&access).filter(trip::Column::CustomerId.eq(id));
         let inherits_customer =
             Condition::all().add(Column::CustomerId.is_null()).add(is_in_trips(trips));
-        select.filter(Condition::any().add(Column::CustomerId.eq(id)).add(inherits_customer))
+        // The first filter is redundant; unlike the second, it can use an index.
+        let related_trips =
+            select_visible_trips(&access).filter(has_customer(access.company_id, id));
+        select
+            .filter(is_in_trips(related_trips))
+            .filter(Condition::any().add(Column::CustomerId.eq(id)).add(inherits_customer))
     });
     // Pins that agree to three decimals, about 100 m, count as one location.
     let location_key =

@@ -16,6 +16,8 @@ use crate::transport::time_of_day::{TimeOfDay, apply_time_change};
 #[serde(rename_all = "camelCase")]
 pub struct NewTripStop {
     pub id: Option<Uuid>,
+    /// The stop's number, from 1. By default it follows the other stops.
+    seq: Option<i32>,
     /// Defaults to `delivery`.
     kind: Option<StopKind>,
     #[validate(length(min = 1, max = 500))]
@@ -37,12 +39,12 @@ pub struct NewTripStop {
 }
 
 impl NewTripStop {
-    pub fn into_stop(self, trip: &trip::Model, seq: i32, now: Timestamp) -> stop::Model {
+    pub fn into_stop(self, trip: &trip::Model, now: Timestamp) -> stop::Model {
         stop::Model {
             id: self.id.unwrap_or_else(Uuid::now_v7),
             company_id: trip.company_id,
             trip_id: trip.id,
-            seq,
+            seq: self.seq.unwrap_or(i32::MAX),
             kind: self.kind.unwrap_or(StopKind::Delivery),
             address: self.address.into(),
             lat: self.lat,
@@ -70,8 +72,6 @@ impl NewTripStop {
 #[serde(rename_all = "camelCase")]
 pub struct NewStop {
     pub trip_id: Uuid,
-    /// The new stop's number, from 1. By default it becomes the last stop.
-    pub seq: Option<i32>,
     #[serde(flatten)]
     pub fields: NewTripStop,
 }

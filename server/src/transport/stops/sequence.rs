@@ -5,8 +5,9 @@ use uuid::Uuid;
 
 use super::MAX_STOP_COUNT;
 use super::queries::load_trip_stops;
-use crate::entities::transport::stop::Model as Stop;
+use crate::entities::transport::stop::{Model as Stop, StopStatus};
 use crate::http::{ApiError, ApiResult};
+use crate::traceability::release_retry_allocations;
 use crate::transport::state_machine::require_pending_stop;
 use crate::write::Write;
 
@@ -31,6 +32,9 @@ pub async fn store_stop(write: &mut Write, old: &Stop, mut stop: Stop) -> ApiRes
             return Err(ApiError::conflict("last_stop", detail));
         }
         renumber_stops(write, &others, &mut stop).await?;
+    }
+    if old.status != stop.status && stop.status == StopStatus::Delivered {
+        release_retry_allocations(write, stop.id).await?;
     }
     write.update(old, stop).await
 }

@@ -33,10 +33,9 @@ pub struct Stop {
 
 const STOPS_SQL: &str = "
     SELECT stops.*, customers.name AS customer_name, customers.phone AS customer_phone,
-           plots.name AS plot_name
+           (SELECT name FROM plots WHERE plots.id = stops.plot_id) AS plot_name
     FROM stops
-    LEFT JOIN customers ON customers.id = stops.customer_id
-    LEFT JOIN plots ON plots.id = stops.plot_id";
+    LEFT JOIN customers ON customers.id = stops.customer_id";
 
 async fn fetch_stops(
     database: &impl ConnectionTrait,

@@ -47,7 +47,7 @@ async fn create_stop(
     find_reference::<trip::Entity>(&write, "tripId", body.trip_id).await?;
     let trip = lock_visible_trip(&write, &access, body.trip_id).await?;
     require_trip_status(&trip, OPEN_STATUSES)?;
-    let stop = body.fields.into_stop(&trip, body.seq.unwrap_or(i32::MAX), state.now());
+    let stop = body.fields.into_stop(&trip, state.now());
     check_stop_references(&write, "", &stop).await?;
     let stop = insert_stop(&mut write, stop).await?;
     copy_allocations_to_retry(&mut write, &stop).await?;

@@ -1,7 +1,7 @@
 //! One route for each change of a trip's status.
 
 use axum::Json;
-use axum::extract::State;
+use axum::extract::{Request, State};
 use sea_orm::{EntityTrait, QuerySelect};
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -13,7 +13,7 @@ use super::assignment::{require_active_driver, require_active_vehicle};
 use super::view::{Trip, commit_trip, find_trip};
 use crate::access::{Access, Member, Permission, can};
 use crate::entities::company;
-use crate::http::{ApiError, ApiResult, ApiRouter, Path, Text};
+use crate::http::{ApiError, ApiResult, ApiRouter, Path, Text, parse_valid_json, read_body};
 use crate::state::AppState;
 use crate::transport::events::{TripEvent, emit_trip_event};
 use crate::transport::positions::trim_track;
@@ -41,7 +41,7 @@ async fn lock_transport_module(write: &Write, member: &Member) -> ApiResult<()> 
     Member { modules: company.modules, ..member.clone() }.require_permission(Permission::UseTrips)
 }
 
-#[derive(Deserialize, Validate, ToSchema)]
+#[derive(Default, Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct TripStart {
     /// `false` when the phone may not read its location. Defaults to `true`.
@@ -49,14 +49,18 @@ struct TripStart {
 }
 
 /// Starts a planned trip. Only its driver can, and only while neither they nor the vehicle have
-/// another trip in progress.
+/// another trip in progress. The body may be omitted.
 #[utoipa::path(post, path = "/trips/{id}/start", tag = "trips", request_body = TripStart, responses((status = 200, body = Trip)))]
 async fn start_trip(
     State(state): State<AppState>,
     access: Access<can::UseTrips>,
     Path(id): Path<Uuid>,
-    WriteRequest(metadata, body): WriteRequest<TripStart>,
+    mut metadata: WriteMetadata,
+    request: Request,
 ) -> ApiResult<Json<Trip>> {
+    let bytes = read_body(request).await?;
+    metadata.hash_content(&bytes);
+    let body = if bytes.is_empty() { TripStart::default() } else { parse_valid_json(&bytes)? };
     let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_trip(&state, &access, id).await.map(Json);
     };

@@ -1,7 +1,7 @@
 use chrono::{NaiveDate, NaiveDateTime};
 use sea_orm::sea_query::{Expr, SelectStatement, UnionType};
 use sea_orm::{
-    ColumnTrait, Condition, EntityTrait, Order, QueryFilter, QuerySelect, QueryTrait, Select,
+    ColumnTrait, Condition, EntityTrait, Order, QueryFilter, QuerySelect, QueryTrait, Select, Value,
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
@@ -13,9 +13,11 @@ use crate::entities::transport::trip::{Column, Entity as Trips, TripStatus};
 use crate::entities::transport::{driver, stop, vehicle};
 use crate::http::{ApiResult, SearchQuery, SortKey};
 use crate::records::select_in_company;
-use crate::transport::state_machine::OPEN_STATUSES;
 use crate::transport::stops::select_stops;
 use crate::transport::visibility::select_visible_trips;
+
+/// A literal, so that the planner matches it to the partial index of open trips.
+pub const IS_OPEN_SQL: &str = "trips.status IN ('planned', 'in_progress')";
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -54,6 +56,15 @@ fn is_planned_until(date: NaiveDate) -> Expr {
     Expr::cust_with_values("sort_time < $1 + 1", [date])
 }
 
+/// The second condition is redundant; it lets the index scan skip the company's history.
+fn is_open_or_planned_since(company_id: Uuid, date: NaiveDate) -> Expr {
+    let sql = format!(
+        "({IS_OPEN_SQL} OR sort_time >= $2) AND sort_time >= least($2, (
+             SELECT min(sort_time) FROM trips WHERE company_id = $1 AND {IS_OPEN_SQL}))"
+    );
+    Expr::cust_with_values(sql, [Value::from(company_id), Value::from(date)])
+}
+
 impl TripFilter {
     pub fn get_sort_key(&self) -> SortKey<Trips, NaiveDateTime> {
         SortKey {
@@ -64,7 +75,7 @@ impl TripFilter {
     }
 
     pub fn build_select(&self, member: &Member) -> Select<Trips> {
-        let is_open = || Condition::any().add(Column::Status.is_in(OPEN_STATUSES.iter().copied()));
+        let is_open = || Condition::any().add(Expr::cust(IS_OPEN_SQL));
         let condition = Condition::all()
             .add_option(self.status.map(|status| Column::Status.eq(status)))
             .add_option(self.open.map(|open| if open { is_open() } else { is_open().not() }))
@@ -77,14 +88,15 @@ impl TripFilter {
             .add_option(self.from.map(is_planned_since))
             .add_option(self.to.map(is_planned_until))
             .add_option(
-                self.open_or_planned_since.map(|date| is_open().add(is_planned_since(date))),
+                self.open_or_planned_since
+                    .map(|date| is_open_or_planned_since(member.company_id, date)),
             );
         select_visible_trips(member).filter(condition)
     }
 }
 
 /// A union lets each side use its index, which an `OR` with a subquery does not.
-fn has_customer(company_id: Uuid, customer_id: Uuid) -> Expr {
+pub fn has_customer(company_id: Uuid, customer_id: Uuid) -> Expr {
     let stops = select_stops(company_id).filter(stop::Column::CustomerId.eq(customer_id));
     let mut trip_ids =
         select_column(Trips::find().filter(Column::CustomerId.eq(customer_id)), Column::Id);
@@ -98,12 +110,26 @@ pub fn apply_search(
     company_id: Uuid,
     search: &SearchQuery,
 ) -> ApiResult<Select<Trips>> {
+    apply_restricted_search(select, company_id, search, true)
+}
+
+/// Without `can_read_customers`, a customer matches by name only.
+pub fn apply_restricted_search(
+    select: Select<Trips>,
+    company_id: Uuid,
+    search: &SearchQuery,
+    can_read_customers: bool,
+) -> ApiResult<Select<Trips>> {
     if search.search.as_deref().is_none_or(|text| text.trim().is_empty()) {
         return Ok(select);
     }
     let vehicles = search.apply(select_in_company::<vehicle::Entity>(company_id))?;
     let drivers = search.apply(select_in_company::<driver::Entity>(company_id))?;
-    let customers = search.apply(select_in_company::<customer::Entity>(company_id))?;
+    let customers = select_in_company::<customer::Entity>(company_id);
+    let mut customers = search.apply(customers)?;
+    if !can_read_customers {
+        customers = search.apply_to_text(customers, r#"normalize_text(name COLLATE "default")"#)?;
+    }
     let customer_ids =
         select_column(customers.filter(Expr::cust("NOT deleted")), customer::Column::Id);
     let stops = search.apply(select_stops(company_id))?;

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::assignment::{
     assign_driver, build_label, require_active_driver, require_active_vehicle,
 };
-use super::filter::{TripFilter, apply_search};
+use super::filter::{TripFilter, apply_restricted_search};
 use super::requests::{NewTrip, TripChanges};
 use super::view::{Trip, build_trips, commit_trip, find_trip};
 use crate::access::{Access, Permission, can};
@@ -14,6 +14,7 @@ use crate::entities::transport::trip::{self, TripStatus};
 use crate::entities::transport::vehicle;
 use crate::http::{
     ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, paginate,
+    require_unchanged_status,
 };
 use crate::records::find_reference;
 use crate::state::AppState;
@@ -38,7 +39,13 @@ async fn list_trips(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<TripFilter>,
 ) -> ApiResult<Json<Paginated<Trip>>> {
-    let select = apply_search(filter.build_select(&access), access.company_id, &search)?;
+    let can_read_customers = access.has_permission(Permission::ManageCustomers);
+    let select = apply_restricted_search(
+        filter.build_select(&access),
+        access.company_id,
+        &search,
+        can_read_customers,
+    )?;
     let page = paginate(&state.database, select, filter.get_sort_key(), &list).await?;
     let items = build_trips(&state.database, page.items).await?;
     Ok(Json(Paginated { items, next_cursor: page.next_cursor }))
@@ -90,6 +97,7 @@ async fn update_trip(
         return find_trip(&state, &access, id).await.map(Json);
     };
     let mut trip = lock_visible_trip(&write, &access, id).await?;
+    require_unchanged_status(changes.status, trip.status, "/start, /finish, /cancel or /abort")?;
     let location_available = changes.location_available;
     let replanned = changes.apply_plan_to(trip.clone());
     if replanned != trip {

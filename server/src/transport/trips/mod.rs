@@ -10,6 +10,7 @@ mod view;
 
 pub use active::{require_no_trip_in_progress, select_trips_in_progress};
 pub use assignment::assign_driver;
+pub use filter::{IS_OPEN_SQL, has_customer};
 pub use view::{Trip, commit_trip, find_trip};
 
 use crate::http::ApiRouter;

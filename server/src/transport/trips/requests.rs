@@ -26,7 +26,7 @@ pub struct NewTrip {
     planned_end_time: Option<TimeOfDay>,
     #[validate(length(max = 2000))]
     note: Option<Text>,
-    /// 1 to 200 stops, in driving order.
+    /// 1 to 200 stops, in driving order unless they have a `seq`.
     #[validate(length(min = 1, max = MAX_STOP_COUNT), nested)]
     stops: Vec<NewTripStop>,
 }
@@ -64,12 +64,14 @@ impl NewTrip {
             position_count: 0,
             created_at: now,
         };
-        let stops = self
-            .stops
-            .into_iter()
-            .zip(1..)
-            .map(|(stop, seq)| stop.into_stop(&trip, seq, now))
-            .collect();
+        let mut stops: Vec<_> =
+            self.stops.into_iter().map(|stop| stop.into_stop(&trip, now)).collect();
+        // `stops` keeps the request's order, to which the indexes in field errors refer.
+        let mut driving_order: Vec<_> = stops.iter_mut().collect();
+        driving_order.sort_by_key(|stop| stop.seq);
+        for (stop, seq) in driving_order.into_iter().zip(1..) {
+            stop.seq = seq;
+        }
         (trip, stops)
     }
 }
@@ -78,6 +80,8 @@ impl NewTrip {
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct TripChanges {
+    /// Anything but the current status gives 409 `status_not_editable`.
+    pub status: Option<TripStatus>,
     #[serde(default, with = "double_option")]
     customer_id: Option<Option<Uuid>>,
     /// Only while the trip is planned.

@@ -41,6 +41,8 @@ const BY_DATE: SortKey<PhenologyRecords, NaiveDate> = SortKey {
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct PhenologyFilter {
+    user_id: Option<Uuid>,
+    date: Option<NaiveDate>,
     plot_id: Option<Uuid>,
     bbch: Option<i16>,
     /// Inclusive lower bound of `date`.
@@ -53,6 +55,8 @@ impl PhenologyFilter {
     pub fn build_select(self, company_id: Uuid) -> Select<PhenologyRecords> {
         select_in_company(company_id)
             .filter(Expr::cust("NOT deleted"))
+            .apply_if(self.user_id, |select, value| select.filter(Column::UserId.eq(value)))
+            .apply_if(self.date, |select, value| select.filter(Column::Date.eq(value)))
             .apply_if(self.plot_id, |select, id| select.filter(Column::PlotId.eq(id)))
             .apply_if(self.bbch, |select, bbch| select.filter(Column::Bbch.eq(bbch)))
             .apply_if(self.from, |select, date| select.filter(Column::Date.gte(date)))

@@ -37,6 +37,7 @@ const BY_NAME: SortKey<Plots, String> = SortKey {
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct PlotFilter {
+    name: Option<String>,
     variety: Option<String>,
     /// `true` lists the archived plots instead of the current ones.
     #[serde(default)]
@@ -47,6 +48,7 @@ impl PlotFilter {
     pub fn build_select(self, company_id: Uuid) -> Select<Plots> {
         select_in_company(company_id)
             .filter(Column::Archived.eq(self.archived))
+            .apply_if(self.name, |select, value| select.filter(Column::Name.eq(value)))
             .apply_if(self.variety, |select, variety| select.filter(Column::Variety.eq(variety)))
     }
 }

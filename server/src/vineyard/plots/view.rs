@@ -18,6 +18,7 @@ use crate::records::find_record;
 use crate::state::AppState;
 use crate::vineyard::phenology::load_current_stages;
 use crate::vineyard::risks::{Risk, load_risks};
+use crate::vineyard::season::add_days;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -77,9 +78,11 @@ pub async fn load_views(
     plots: Vec<PlotFields>,
 ) -> ApiResult<Vec<PlotView>> {
     let today = state.now().to_date(member.time_zone);
+    // A phone's time zone can be ahead of the company's.
+    let tomorrow = add_days(today, 1);
     let plot_ids: Vec<Uuid> = plots.iter().map(|plot| plot.id).collect();
     let (mut stages, mut seasons, mut risks) = tokio::try_join!(
-        load_current_stages(&state.database, &plots, today),
+        load_current_stages(&state.database, &plots, today, tomorrow),
         load_seasons(state, &plot_ids, today),
         load_risks(&state.database, &plot_ids),
     )?;

@@ -13,6 +13,7 @@ use crate::entities::vineyard::plot::Model as Plot;
 use crate::entities::vineyard::weather_day::{Model as WeatherDay, WeatherSource};
 use crate::http::ApiResult;
 use crate::iot::convert_value;
+use crate::iot::metrics::is_same_metric;
 use crate::time::{Timestamp, get_day_start};
 use crate::vineyard::numbers::{compute_mean, round_to_hundredths};
 use crate::vineyard::risks::powdery_mildew::count_favourable_hours;
@@ -120,9 +121,11 @@ impl LinkedDevices {
     ) -> ApiResult<BTreeMap<NaiveDate, MeasuredDay>> {
         let mut days = BTreeMap::new();
         for metric in quantity.metrics {
-            for series in self.series.iter().filter(|series| series.metric == *metric) {
+            for series in self.series.iter().filter(|series| is_same_metric(&series.metric, metric))
+            {
+                let unit = if series.unit.is_empty() { quantity.unit } else { &series.unit };
                 let covered_days = self.load_covered_days(database, series).await?.into_iter();
-                for day in covered_days.filter_map(|day| day.convert_to(quantity, &series.unit)) {
+                for day in covered_days.filter_map(|day| day.convert_to(quantity, unit)) {
                     days.entry(day.date).or_insert(day);
                 }
             }

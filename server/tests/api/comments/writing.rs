@@ -85,3 +85,15 @@ async fn field_worker_may_not_delete_another_members_comment() {
 
     app.add_member(&company, "field").await.delete(&path).await.expect_problem(403, "not_author");
 }
+
+#[tokio::test]
+async fn author_cannot_restore_a_comment_that_a_manager_deleted() {
+    let (app, company, task) = TestTarget::set_up().await;
+    let author = app.add_member(&company, "field").await;
+    let path = get_comment_path(&task.add_comment(&author, "Done").await);
+
+    for (deleter, expected_status) in [(&author, 200), (&company.admin, 403)] {
+        deleter.delete(&path).await.expect_status(204);
+        author.patch(&path, json!({"deleted": false})).await.expect_status(expected_status);
+    }
+}

@@ -121,6 +121,18 @@ impl Client {
         self.get(path).await.expect_status(200)["items"].as_array().unwrap().clone()
     }
 
+    /// Follows `nextCursor` to the last page. `path` must have a query string.
+    pub async fn list_all_pages(&self, path: &str) -> Vec<Value> {
+        let mut items = Vec::new();
+        let mut next_path = Some(path.to_owned());
+        while let Some(page_path) = next_path {
+            let page = self.get(&page_path).await.expect_status(200);
+            items.extend_from_slice(page["items"].as_array().unwrap());
+            next_path = page["nextCursor"].as_str().map(|cursor| format!("{path}&cursor={cursor}"));
+        }
+        items
+    }
+
     /// Returns `field` of each item on the first page.
     pub async fn list_field(&self, path: &str, field: &str) -> Vec<Value> {
         self.list_items(path).await.iter().map(|item| item[field].clone()).collect()

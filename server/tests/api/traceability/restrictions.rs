@@ -2,6 +2,7 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 
 use super::fixture::{HOUR, SPRAYED_AT, TestVineyard};
+use crate::support::get_id;
 
 #[tokio::test]
 async fn spray_restricts_entry_and_harvest() {
@@ -106,4 +107,36 @@ async fn recorded_task_that_is_repeated_days_later_restricts_again() {
     vineyard.update_record("tasks", &task, json!({"status": "done"})).await;
 
     assert_eq!(vineyard.fetch_restriction().await["harvestFrom"], "2026-09-02");
+}
+
+#[tokio::test]
+async fn deleted_task_that_is_completed_offline_restricts() {
+    let vineyard = TestVineyard::set_up().await;
+    let task = vineyard.create_spraying_task(json!({})).await;
+    vineyard.delete_record("tasks", &task).await;
+
+    let path = format!("/tasks/{}", get_id(&task));
+    vineyard.get_offline_client().patch(&path, json!({"status": "done"})).await.expect_status(200);
+
+    assert_eq!(vineyard.fetch_restriction().await["harvestFrom"], "2026-08-31");
+}
+
+#[tokio::test]
+async fn task_cancelled_after_completion_still_restricts() {
+    let vineyard = TestVineyard::set_up().await;
+    let task = vineyard.create_spraying_task(json!({"status": "done"})).await;
+
+    vineyard.update_record("tasks", &task, json!({"status": "cancelled"})).await;
+
+    assert_eq!(vineyard.fetch_restriction().await["harvestFrom"], "2026-08-31");
+}
+
+#[tokio::test]
+async fn queued_deletion_of_a_sprayed_task_is_refused() {
+    let vineyard = TestVineyard::set_up().await;
+    let task = vineyard.create_spraying_task(json!({"status": "done"})).await;
+
+    let response = vineyard.get_offline_client().delete(&format!("/tasks/{}", get_id(&task))).await;
+
+    response.expect_problem(409, "task_sprayed");
 }

@@ -189,3 +189,14 @@ async fn copper_on_half_of_a_plot_counts_half() {
 
     assert_eq!(fetch_copper_total(&vineyard).await, 0.3);
 }
+
+#[tokio::test]
+async fn stage_observed_after_the_spray_is_not_recorded() {
+    let vineyard = TestVineyard::set_up().await;
+    record_stage(&vineyard.admin, &vineyard.plot, 79, "2026-08-05").await;
+    record_stage(&vineyard.admin, &vineyard.plot, 81, "2026-08-10").await;
+
+    let spray = vineyard.record_spray(json!({"sprayedAt": SPRAYED_AT - 24 * HOUR})).await;
+
+    assert_eq!(spray["plots"][0]["bbch"], 79);
+}

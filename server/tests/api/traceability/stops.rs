@@ -57,3 +57,17 @@ async fn retry_of_a_failed_stop_carries_its_lots() {
 
     assert_eq!(retry.record["stops"][0]["lots"][0]["code"], lot["code"]);
 }
+
+#[tokio::test]
+async fn delivery_of_a_failed_stop_takes_its_lots_off_the_retry() {
+    let vineyard = TestVineyard::set_up().await;
+    let lot = vineyard.record_lot(json!({})).await;
+    let trip = vineyard.start_delivery(&lot).await;
+    trip.set_stop_status(0, "failed").await;
+    let stop = build_stop("Régua", json!({"retryOfStopId": trip.get_stop_id(0)}));
+    vineyard.plan_trip(json!({"stops": [stop]})).await;
+
+    trip.set_stop_status(0, "delivered").await;
+
+    assert_eq!(vineyard.fetch_record("lots", &lot).await["allocated"]["deliveryKg"], 1000.0);
+}

@@ -107,3 +107,20 @@ async fn uncommitted_undo_prevents_a_finish() {
     undo.expect_status(200);
     finish.expect_problem(409, "stops_incomplete");
 }
+
+#[tokio::test]
+async fn start_and_relinking_of_its_driver_do_not_deadlock() {
+    let (app, company) = TestApp::start_with_company().await;
+    for _ in 0..8 {
+        let driver = TestDriver::add(&app, &company).await;
+        let trip = driver.plan_trip(json!({})).await;
+        let changes =
+            json!({"membershipId": app.add_member(&company, "driver").await.membership_id});
+        let path = format!("/drivers/{}", driver.id);
+
+        let (start, relink) = tokio::join!(trip.send_start(), company.admin.patch(&path, changes));
+
+        let statuses = (start.status, relink.status);
+        assert!(matches!(statuses, (200, 409) | (404, 200)), "statuses: {statuses:?}");
+    }
+}

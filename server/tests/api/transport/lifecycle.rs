@@ -168,3 +168,23 @@ async fn module_cannot_be_disabled_during_a_trip() {
         .await
         .expect_problem(409, "trip_in_progress");
 }
+
+#[tokio::test]
+async fn start_needs_no_body() {
+    let (_app, _, driver) = TestDriver::set_up().await;
+    let trip = driver.plan_trip(json!({})).await;
+
+    let started = trip.send_action(&trip.driver, "start", Value::Null).await.expect_status(200);
+
+    assert_eq!(started["locationAvailable"], true);
+}
+
+#[tokio::test]
+async fn patch_of_the_status_is_refused() {
+    let (_app, _, driver) = TestDriver::set_up().await;
+    let trip = driver.plan_trip(json!({})).await;
+
+    let response = trip.admin.patch(&trip.path, json!({"status": "cancelled"})).await;
+
+    response.expect_problem(409, "status_not_editable");
+}

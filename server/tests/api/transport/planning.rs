@@ -125,3 +125,14 @@ async fn reassignment_is_audited_without_derived_columns() {
     let diffs = company.admin.list_field("/audit?entity=trip", "diff").await;
     assert_eq!(diffs[0], json!({"driverId": {"old": driver.id, "new": new_driver.id}}));
 }
+
+#[tokio::test]
+async fn stops_of_a_new_trip_are_ordered_by_their_seq() {
+    let (_app, _, driver) = TestDriver::set_up().await;
+    let stops = [build_stop("Régua", json!({"seq": 5})), build_stop("Alijó", json!({"seq": 0}))];
+
+    let trip = driver.plan_trip(json!({"stops": stops})).await;
+
+    assert_eq!(trip.list_stop_field("address").await, ["Alijó", "Régua"]);
+    assert_eq!(trip.list_stop_field("seq").await, [1, 2]);
+}

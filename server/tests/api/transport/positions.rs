@@ -202,3 +202,14 @@ async fn track_route_returns_points_and_distance_without_jumps() {
     let points = [build_position(&trip, 1, 0), build_position(&trip, 3, 1000)];
     assert_eq!(track, json!({"points": points, "distanceM": 1000.0}));
 }
+
+#[tokio::test]
+async fn position_out_of_range_does_not_refuse_its_batch() {
+    let (_app, trip) = set_up_trip().await;
+    let invalid = merge_fields(build_position(&trip, 1, 0), json!({"lat": 91}));
+
+    let response = trip.send_positions(&[invalid, build_position(&trip, 2, 0)]).await;
+
+    assert_eq!(response.expect_status(200)["rejected"][0]["code"], "invalid_coordinates");
+    expect_track(&trip, &[2], 0.0).await;
+}

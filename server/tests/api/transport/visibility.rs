@@ -1,6 +1,8 @@
 use serde_json::{Value, json};
 
 use super::{TestDriver, TestTrip};
+use crate::customers::create_customer;
+use crate::support::get_id;
 
 fn build_trip_event(trip: &TestTrip, action: &str) -> Value {
     json!({"type": "change", "entity": "trip", "entityId": trip.id, "action": action})
@@ -104,4 +106,28 @@ async fn trips_follow_a_driver_record_to_its_new_membership() {
 
     member.get(&trip.path).await.expect_status(200);
     driver.client.get(&trip.path).await.expect_status(404);
+}
+
+#[tokio::test]
+async fn new_phone_of_a_customer_sends_the_driver_a_trip_event() {
+    let (_app, company, driver) = TestDriver::set_up().await;
+    let customer_id = get_id(&create_customer(&company.admin, "Adega").await);
+    let trip = driver.plan_trip(json!({"customerId": customer_id})).await;
+    let mut socket = trip.driver.open_socket().await;
+
+    let path = format!("/customers/{customer_id}");
+    company.admin.patch(&path, json!({"phone": "254"})).await.expect_status(200);
+
+    assert_eq!(socket.receive_event().await, build_trip_event(&trip, "update"));
+}
+
+#[tokio::test]
+async fn driver_searches_customers_by_name_only() {
+    let (_app, company, driver) = TestDriver::set_up().await;
+    let body = json!({"name": "Adega", "taxId": "PT-XYZ"});
+    let customer = company.admin.create_record("/customers", body).await;
+    let trip = driver.plan_trip(json!({"customerId": customer["id"]})).await;
+
+    assert_eq!(trip.driver.list_items("/trips?search=adega").await.len(), 1);
+    assert!(trip.driver.list_items("/trips?search=xyz").await.is_empty());
 }

@@ -111,3 +111,11 @@ async fn advice_shows_the_latest_soil_moisture() {
 
     assert_eq!(weather.read_plot(&plot, "/advice").await["soilMoisture"][0]["value"], 29.5);
 }
+
+#[tokio::test]
+async fn temperature_without_a_unit_and_in_another_spelling_is_used() {
+    let (weather, plot, device) = start_with_device("weather").await;
+    send_hours(&device, LISBON_MIDNIGHT, "Air temperature", "", &[25.0; 24]).await;
+
+    assert_eq!(read_yesterday(&weather, &plot).await["tMax"], 25.0);
+}

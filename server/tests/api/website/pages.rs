@@ -137,3 +137,13 @@ async fn dashboard_counts_pages_by_state() {
         json!({"draftCount": 1, "publishedCount": 2, "changedCount": 1})
     );
 }
+
+#[tokio::test]
+async fn patch_of_the_status_is_refused() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let page = create_page(&company.admin, json!({})).await;
+
+    let response = company.admin.patch(&get_path(&page), json!({"status": "published"})).await;
+
+    response.expect_problem(409, "status_not_editable");
+}

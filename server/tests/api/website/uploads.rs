@@ -1,10 +1,11 @@
+use std::fs;
+
 use image::codecs::jpeg::JpegEncoder;
 use image::{DynamicImage, GenericImageView, ImageEncoder, ImageFormat, Rgba, RgbaImage};
-use tempfile::NamedTempFile;
 use uuid::Uuid;
 
 use super::fixtures::{encode_image, encode_png, get_image_path, upload_image};
-use crate::support::{Client, TestApp, TestDatabase};
+use crate::support::{Client, TestApp};
 
 const LOCATION_MARKER: &str = "41.1621N 7.7890W";
 
@@ -161,13 +162,17 @@ async fn key_reused_for_another_file_is_refused() {
 
 #[tokio::test]
 async fn unwritable_directory_is_a_503_and_leaves_no_row() {
-    let regular_file = NamedTempFile::new().unwrap();
-    let overrides = [("UPLOAD_DIRECTORY", regular_file.path().to_str().unwrap())];
-    let app = TestApp::start_with(TestDatabase::create_migrated().await, &overrides).await;
+    let app = TestApp::start().await;
     let admin = app.create_company().await.admin;
+    // Permissions do not restrict root, so a regular file replaces the directory.
+    let directory = &app.variables["UPLOAD_DIRECTORY"];
+    fs::remove_dir(directory).unwrap();
+    fs::write(directory, "").unwrap();
 
     upload_image(&admin, &encode_png(8, 8), &[]).await.expect_problem(503, "storage_unavailable");
 
     assert!(admin.list_items("/site-images").await.is_empty());
     assert!(admin.list_items("/audit?entity=site_image").await.is_empty());
+    fs::remove_file(directory).unwrap();
+    upload_image(&admin, &encode_png(8, 8), &[]).await.expect_status(201);
 }

@@ -3,7 +3,6 @@
 use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use validator::Validate;
 
 use super::track::MAX_SPEED_M_PER_S;
 use crate::entities::transport::position::TrackPoint;
@@ -16,13 +15,11 @@ const MAX_CLOCK_SKEW: TimeDelta = TimeDelta::minutes(10);
 /// Bounds the cost of rebuilding a track. At one position per 100 m this is 10,000 km.
 const MAX_POSITIONS_PER_TRIP: usize = 100_000;
 
-#[derive(Clone, Copy, Debug, Serialize, Deserialize, Validate, ToSchema)]
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
 pub struct NewPosition {
     /// When the position was captured. A trip stores one position per instant.
     pub ts: Timestamp,
-    #[validate(range(min = -90.0, max = 90.0))]
     pub lat: f64,
-    #[validate(range(min = -180.0, max = 180.0))]
     pub lon: f64,
     /// In m/s. An impossible value, such as the -1 of iOS, is stored as unknown.
     pub speed: Option<f64>,
@@ -50,12 +47,12 @@ pub struct RejectedPosition {
 }
 
 impl NewPosition {
-    fn screen(
-        &self,
+    fn to_track_point(
+        self,
         trip: &trip::Model,
         now: Timestamp,
     ) -> Result<TrackPoint, PositionRejectionCode> {
-        let Self { ts, lat, lon, speed, accuracy } = *self;
+        let Self { ts, lat, lon, speed, accuracy } = self;
         let is_in_range = lat.abs() <= 90.0 && lon.abs() <= 180.0;
         if !is_in_range || (lat == 0.0 && lon == 0.0) {
             return Err(PositionRejectionCode::InvalidCoordinates);
@@ -77,7 +74,7 @@ impl NewPosition {
     }
 }
 
-pub fn screen_positions(
+pub fn validate_positions(
     trip: &trip::Model,
     positions: &[NewPosition],
     now: Timestamp,
@@ -86,7 +83,7 @@ pub fn screen_positions(
     let mut accepted = Vec::with_capacity(positions.len());
     let mut rejected = Vec::new();
     for (index, position) in positions.iter().enumerate() {
-        match position.screen(trip, now) {
+        match position.to_track_point(trip, now) {
             Ok(point) if accepted.len() < capacity => accepted.push(point),
             Ok(_) => rejected
                 .push(RejectedPosition { index, code: PositionRejectionCode::TooManyPositions }),
