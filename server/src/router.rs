@@ -1,5 +1,6 @@
+use std::sync::LazyLock;
+
 use axum::Router;
-use axum::body::Bytes;
 use axum::http::header::CONTENT_TYPE;
 use axum::routing::get;
 
@@ -34,9 +35,11 @@ pub fn build_api_routes() -> ApiRouter {
         .merge(website::build_routes())
 }
 
+/// Rendered on first use, because rendering takes several megabytes.
+static OPENAPI_DOCUMENT: LazyLock<String> = LazyLock::new(render_openapi);
+
 pub fn build_router(state: AppState) -> Router {
-    let document = Bytes::from(render_openapi());
-    let router = Router::from(build_api_routes())
-        .route("/openapi.json", get(([(CONTENT_TYPE, "application/json")], document)));
+    let get_document = async || ([(CONTENT_TYPE, "application/json")], OPENAPI_DOCUMENT.as_str());
+    let router = Router::from(build_api_routes()).route("/openapi.json", get(get_document));
     apply_middleware(router, &state).with_state(state)
 }

@@ -12,9 +12,10 @@ use tokio_cron_scheduler::{JobScheduler, JobSchedulerError};
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
+use crate::access::SESSION_TOKEN_SQL;
 use crate::config::Config;
-use crate::database::{DatabaseWatchdog, apply_migrations, connect_database};
-use crate::iot::{self, IngestService};
+use crate::database::{DatabaseWatchdog, TokenLookup, apply_migrations, connect_database};
+use crate::iot::{self, DEVICE_TOKEN_SQL, INTEGRATION_TOKEN_SQL, IngestService};
 use crate::jobs;
 use crate::live::{self, LiveHub};
 use crate::mail::{self, Mailer};
@@ -67,6 +68,9 @@ impl Server {
         let (ingest, ingest_receiver) = IngestService::new();
         let state = Arc::new(Services {
             clock,
+            session_lookup: TokenLookup::start(&database, &watchdog, SESSION_TOKEN_SQL),
+            device_lookup: TokenLookup::start(&database, &watchdog, DEVICE_TOKEN_SQL),
+            integration_lookup: TokenLookup::start(&database, &watchdog, INTEGRATION_TOKEN_SQL),
             database,
             ingest,
             live,

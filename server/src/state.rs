@@ -5,7 +5,7 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
 use crate::config::Config;
-use crate::database::DatabaseWatchdog;
+use crate::database::{DatabaseWatchdog, TokenLookup};
 use crate::iot::IngestService;
 use crate::live::LiveHub;
 use crate::mail::Mailer;
@@ -18,6 +18,9 @@ pub struct Services {
     pub config: Config,
     pub clock: Arc<dyn Clock>,
     pub database: DatabaseConnection,
+    pub session_lookup: TokenLookup,
+    pub device_lookup: TokenLookup,
+    pub integration_lookup: TokenLookup,
     pub ingest: IngestService,
     pub live: LiveHub,
     pub mailer: Mailer,

@@ -6,4 +6,4 @@ mod resolve;
 
 pub use extractors::{Access, CompanyPathAccess};
 pub use permissions::{Permission, can, list_permissions};
-pub use resolve::{CurrentUser, Member, SESSION_LIFETIME, resolve_member};
+pub use resolve::{CurrentUser, Member, SESSION_LIFETIME, SESSION_TOKEN_SQL, resolve_member};

@@ -7,7 +7,6 @@ use sea_orm::{ColumnTrait, EntityTrait, FromQueryResult, QueryFilter};
 use uuid::Uuid;
 
 use super::Permission;
-use crate::database::build_statement;
 use crate::entities::company::Modules;
 use crate::entities::membership::Role;
 use crate::entities::session;
@@ -100,16 +99,17 @@ impl AccessRow {
     }
 }
 
-const ACCESS_SQL: &str = "
+/// The scope is the company id.
+pub const SESSION_TOKEN_SQL: &str = "
     SELECT sessions.id AS session_id, sessions.last_used_at, users.id AS user_id, users.email,
            users.locale, memberships.id AS membership_id, memberships.role, companies.modules,
            companies.time_zone
     FROM sessions
     JOIN users ON users.id = sessions.user_id
-    LEFT JOIN memberships ON memberships.user_id = users.id AND memberships.company_id = $2
+    LEFT JOIN memberships ON memberships.user_id = users.id AND memberships.company_id = lookup.scope::uuid
                          AND memberships.status = 'active'
     LEFT JOIN companies ON companies.id = memberships.company_id
-    WHERE sessions.token_hash = $1";
+    WHERE sessions.token_hash = lookup.token_hash";
 
 async fn load_access(
     state: &AppState,
@@ -121,14 +121,12 @@ async fn load_access(
     };
     let token_hash = hash_secret(token.ok_or_else(build_refusal)?);
     let now = state.now();
-    let row = AccessRow::find_by_statement(build_statement(
-        ACCESS_SQL,
-        [token_hash.into(), company_id.into()],
-    ))
-    .one(&state.database)
-    .await?
-    .filter(|row| now - row.last_used_at < SESSION_LIFETIME)
-    .ok_or_else(build_refusal)?;
+    let row = state
+        .session_lookup
+        .find_row::<AccessRow>(token_hash, company_id.unwrap_or_default().to_string())
+        .await?
+        .filter(|row| now - row.last_used_at < SESSION_LIFETIME)
+        .ok_or_else(build_refusal)?;
 
     if now - row.last_used_at > SESSION_EXTENSION_INTERVAL {
         session::Entity::update_many()

@@ -1,3 +1,4 @@
+mod token_lookup;
 mod watchdog;
 
 use std::sync::Arc;
@@ -10,6 +11,7 @@ use sea_orm::{
     DbErr, Statement, TransactionTrait, Value,
 };
 
+pub use self::token_lookup::TokenLookup;
 pub use self::watchdog::DatabaseWatchdog;
 use crate::config::Config;
 

@@ -4,8 +4,8 @@ use base64::Engine;
 use base64::engine::general_purpose::URL_SAFE_NO_PAD;
 use sea_orm::sea_query::{Expr, ExprTrait};
 use sea_orm::{
-    ConnectionTrait, DatabaseConnection, EntityTrait, Order, QueryFilter, QueryOrder, QuerySelect,
-    QueryTrait, Select, TransactionTrait, Value,
+    ConnectionTrait, DatabaseConnection, DbBackend, EntityTrait, Order, QueryFilter, QueryOrder,
+    QuerySelect, QueryTrait, Select, TransactionTrait, Value,
 };
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
@@ -191,7 +191,10 @@ impl<E: EntityTrait, K: Serialize + DeserializeOwned + Into<Value>> SortKey<E, K
         query: &ListQuery,
     ) -> ApiResult<Paginated<E::Model>> {
         let limit = query.get_limit()?;
-        let rows = sorted_select.limit(limit as u64 + 1).all(database).await?;
+        let mut statement = sorted_select.build(DbBackend::Postgres);
+        // With the limit as a parameter, PostgreSQL plans the query again for every request.
+        statement.sql += &format!(" LIMIT {}", limit + 1);
+        let rows = E::find().from_raw_sql(statement).all(database).await?;
         Ok(Paginated::from_rows(rows, limit, self.get_position))
     }
 

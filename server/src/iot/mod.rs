@@ -15,7 +15,9 @@ pub mod series;
 mod summary;
 mod units;
 
-pub use ingest::{IngestService, ReadingEvent, run_ingest_writer};
+pub use ingest::{
+    DEVICE_TOKEN_SQL, INTEGRATION_TOKEN_SQL, IngestService, ReadingEvent, run_ingest_writer,
+};
 pub use metrics::get_metric_label;
 pub use summary::{IotSummary, list_offline_devices, load_summary};
 pub use units::convert_value;

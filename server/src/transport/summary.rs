@@ -65,12 +65,12 @@ const COUNTS_SQL: &str = "
 pub async fn load_summary(state: &AppState, member: &Member) -> ApiResult<TransportSummary> {
     let today = state.now().to_date(member.time_zone);
     let statement = build_statement(COUNTS_SQL, [member.company_id.into(), today.into()]);
-    let counts = TransportCounts::find_by_statement(statement).one(&state.database).await?;
-    Ok(TransportSummary {
-        counts: counts.unwrap_or_default(),
-        failed_stops: list_failed_stops(state, member).await?,
-        expiring_documents: list_expiring_documents(state, member).await?,
-    })
+    let (counts, failed_stops, expiring_documents) = tokio::try_join!(
+        async { Ok(TransportCounts::find_by_statement(statement).one(&state.database).await?) },
+        list_failed_stops(state, member),
+        list_expiring_documents(state, member),
+    )?;
+    Ok(TransportSummary { counts: counts.unwrap_or_default(), failed_stops, expiring_documents })
 }
 
 /// A stop that failed in the last 7 days and is neither dismissed nor planned again.

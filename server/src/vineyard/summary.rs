@@ -36,6 +36,16 @@ pub struct VineyardSummary {
     pub risks: Vec<RiskGroup>,
 }
 
+/// The slices unpack each curve once instead of once per step; `OFFSET 0` prevents their inlining.
+const PLOT_FIGURES_SQL: &str = "
+    SELECT area_ha, gdd, gdd_difference, days_ahead, missing_day_count,
+           gdd_curve[:], previous_gdd_curve[:]
+    FROM plots
+    LEFT JOIN plot_outlooks ON plot_id = plots.id AND plot_outlooks.company_id = $1
+                           AND season_end >= $2
+    WHERE plots.company_id = $1 AND NOT archived
+    OFFSET 0";
+
 static SUMMARY_SQL: LazyLock<String> = LazyLock::new(|| {
     format!(
         "SELECT count(*) AS plot_count,
@@ -43,10 +53,7 @@ static SUMMARY_SQL: LazyLock<String> = LazyLock::new(|| {
                 {} AS season_gdd, {} AS gdd_difference, {}::integer AS days_ahead,
                 coalesce(max(missing_day_count), 0) AS missing_day_count,
                 {} AS gdd_curve, {} AS previous_gdd_curve
-         FROM plots
-         LEFT JOIN plot_outlooks ON plot_id = plots.id AND plot_outlooks.company_id = $1
-                                AND season_end >= $2
-         WHERE plots.company_id = $1 AND NOT archived",
+         FROM ({PLOT_FIGURES_SQL}) AS plot_figures",
         build_mean_sql("gdd", "gdd"),
         build_mean_sql("gdd_difference", "gdd_difference"),
         build_mean_sql("days_ahead", "days_ahead"),

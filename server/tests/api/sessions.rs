@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use futures_util::future::join_all;
 use sea_orm::ConnectionTrait;
 use serde_json::json;
 
@@ -69,4 +70,20 @@ async fn name_change_is_audited_in_the_users_company() {
 
     let diffs = company.admin.list_field("/audit?entity=user", "diff").await;
     assert_eq!(diffs, [json!({"displayName": {"old": "", "new": "Marta Costa"}})]);
+}
+
+#[tokio::test]
+async fn concurrent_requests_each_get_their_own_user() {
+    let app = TestApp::start().await;
+    let clients = [
+        app.sign_in(EMAIL).await,
+        app.anonymous.with_token(&json!("unknown")),
+        app.sign_in("rui@example.com").await,
+    ];
+
+    join_all(clients.iter().cycle().take(60).map(async |client| {
+        let user = client.get("/me").await.body;
+        assert_eq!(user["id"].as_str().unwrap_or_default(), client.user_id);
+    }))
+    .await;
 }

@@ -1,30 +1,31 @@
 //! Resolves a device or integration token in one query. Nothing is cached, so rotation, archiving
 //! and disabling the module apply to the next request.
 
-use sea_orm::{FromQueryResult, Value};
+use sea_orm::FromQueryResult;
 use uuid::Uuid;
 
-use crate::database::build_statement;
+use crate::database::TokenLookup;
 use crate::entities::company::{Module, Modules};
 use crate::entities::iot::device::{DeviceType, SpeedUnit};
 use crate::http::{ApiError, ApiResult};
 use crate::secrets::hash_secret;
 use crate::state::AppState;
 
-const DEVICE_TOKEN_SQL: &str = "
+pub const DEVICE_TOKEN_SQL: &str = "
     SELECT companies.modules, devices.id, devices.company_id, devices.type AS device_type,
            devices.vehicle_id, devices.speed_unit
     FROM devices JOIN companies ON companies.id = devices.company_id
-    WHERE devices.token_hash = $1 AND NOT devices.archived";
+    WHERE devices.token_hash = lookup.token_hash AND NOT devices.archived";
 
-const INTEGRATION_TOKEN_SQL: &str = "
+/// The scope is the DevEUI.
+pub const INTEGRATION_TOKEN_SQL: &str = "
     SELECT companies.modules, devices.id, devices.company_id, devices.type AS device_type,
            devices.vehicle_id, devices.speed_unit
     FROM integrations
     JOIN companies ON companies.id = integrations.company_id
-    LEFT JOIN devices ON devices.company_id = companies.id AND devices.dev_eui = $2
+    LEFT JOIN devices ON devices.company_id = companies.id AND devices.dev_eui = lookup.scope
                      AND NOT devices.archived
-    WHERE integrations.token_hash = $1";
+    WHERE integrations.token_hash = lookup.token_hash";
 
 #[derive(FromQueryResult)]
 pub struct AuthenticatedDevice {
@@ -49,15 +50,12 @@ fn build_refusal() -> ApiError {
 async fn resolve_token(
     state: &AppState,
     token: Option<&str>,
-    sql: &str,
-    second_parameter: Option<Value>,
+    lookup: &TokenLookup,
+    dev_eui: Option<String>,
 ) -> ApiResult<Option<AuthenticatedDevice>> {
     let token_hash = hash_secret(token.ok_or_else(build_refusal)?.trim());
     state.ingest.check_request_rate(&token_hash)?;
-    let statement = build_statement(sql, [token_hash.into()].into_iter().chain(second_parameter));
-
-    let _permit = state.ingest.acquire_lookup_permit().await?;
-    let row = TokenRow::find_by_statement(statement).one(&state.database).await?;
+    let row = lookup.find_row::<TokenRow>(token_hash, dev_eui.unwrap_or_default()).await?;
     let row = row.ok_or_else(build_refusal)?;
     if !row.modules.contains(Module::Iot) {
         return Err(ApiError::forbidden("module_disabled", "ingest requires the module Iot"));
@@ -69,7 +67,7 @@ pub async fn authenticate_device(
     state: &AppState,
     token: Option<&str>,
 ) -> ApiResult<AuthenticatedDevice> {
-    resolve_token(state, token, DEVICE_TOKEN_SQL, None).await?.ok_or_else(build_refusal)
+    resolve_token(state, token, &state.device_lookup, None).await?.ok_or_else(build_refusal)
 }
 
 /// Returns `None` when `token` is valid and its company has no device with `dev_eui`.
@@ -78,5 +76,5 @@ pub async fn authenticate_integration(
     token: Option<&str>,
     dev_eui: Option<String>,
 ) -> ApiResult<Option<AuthenticatedDevice>> {
-    resolve_token(state, token, INTEGRATION_TOKEN_SQL, Some(dev_eui.into())).await
+    resolve_token(state, token, &state.integration_lookup, dev_eui).await
 }

@@ -14,6 +14,7 @@ mod validation;
 mod writer;
 
 pub use batch::SeriesBatch;
+pub use credentials::{DEVICE_TOKEN_SQL, INTEGRATION_TOKEN_SQL};
 pub use decoders::lorawan::parse_dev_eui;
 pub use events::ReadingEvent;
 pub use handlers::build_routes;

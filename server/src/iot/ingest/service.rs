@@ -6,7 +6,7 @@ use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
 use std::time::Duration;
 
 use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter};
-use tokio::sync::{OwnedSemaphorePermit, Semaphore, SemaphorePermit, mpsc, oneshot};
+use tokio::sync::{OwnedSemaphorePermit, Semaphore, mpsc, oneshot};
 use tokio::time::timeout;
 use uuid::Uuid;
 
@@ -22,9 +22,6 @@ const MAX_COMPANY_BACKLOG: usize = 2 * MAX_READINGS_PER_REQUEST;
 const MIN_REQUEST_WEIGHT: usize = 20;
 const ADMISSION_TIMEOUT: Duration = Duration::from_secs(3);
 const QUEUE_CAPACITY: usize = 4096;
-/// Token lookups beyond this number wait here instead of in the connection pool's queue, where
-/// they would delay the app's requests.
-const MAX_CONCURRENT_LOOKUPS: usize = 6;
 
 pub struct IngestRequest {
     pub device_id: Uuid,
@@ -44,7 +41,6 @@ pub struct IngestService {
     sender: mpsc::Sender<(IngestRequest, Responder)>,
     rate_limiter: DefaultKeyedRateLimiter<Vec<u8>>,
     company_backlogs: Mutex<HashMap<Uuid, Arc<Semaphore>>>,
-    lookup_permits: Semaphore,
 }
 
 impl IngestService {
@@ -54,7 +50,6 @@ impl IngestService {
             sender,
             rate_limiter: RateLimiter::keyed(Quota::per_second(MAX_REQUESTS_PER_SECOND)),
             company_backlogs: Mutex::default(),
-            lookup_permits: Semaphore::new(MAX_CONCURRENT_LOOKUPS),
         };
         (service, receiver)
     }
@@ -64,13 +59,6 @@ impl IngestService {
             let detail = format!("a token may send {MAX_REQUESTS_PER_SECOND} requests per second");
             ApiError::rate_limited(detail, 1)
         })
-    }
-
-    pub(super) async fn acquire_lookup_permit(&self) -> ApiResult<SemaphorePermit<'_>> {
-        timeout(ADMISSION_TIMEOUT, self.lookup_permits.acquire())
-            .await
-            .map_err(ApiError::database_unavailable)?
-            .map_err(ApiError::internal)
     }
 
     /// Queues `request` and returns its result after the commit.
