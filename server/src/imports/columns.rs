@@ -1,7 +1,9 @@
 //! Finds a table's header row and assigns its columns to fields.
 
 use super::fields::{ImportField, ValueKind};
-use super::headers::{ADDRESS_PART_HEADERS, FILLER_WORDS, FieldHeaders};
+use super::headers::{
+    ADDRESS_PART_HEADERS, CITY_HEADERS, FILLER_WORDS, FieldHeaders, NAME_PART_HEADERS,
+};
 use super::table::{Cell, Row, Table, TableSource};
 use super::words::{contains_word, split_words};
 use crate::http::{ApiError, ApiResult};
@@ -107,14 +109,40 @@ pub fn match_columns(table: &Table, fields: FieldHeaders) -> Mapping {
             mapping[index] = Some(field);
         }
     }
-    if mapping.contains(&Some(ImportField::Address)) {
-        for (index, header) in table.headers.iter().enumerate() {
-            if rank_header(header, ImportField::Address, ADDRESS_PART_HEADERS).is_some() {
-                mapping[index] = Some(ImportField::Address);
-            }
-        }
+    let is_customer_table = fields.iter().any(|(field, _)| *field == ImportField::Address);
+    if is_customer_table {
+        match_customer_parts(table, &mut mapping);
     }
     mapping
+}
+
+/// Assigns the columns that hold further parts of a customer's name and address.
+fn match_customer_parts(table: &Table, mapping: &mut [Option<ImportField>]) {
+    let name_index = mapping.iter().position(|field| *field == Some(ImportField::Name));
+    let name_header = name_index.map_or("", |index| table.headers[index].as_str());
+    for &(known_header, part_headers) in NAME_PART_HEADERS {
+        if rank_header(name_header, ImportField::Name, known_header).is_some() {
+            assign_columns(table, mapping, ImportField::Name, part_headers);
+        }
+    }
+    assign_columns(table, mapping, ImportField::Address, CITY_HEADERS);
+    if mapping.contains(&Some(ImportField::Address)) {
+        assign_columns(table, mapping, ImportField::Address, ADDRESS_PART_HEADERS);
+    }
+}
+
+/// Assigns every column whose header is in `known_headers` to `field`.
+fn assign_columns(
+    table: &Table,
+    mapping: &mut [Option<ImportField>],
+    field: ImportField,
+    known_headers: &str,
+) {
+    for (index, header) in table.headers.iter().enumerate() {
+        if rank_header(header, field, known_headers).is_some() {
+            mapping[index] = Some(field);
+        }
+    }
 }
 
 /// A registry's area attribute has an unknown unit or covers only the planted part, so outlines

@@ -16,7 +16,7 @@ pub const CUSTOMER_HEADERS: FieldHeaders = &[
         "customername clientname companyname businessname accountname nombrecliente nomecliente
          nomclient razonsocial razaosocial ragionesociale raisonsociale denominazione name
          fullname nombre nombrecompleto nome nom customer client cliente company organisation
-         organization empresa azienda societe entreprise",
+         organization empresa azienda societe entreprise firstname",
     ),
     (
         TaxId,
@@ -32,7 +32,7 @@ pub const CUSTOMER_HEADERS: FieldHeaders = &[
     (
         Phone,
         "phone phonenumber telephone telephonenumber tel telefono tfno tlf telefone mobile movil
-         celular telemovel cellulare portable",
+         celular telemovel cellulare portable contactphone mobilephone",
     ),
     (
         Address,
@@ -41,11 +41,23 @@ pub const CUSTOMER_HEADERS: FieldHeaders = &[
     ),
 ];
 
-/// Columns that are appended to a customer's address.
+/// Headers of one part of a person's name, each with the headers of the other parts.
+pub const NAME_PART_HEADERS: &[(&str, &str)] = &[
+    ("firstname", "lastname surname"),
+    ("name", "surname"),
+    ("nombre", "apellidos apellido apellido1 apellido2 primerapellido segundoapellido"),
+    ("nome", "apelido sobrenome cognome"),
+    ("nom", "prenom"),
+];
+
+/// Columns that are appended to a customer's address, or begin it in a file without streets.
+pub const CITY_HEADERS: &str = "
+    city town ciudad poblacion localidad municipio cidade localidade citta comune ville commune";
+
+/// Further columns that are appended to a customer's address.
 pub const ADDRESS_PART_HEADERS: &str = "
-    address2 addressline2 postcode postalcode zip zipcode city town state country
-    cp codigopostal ciudad poblacion localidad municipio provincia pais cep cidade localidade
-    cap citta comune nazione codepostal ville commune pays";
+    address2 addressline2 housenumber streetnumber postcode postalcode zip zipcode state country
+    cp codigopostal provincia pais cep cap nazione codepostal pays";
 
 pub const VEHICLE_HEADERS: FieldHeaders = &[
     (

@@ -11,8 +11,10 @@ const MAX_NODE_COUNT: u32 = 2_000_000;
 const MAX_NESTING_DEPTH: usize = 40;
 
 pub fn read_placemarks(text: &str) -> ReadResult<Table> {
+    // Some exporters write this attribute without declaring `xsi`, which the parser refuses.
+    let text = text.replace("xsi:schemaLocation=", "schemaLocation=");
     let options = ParsingOptions { nodes_limit: MAX_NODE_COUNT, ..ParsingOptions::default() };
-    let document = Document::parse_with_options(text, options).map_err(map_parser_error)?;
+    let document = Document::parse_with_options(&text, options).map_err(map_parser_error)?;
     let root = document.root_element();
     if !["kml", "Document"].contains(&root.tag_name().name()) {
         return Err(build_format_refusal());

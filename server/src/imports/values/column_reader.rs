@@ -122,6 +122,8 @@ impl ColumnReader {
         match self.field {
             _ if !number.is_finite() => Err(INVALID_NUMBER),
             ImportField::Bbch if number.fract() != 0.0 => Err(INVALID_NUMBER),
+            // Such a value is usually a ratio, and rounding would turn 0.8 into 1%.
+            ImportField::Percent if number > 0.0 && number < 1.0 => Err(INVALID_NUMBER),
             ImportField::Bbch | ImportField::Percent => Ok(json!(number.round() as i16)),
             _ if unit_factor == 1.0 => Ok(json!(number)),
             _ => Ok(json!((number * unit_factor * CONVERSION_SCALE).round() / CONVERSION_SCALE)),

@@ -1,6 +1,7 @@
 //! Chart data: the readings of a series, aggregated into time buckets.
 
 mod buckets;
+mod direction;
 mod handlers;
 mod queries;
 mod totals;
@@ -12,6 +13,7 @@ use serde::Serialize;
 pub use totals::compute_increase;
 use utoipa::ToSchema;
 
+use self::direction::{compute_mean_direction, is_direction_in_degrees, load_direction_sums};
 use self::queries::{BucketStatistics, load_segments, load_statistics};
 use self::totals::{BucketTotals, compute_totals};
 use super::limits::Limits;
@@ -103,17 +105,28 @@ pub async fn build_chart(
     let offline_timeout = TimeDelta::minutes(device.offline_timeout_minutes.into());
     let totals = compute_totals(&segments, buckets, offline_timeout, now);
 
-    let points = (0..buckets.get_count()).map(|index| {
-        let interval = buckets.get_interval(index);
-        build_point(series.kind, interval, &statistics[index..=index], &totals[index..=index])
-    });
+    let mut points: Vec<_> = (0..buckets.get_count())
+        .map(|index| {
+            let interval = buckets.get_interval(index);
+            build_point(series.kind, interval, &statistics[index..=index], &totals[index..=index])
+        })
+        .collect();
+    let mut summary = build_point(series.kind, buckets.get_span(), &statistics, &totals);
+    if is_direction_in_degrees(&series) {
+        let sums = load_direction_sums(state, series.id, buckets).await?;
+        for bucket in &sums {
+            points[bucket.bucket_index as usize].mean =
+                compute_mean_direction(std::slice::from_ref(bucket));
+        }
+        summary.mean = compute_mean_direction(&sums);
+    }
     let limits = Limits::from_thresholds(&device.thresholds, &series);
     Ok(SeriesChart {
         device_name: device.name.clone(),
         threshold_min: limits.min,
         threshold_max: limits.max,
-        points: points.collect(),
-        summary: build_point(series.kind, buckets.get_span(), &statistics, &totals),
+        points,
+        summary,
         series,
     })
 }

@@ -75,7 +75,7 @@ pub struct BucketStatistics {
     pub max_value: Option<f64>,
 }
 
-fn convert_timestamps(timestamps: &[Timestamp]) -> Value {
+pub fn convert_timestamps(timestamps: &[Timestamp]) -> Value {
     timestamps.iter().map(|timestamp| timestamp.0).collect::<Vec<_>>().into()
 }
 

@@ -5,6 +5,7 @@ use axum::Json;
 use axum::body::Bytes;
 use axum::extract::{FromRequest, Request, State};
 use axum::http::header::CONTENT_TYPE;
+use axum::routing::{get, post};
 use serde::Deserialize;
 use serde_json::{Value, json};
 use utoipa::IntoParams;
@@ -33,6 +34,9 @@ pub fn build_routes() -> ApiRouter {
         .routes(routes!(ingest_chirpstack))
         .routes(routes!(ingest_osmand_query, ingest_osmand))
         .routes(routes!(ingest_ecowitt))
+        // These paths are typed into a device's settings, often with a trailing slash.
+        .route("/ingest/osmand/", get(ingest_osmand).post(ingest_osmand))
+        .route("/ingest/ecowitt/{token}/", post(ingest_ecowitt))
 }
 
 struct RawRequest {

@@ -60,6 +60,10 @@ impl Development {
         reached.map(|(bbch, _)| bbch).max()
     }
 
+    pub fn has_reached_stage(&self, bbch: i16, date: NaiveDate) -> bool {
+        self.dates.range(bbch..).any(|(_, start)| *start <= date)
+    }
+
     /// Returns the first day at stage `bbch` or higher, or the verdict for a plot that is not at
     /// such a stage on any day of `period`.
     pub fn find_susceptible_start(

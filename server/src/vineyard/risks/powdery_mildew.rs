@@ -4,7 +4,7 @@ use std::ops::RangeInclusive;
 
 use super::development::Development;
 use super::risk::{RiskLevel, RiskReason};
-use super::{NO_WEATHER, Verdict};
+use super::{NO_WEATHER, NOT_SUSCEPTIBLE, Verdict};
 use crate::entities::vineyard::weather_day::Model as WeatherDay;
 use crate::vineyard::forecast::BUDBURST;
 use crate::vineyard::season::DateRange;
@@ -16,6 +16,8 @@ const MIN_FAVOURABLE_HOUR_COUNT: i16 = 6;
 const LETHAL_TEMPERATURE: f64 = 35.0;
 const MODERATE_INDEX: i32 = 40;
 const HIGH_INDEX: i32 = 60;
+/// UC IPM ends the treatment of wine grapes at 12 °Brix. Berry softening approximates that.
+const FIRST_RESISTANT_STAGE: i16 = 85;
 
 /// Returns the longest run of favourable values among the hourly `temperatures` of one day.
 pub fn count_favourable_hours(temperatures: &[f64]) -> i16 {
@@ -24,6 +26,9 @@ pub fn count_favourable_hours(temperatures: &[f64]) -> i16 {
 }
 
 pub(super) fn assess_powdery_mildew(series: &WeatherSeries, development: &Development) -> Verdict {
+    if development.has_reached_stage(FIRST_RESISTANT_STAGE, series.today) {
+        return NOT_SUSCEPTIBLE;
+    }
     let today = DateRange { start: series.today, end: series.today };
     let start = match development.find_susceptible_start(BUDBURST, today) {
         Ok(start) => start,

@@ -145,3 +145,16 @@ async fn truncated_kml_is_refused() {
 
     response.expect_problem(422, "unreadable_file");
 }
+
+#[tokio::test]
+async fn kml_with_an_undeclared_schema_prefix_is_read() {
+    let file = r#"<kml xmlns="http://www.opengis.net/kml/2.2">
+        <Document xsi:schemaLocation="http://www.opengis.net/kml/2.2 ogckml22.xsd">
+        <Placemark><name>North</name><Polygon><outerBoundaryIs><LinearRing>
+        <coordinates>1,41 1.001,41 1.001,41.001 1,41</coordinates>
+        </LinearRing></outerBoundaryIs></Polygon></Placemark></Document></kml>"#;
+
+    let result = preview_file("plots", file).await;
+
+    assert_eq!(get_values(&result, "name"), json!(["North"]));
+}

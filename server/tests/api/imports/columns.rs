@@ -121,3 +121,26 @@ async fn table_without_a_header_keeps_its_first_row() {
 
     assert_eq!(get_values(&result, "name"), json!(["Adega", "Bodega"]));
 }
+
+#[tokio::test]
+async fn given_name_and_surname_are_matched_together() {
+    for header in ["Nombre;Apellidos", "First name;Last name", "Prénom;Nom"] {
+        let result = preview_file("customers", format!("{header}\nAna;Gil\nAna;Ruiz\n")).await;
+
+        assert_eq!(get_values(&result, "name"), json!(["Ana Gil", "Ana Ruiz"]), "{header}");
+    }
+}
+
+#[tokio::test]
+async fn contact_person_is_not_appended_to_a_company_name() {
+    let result = preview_file("customers", "Company,First name,Last name\nAdega,Ana,Gil\n").await;
+
+    assert_eq!(get_values(&result, "name"), json!(["Adega"]));
+}
+
+#[tokio::test]
+async fn city_is_the_address_in_a_file_without_streets() {
+    let result = preview_file("customers", "name,city\nBar Central,Haro\nBar Central,Toro\n").await;
+
+    assert_eq!(get_values(&result, "address"), json!(["Haro", "Toro"]));
+}

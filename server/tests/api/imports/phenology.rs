@@ -101,3 +101,14 @@ async fn plot_of_another_company_is_not_found() {
 
     assert_eq!(get_errors(&result), json!([[2, "plot", "not_found"]]));
 }
+
+#[tokio::test]
+async fn percent_written_as_a_ratio_fails_its_row() {
+    let (_app, company) = TestApp::start_with_company().await;
+    create_plot(&company.admin, json!({"name": "North"})).await;
+    let file = "plot,date,bbch,percent\nNorth,2024-05-20,65,0.8\n";
+
+    let result = import_file(&company.admin, "phenology?dryRun=true", file).await;
+
+    assert_eq!(get_errors(&result), json!([[2, "percent", "invalid_number"]]));
+}

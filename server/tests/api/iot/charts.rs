@@ -145,3 +145,14 @@ async fn plot_charts_cover_the_measurements_of_linked_devices() {
     let metrics: Vec<_> = charts.iter().map(|chart| &chart["series"]["metric"]).collect();
     assert_eq!(metrics, ["soil_moisture"]);
 }
+
+#[tokio::test]
+async fn mean_wind_direction_wraps_around_north() {
+    let (_app, _, device) = start_with_device(json!({"type": "weather"})).await;
+    device.send_samples("wind_direction", &[(START - HOUR, 340.0), (START - HOUR + 1, 10.0)]).await;
+
+    let chart = get_chart(&device, "7d").await;
+
+    assert_eq!(list_positive_points(&chart, "mean"), json!([[START - HOUR, 355.0]]));
+    assert_eq!(chart["summary"]["mean"], 355.0);
+}

@@ -106,3 +106,15 @@ async fn ecowitt_sentinel_is_discarded() {
 
     assert_eq!(device.list_reading_rows().await, json!([["daily_rainfall", 25.4, "mm", START]]));
 }
+
+#[tokio::test]
+async fn typed_ingest_path_may_end_in_a_slash() {
+    let (app, _, device) = start_with_device(json!({"type": "weather"})).await;
+    let form = format!("id={}&batt=80&tempf=68.0", device.token);
+
+    for path in [format!("/ingest/ecowitt/{}/", device.token), "/ingest/osmand/".to_owned()] {
+        let result = post_form(&app.anonymous, &path, &form).await.expect_status(200);
+
+        assert_eq!(result["acceptedCount"], 1);
+    }
+}

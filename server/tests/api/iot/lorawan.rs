@@ -184,3 +184,17 @@ async fn revoked_integration_token_is_refused() {
 
     webhook.post(THINGS_STACK, json!({})).await.expect_problem(401, "invalid_token");
 }
+
+#[tokio::test]
+async fn air_humidity_does_not_replace_soil_moisture() {
+    let rows = decode_codec_output("soil", json!({"humidity": 81, "soil_moisture": 12})).await;
+
+    assert_eq!(rows, json!([["soil_moisture", 12.0, "%", START]]));
+}
+
+#[tokio::test]
+async fn unit_suffix_needs_no_space() {
+    let rows = decode_codec_output("soil", json!({"temp_SOIL": "18.40°C"})).await;
+
+    assert_eq!(rows, json!([["soil_temperature", 18.4, "°C", START]]));
+}

@@ -200,3 +200,14 @@ async fn risk_ends_when_the_forecast_improves() {
 
     assert_eq!(weather.read_plot(&plot, "").await["risks"], json!([]));
 }
+
+#[tokio::test]
+async fn powdery_mildew_risk_ends_when_the_berries_soften() {
+    let (weather, plot) = start_in_spring().await;
+    set_mild_hours(&weather, "2026-04-10");
+    record_stage(&weather.admin, &plot, 85, "2026-04-18").await;
+
+    let risk = read_risk(&weather, &plot, POWDERY_MILDEW).await;
+
+    assert_eq!(get_verdict(&risk), ["low", "not_susceptible"]);
+}

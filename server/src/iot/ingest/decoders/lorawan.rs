@@ -10,7 +10,8 @@ use crate::entities::iot::device::DeviceType;
 use crate::entities::iot::series::SeriesKind;
 use crate::iot::ingest::validation::RawReading;
 
-/// Metric, unit and the other snake_case field names under which codecs report it.
+/// Metric, unit and the other snake_case field names under which codecs report it, in order
+/// of preference.
 type FieldMapping = (&'static str, &'static str, &'static [&'static str]);
 
 const BATTERY_FIELDS: &[FieldMapping] =
@@ -80,15 +81,26 @@ fn find_mapping(device_type: DeviceType, field: &str) -> Option<&'static FieldMa
         .find(|(metric, _, aliases)| *metric == field || aliases.contains(&field))
 }
 
+/// Returns whether `fields` has a name that `mapping` prefers to `field`. Beside `soil_moisture`,
+/// for example, `humidity` is that of the air.
+fn has_preferred_field(mapping: &FieldMapping, field: &str, fields: &HashSet<String>) -> bool {
+    let &(metric, _, aliases) = mapping;
+    let names = std::iter::once(metric).chain(aliases.iter().copied());
+    names.take_while(|name| *name != field).any(|name| fields.contains(name))
+}
+
 fn decode_fields(object: &Value, device_type: DeviceType, ts: Option<i64>) -> Vec<RawReading> {
     let has_probe_error = ["moisture_error", "electricity_error", "temperature_error"]
         .iter()
         .any(|field| !object[field].is_null());
+    let fields: HashSet<String> =
+        object.as_object().into_iter().flatten().map(|(name, _)| name.to_snake_case()).collect();
     let mut readings = Vec::new();
     for (name, json) in object.as_object().into_iter().flatten() {
         let Some((value, stated_unit)) = parse_measurement(json) else { continue };
         let field = name.to_snake_case();
         let (metric, default_unit) = match find_mapping(device_type, &field) {
+            Some(mapping) if has_preferred_field(mapping, &field, &fields) => continue,
             Some((metric, unit, _)) => (*metric, *unit),
             // The other fields of soil probes are flags and inputs with nothing connected.
             None if device_type == DeviceType::Soil || field == "timestamp" => continue,
@@ -109,8 +121,10 @@ fn parse_measurement(json: &Value) -> Option<(f64, &str)> {
     match json {
         Value::Bool(is_running) => Some((f64::from(*is_running), "")),
         Value::String(text) => {
-            let (number, unit) = text.trim().split_once(' ').unwrap_or((text, ""));
-            Some((parse_number(number)?, unit))
+            let text = text.trim();
+            let unit_index = text.find([' ', '%', '°', '℃']).unwrap_or(text.len());
+            let (number, unit) = text.split_at(unit_index);
+            Some((parse_number(number)?, unit.trim()))
         }
         other => Some((other.as_f64()?, "")),
     }
