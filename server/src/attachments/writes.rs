@@ -20,7 +20,7 @@ use crate::http::{ApiError, ApiResult, ApiRouter, Created, Path};
 use crate::records::{lock_record, select_in_company};
 use crate::state::AppState;
 use crate::uploads::{FileUpload, ImageSizes, process_image, store_image};
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 const IMAGE_SIZES: ImageSizes = ImageSizes { full_edge: 2048, thumbnail_edge: 480 };
 /// Per member and target, so that the uploads of others never cause a refusal.
@@ -71,8 +71,8 @@ async fn upload_attachment(
     let image = process_image(upload.content, IMAGE_SIZES).await?;
     let id = id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, upload.metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => {
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => {
             let (attachment, _) = find_attachment(&state.database, &access, id).await?;
             return Ok(Created(attachment));
         }
@@ -154,7 +154,7 @@ async fn set_deleted(
 ) -> ApiResult<Attachment> {
     let (stored, target) = find_attachment(&state.database, member, id).await?;
     require_author_or_manager(member, stored.membership_id)?;
-    let Begun::New(mut write) = Write::begin(state, member, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(state, member, metadata, id).await? else {
         return Ok(find_attachment(&state.database, member, id).await?.0);
     };
     let old = lock_record::<Attachments>(&write, id).await?;

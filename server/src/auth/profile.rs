@@ -16,7 +16,7 @@ use crate::http::{ApiError, ApiResult, ApiRouter, Text, apply_change};
 use crate::live::Audience;
 use crate::locale::resolve_locale;
 use crate::state::AppState;
-use crate::write::{Audited, Begun, Change, Write, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Change, Write, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(get_profile, update_profile))
@@ -65,7 +65,7 @@ async fn update_profile(
     WriteRequest(metadata, changes): WriteRequest<ProfileChanges>,
 ) -> ApiResult<Json<User>> {
     let write = Write::begin_without_company(&state, Some(user.id)).await?;
-    let Begun::New(mut write) = write.register_request(metadata, user.id).await? else {
+    let BeginOutcome::New(mut write) = write.register_request(metadata, user.id).await? else {
         return get_profile(State(state), user).await;
     };
     let old = user::Entity::find_by_id(user.id)

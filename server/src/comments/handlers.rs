@@ -22,7 +22,7 @@ use crate::http::{
 };
 use crate::records::{lock_record, require_not_deleted, select_in_company};
 use crate::state::AppState;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_comments, create_comment)).routes(routes!(
@@ -89,8 +89,8 @@ async fn create_comment(
 ) -> ApiResult<Created<Comment>> {
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return load_comment(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return load_comment(&state, &access, id).await.map(Created),
     };
     let target = find_target(&write.transaction, &access, body.target_type, body.target_id).await?;
     let thread = advance_thread(&write, body.target_type, body.target_id, target.module).await?;
@@ -133,7 +133,7 @@ async fn change_comment(
     id: Uuid,
     changes: CommentChanges,
 ) -> ApiResult<Comment> {
-    let Begun::New(mut write) = Write::begin(state, member, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(state, member, metadata, id).await? else {
         return load_comment(state, member, id).await;
     };
     let old = lock_record::<Comments>(&write, id).await?;

@@ -25,7 +25,7 @@ use crate::http::{
 use crate::live::{Audience, Signal};
 use crate::records::{find_record, lock_record, require_not_deleted};
 use crate::state::AppState;
-use crate::write::{Audited, Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 const SEARCH_TEXT_SQL: &str = "normalize_text(concat_ws(' ', email,
     (SELECT display_name FROM users WHERE users.id = user_id)))";
@@ -137,8 +137,8 @@ async fn invite_member(
 ) -> ApiResult<Created<Membership>> {
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return load_membership(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return load_membership(&state, &access, id).await.map(Created),
     };
     let now = state.now();
     let membership = membership::Model {
@@ -177,7 +177,7 @@ async fn update_membership(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<MembershipChanges>,
 ) -> ApiResult<Json<Membership>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         lock_company(&write).await?;
         let old = require_not_deleted(lock_record::<membership::Entity>(&write, id).await?)?;
         let mut membership = old.clone();
@@ -231,7 +231,7 @@ async fn revoke_invitation(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<membership::Entity>(&write, id).await?;
         if old.user_id.is_some() {
             return Err(build_accepted_error());
@@ -259,7 +259,7 @@ async fn resend_invitation(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<Json<Membership>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = require_not_deleted(lock_record::<membership::Entity>(&write, id).await?)?;
         let (MembershipStatus::Invited, Some(invited_at)) = (old.status, old.invited_at) else {
             return Err(build_accepted_error());

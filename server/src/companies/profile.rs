@@ -29,7 +29,7 @@ use crate::http::{
 use crate::live::{Audience, Signal};
 use crate::state::AppState;
 use crate::transport::require_no_trip_in_progress;
-use crate::write::{Audited, Begun, Change, FieldChange, Write, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Change, FieldChange, Write, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -165,8 +165,8 @@ async fn create_company(
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let write = Write::begin_as(&state, id, Some(user.id)).await?;
     let mut write = match write.register_request(metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_own_company(&state, &user, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return find_own_company(&state, &user, id).await.map(Created),
     };
     let profile = company::Model {
         id,
@@ -257,7 +257,8 @@ async fn update_company(
     if changes.modules.is_some() {
         access.require_permission(Permission::ManageModules)?;
     }
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, access.company_id).await?
+    let BeginOutcome::New(mut write) =
+        Write::begin(&state, &access, metadata, access.company_id).await?
     else {
         return find_own_company(&state, &access.user, access.company_id).await.map(Json);
     };

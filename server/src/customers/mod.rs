@@ -25,7 +25,7 @@ use crate::live::Audience;
 use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
 use crate::state::AppState;
 use crate::transport::announce_customer_change;
-use crate::write::{Audited, Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_customers, create_customer)).routes(routes!(
@@ -119,8 +119,8 @@ async fn create_customer(
 ) -> ApiResult<Created<Customer>> {
     let customer = body.into_customer(access.company_id, state.now());
     let mut write = match Write::begin(&state, &access, metadata, customer.id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => {
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => {
             return find_record::<Customers>(&state.database, access.company_id, id)
                 .await
                 .map(Created);
@@ -139,7 +139,7 @@ async fn update_customer(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<CustomerChanges>,
 ) -> ApiResult<Json<Customer>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_record::<Customers>(&state.database, access.company_id, id).await.map(Json);
     };
     let old = lock_record::<Customers>(&write, id).await?;
@@ -158,7 +158,7 @@ async fn delete_customer(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Customers>(&write, id).await?;
         write.update(&old, Customer { deleted: true, ..old.clone() }).await?;
         write.commit().await?;

@@ -11,7 +11,7 @@ use crate::access::Member;
 use crate::database::acquire_advisory_lock;
 use crate::http::{ApiError, ApiResult};
 use crate::state::AppState;
-use crate::write::{Begun, Write, WriteMetadata};
+use crate::write::{BeginOutcome, Write, WriteMetadata};
 
 /// Bounds the memory, threads and connections that imports use. Further requests wait.
 static IMPORT_PERMITS: Semaphore = Semaphore::const_new(2);
@@ -53,7 +53,7 @@ impl ImportRequest {
         metadata: WriteMetadata,
     ) -> ApiResult<ImportResult> {
         let company_id = self.member.company_id;
-        let Begun::New(mut write) =
+        let BeginOutcome::New(mut write) =
             Write::begin(&self.state, &self.member, metadata, company_id).await?
         else {
             let statuses = vec![ImportRowStatus::Existing; draft.records.len()];

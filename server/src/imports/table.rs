@@ -20,11 +20,13 @@ pub enum Cell {
     Error,
 }
 
+const NO_BREAK_SPACES: [char; 2] = ['\u{A0}', '\u{202F}'];
+
 impl Cell {
     pub fn from_text(text: &str) -> Self {
         match text.trim() {
             "" => Self::Empty,
-            text => Self::Text(text.to_owned()),
+            text => Self::Text(text.replace(NO_BREAK_SPACES, " ")),
         }
     }
 

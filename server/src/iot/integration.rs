@@ -20,7 +20,7 @@ use crate::records::select_in_company;
 use crate::secrets::{generate_token, hash_secret};
 use crate::state::AppState;
 use crate::time::Timestamp;
-use crate::write::{Audited, Begun, Change, Write, WriteMetadata};
+use crate::write::{Audited, BeginOutcome, Change, Write, WriteMetadata};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(
@@ -89,7 +89,8 @@ async fn rotate_integration_token(
     access: Access<can::ManageDevices>,
     metadata: WriteMetadata,
 ) -> ApiResult<Json<IntegrationToken>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, access.company_id).await?
+    let BeginOutcome::New(mut write) =
+        Write::begin(&state, &access, metadata, access.company_id).await?
     else {
         return get_integration_token(State(state), access).await;
     };
@@ -114,7 +115,7 @@ async fn revoke_integration_token(
     access: Access<can::ManageDevices>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) =
+    if let BeginOutcome::New(mut write) =
         Write::begin(&state, &access, metadata, access.company_id).await?
     {
         if let Some(integration) = lock_integration(&write).await? {

@@ -21,7 +21,7 @@ use crate::http::{ApiError, ApiResult, ApiRouter, Path, Text, apply_change};
 use crate::live::Audience;
 use crate::records::{lock_record, select_in_company};
 use crate::state::AppState;
-use crate::write::{Audited, Begun, Write, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Write, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(update_series))
@@ -90,7 +90,7 @@ async fn update_series(
     WriteRequest(metadata, changes): WriteRequest<SeriesChanges>,
 ) -> ApiResult<Json<Series>> {
     let unlocked = find_series(&state.database, access.company_id, id).await?;
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_series(&state.database, access.company_id, id).await.map(Json);
     };
     lock_record::<device::Entity>(&write, unlocked.device_id).await?;

@@ -21,7 +21,7 @@ use crate::entities::messaging::notification_settings::{self as settings, Channe
 use crate::http::{ApiError, ApiResult, ApiRouter, Paginated, Path};
 use crate::live::Audience;
 use crate::state::AppState;
-use crate::write::{Begun, Change, Diff, FieldChange, Write, WriteRequest};
+use crate::write::{BeginOutcome, Change, Diff, FieldChange, Write, WriteRequest};
 
 const LOCK_SETTINGS_SQL: &str = "
     INSERT INTO notification_settings AS stored (membership_id) VALUES ($1)
@@ -97,7 +97,8 @@ async fn update_notification_preference(
 ) -> ApiResult<Json<NotificationPreference>> {
     access.require_permission(kind.get_permission())?;
     let membership_id = access.membership_id;
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, membership_id).await?
+    let BeginOutcome::New(mut write) =
+        Write::begin(&state, &access, metadata, membership_id).await?
     else {
         let channels = load_preferences(&state, &access).await?.get_channels(kind, access.role);
         return Ok(Json(NotificationPreference::new(kind, channels)));

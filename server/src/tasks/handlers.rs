@@ -27,7 +27,7 @@ use crate::notifications::notify_task_assignees;
 use crate::records::{find_record, find_reference, lock_record, require_not_deleted};
 use crate::state::AppState;
 use crate::traceability::{apply_treatment_change, lock_intervals};
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_tasks, create_task)).routes(routes!(
@@ -163,8 +163,8 @@ async fn create_task(
     let task = body.into_task(access.company_id, state.now());
     access.require_permission(get_task_permission(task.device_id))?;
     let mut write = match Write::begin(&state, &access, metadata, task.id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_task(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return find_task(&state, &access, id).await.map(Created),
     };
     let task = insert_task(&mut write, &access, task).await?;
     notify_task_assignees(&mut write, slice::from_ref(&task)).await?;
@@ -180,7 +180,7 @@ async fn update_task(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<TaskChanges>,
 ) -> ApiResult<Json<Task>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_task(&state, &access, id).await.map(Json);
     };
     let old = lock_task(&write, &access, id, changes.r#type).await?;
@@ -199,7 +199,7 @@ async fn delete_task(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_task(&write, &access, id, None).await?;
         check_offline_deletion(&write, &old)?;
         store_task(&mut write, &access, Some(&old), Task { deleted: true, ..old.clone() }).await?;

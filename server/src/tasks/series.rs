@@ -22,7 +22,7 @@ use crate::http::{ApiError, ApiResult, ApiRouter, Created, Path, Query};
 use crate::notifications::notify_task_assignees;
 use crate::state::AppState;
 use crate::traceability::lock_intervals;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 const MAX_TASK_COUNT: usize = 1000;
 
@@ -72,8 +72,8 @@ async fn create_task_series(
     }
     let new_id = body.id.unwrap_or_else(Uuid::now_v7);
     let id = match Write::begin(&state, &access, metadata, new_id).await? {
-        Begun::Replay(id) => id,
-        Begun::New(mut write) => {
+        BeginOutcome::Replay(id) => id,
+        BeginOutcome::New(mut write) => {
             let mut tasks = Vec::new();
             for new_task in body.tasks {
                 let task = new_task.into_task(access.company_id, state.now());
@@ -98,7 +98,7 @@ async fn delete_task_series(
     Query(deletion): Query<SeriesDeletion>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return Ok(StatusCode::NO_CONTENT);
     };
     if select_series(&access, id).one(&write.transaction).await?.is_none() {

@@ -29,7 +29,7 @@ use crate::uploads::{
     BinaryFile, CacheScope, FileUpload, ImageQuery, ImageSizes, process_image, serve_image,
     store_image,
 };
-use crate::write::{Audited, Begun, Write, WriteMetadata};
+use crate::write::{Audited, BeginOutcome, Write, WriteMetadata};
 
 /// The thumbnail is large enough to fill the width of a phone.
 pub const IMAGE_SIZES: ImageSizes = ImageSizes { full_edge: 2048, thumbnail_edge: 960 };
@@ -126,8 +126,8 @@ async fn upload_site_image(
     let processed = process_image(upload.content, IMAGE_SIZES).await?;
     let id = upload.fields.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, upload.metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => {
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => {
             let image = find_record::<SiteImages>(&state.database, access.company_id, id).await?;
             return Ok(Created(image.into()));
         }
@@ -180,7 +180,7 @@ async fn delete_site_image(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<SiteImages>(&write, id).await?;
         let uses = build_statement(CURRENT_USES_SQL, [access.company_id.into(), id.into()]);
         if write.transaction.query_one_raw(uses).await?.is_some() {

@@ -25,7 +25,7 @@ use crate::live::Audience;
 use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
 use crate::state::AppState;
 use crate::time::Timestamp;
-use crate::write::{Audited, Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_pages, create_page)).routes(routes!(
@@ -160,8 +160,10 @@ async fn create_page(
 ) -> ApiResult<Created<Page>> {
     let page = body.into_page(access.company_id, state.now());
     let mut write = match Write::begin(&state, &access, metadata, page.id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return load_page(&state, access.company_id, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => {
+            return load_page(&state, access.company_id, id).await.map(Created);
+        }
     };
     let page = write.insert(page).await?;
     write.commit().await?;
@@ -176,7 +178,7 @@ async fn update_page(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<PageChanges>,
 ) -> ApiResult<Json<Page>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Pages>(&write, id).await?;
         require_unchanged_status(changes.status, old.status, "/publish or /unpublish")?;
         save_working_copy(&mut write, &old, changes.apply_to(old.clone())).await?;
@@ -193,7 +195,7 @@ async fn delete_page(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Pages>(&write, id).await?;
         save_working_copy(&mut write, &old, PageFields { deleted: true, ..old.clone() }).await?;
         write.commit().await?;

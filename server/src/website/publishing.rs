@@ -21,7 +21,7 @@ use crate::http::{
 };
 use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
 use crate::state::AppState;
-use crate::write::{Begun, Write, WriteMetadata};
+use crate::write::{BeginOutcome, Write, WriteMetadata};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -39,7 +39,7 @@ async fn publish_page(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<Json<Page>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         reserve_site(&mut write, &access).await?;
         let old = require_not_deleted(lock_record::<Pages>(&write, id).await?)?;
         if old.status == PageStatus::Draft || old.has_unpublished_changes {
@@ -70,7 +70,7 @@ async fn unpublish_page(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<Json<Page>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = require_not_deleted(lock_record::<Pages>(&write, id).await?)?;
         write.update(&old, convert_to_draft(old.clone())).await?;
         write.commit().await?;
@@ -105,7 +105,7 @@ async fn restore_page_version(
     Path((id, number)): Path<(Uuid, i32)>,
     metadata: WriteMetadata,
 ) -> ApiResult<Json<Page>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = require_not_deleted(lock_record::<Pages>(&write, id).await?)?;
         let PageVersion { title, description, cover_image_id, body_md, .. } = select_versions(&old)
             .filter(Column::Number.eq(number))

@@ -25,7 +25,7 @@ use crate::http::{ApiError, ApiResult, ApiRouter};
 use crate::live::Audience;
 use crate::records::select_in_company;
 use crate::state::AppState;
-use crate::write::{Audited, Begun, Write, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Write, WriteRequest};
 
 pub(super) const DEFAULT_ACCENT_COLOR: &str = "#1B6B47";
 
@@ -90,7 +90,8 @@ async fn update_site(
     access: Access<can::ManageWebsite>,
     WriteRequest(metadata, changes): WriteRequest<SiteChanges>,
 ) -> ApiResult<Json<Site>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, access.company_id).await?
+    let BeginOutcome::New(mut write) =
+        Write::begin(&state, &access, metadata, access.company_id).await?
     else {
         return get_site(State(state), access).await;
     };

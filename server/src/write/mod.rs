@@ -7,4 +7,4 @@ mod transaction;
 
 pub use audited::{Audited, Change, Diff, FieldChange};
 pub use request::{WriteMetadata, WriteRequest};
-pub use transaction::{Begun, Write};
+pub use transaction::{BeginOutcome, Write};

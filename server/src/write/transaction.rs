@@ -37,7 +37,7 @@ pub struct Write {
     has_queued_mail: bool,
 }
 
-pub enum Begun {
+pub enum BeginOutcome {
     New(Box<Write>),
     /// The request was applied earlier, to the record with this id.
     Replay(Uuid),
@@ -56,7 +56,7 @@ impl Write {
         member: &Member,
         metadata: WriteMetadata,
         record_id: Uuid,
-    ) -> ApiResult<Begun> {
+    ) -> ApiResult<BeginOutcome> {
         Self::begin_as(state, member.company_id, Some(member.user.id))
             .await?
             .register_request(metadata, record_id)
@@ -88,16 +88,16 @@ impl Write {
     }
 
     /// Claims the idempotency key. The insert blocks while a concurrent request holds the same
-    /// key, so exactly one of them is `Begun::New`.
+    /// key, so exactly one of them is `BeginOutcome::New`.
     pub async fn register_request(
         mut self,
         metadata: WriteMetadata,
         record_id: Uuid,
-    ) -> ApiResult<Begun> {
+    ) -> ApiResult<BeginOutcome> {
         self.occurred_at = metadata.occurred_at;
         self.made_offline = metadata.made_offline;
         let Some(key) = metadata.idempotency_key else {
-            return Ok(Begun::New(Box::new(self)));
+            return Ok(BeginOutcome::New(Box::new(self)));
         };
         let request_hash = metadata.request_digest.finalize().to_vec();
         let insert = build_statement(
@@ -112,7 +112,7 @@ impl Write {
             ],
         );
         if self.transaction.execute_raw(insert).await?.rows_affected() == 1 {
-            return Ok(Begun::New(Box::new(self)));
+            return Ok(BeginOutcome::New(Box::new(self)));
         }
 
         let select = build_statement(
@@ -123,7 +123,7 @@ impl Write {
         self.transaction.rollback().await?;
         match record {
             Some(record) if record.request_hash == request_hash => {
-                Ok(Begun::Replay(record.record_id))
+                Ok(BeginOutcome::Replay(record.record_id))
             }
             _ => Err(ApiError::new(
                 axum::http::StatusCode::UNPROCESSABLE_ENTITY,

@@ -129,8 +129,7 @@ async fn export_trips(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<TripFilter>,
 ) -> ApiResult<Response> {
-    let query =
-        build_query(apply_search(filter.build_select(&access), access.company_id, &search)?);
+    let query = build_query(apply_search(filter.build_select(&access), &access, &search)?);
     exporter.send_table(&access, &TRIPS, query).await
 }
 

@@ -24,7 +24,7 @@ use crate::http::{
 use crate::records::{find_record, lock_record, select_in_company};
 use crate::state::AppState;
 use crate::time::Timestamp;
-use crate::write::{Begun, Write, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteRequest};
 
 const SEARCH_TEXT_SQL: &str = "concat_ws(' ', normalize_text(metric),
     (SELECT search_text FROM devices WHERE devices.id = device_id))";
@@ -149,7 +149,7 @@ async fn update_alert(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<AlertChanges>,
 ) -> ApiResult<Json<AlertView>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let unlocked = find_record::<Alerts>(&write.transaction, access.company_id, id).await?;
         let device = lock_record::<device::Entity>(&write, unlocked.device_id).await?;
         let old = lock_record::<Alerts>(&write, id).await?;

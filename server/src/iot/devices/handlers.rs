@@ -22,7 +22,7 @@ use crate::iot::alerts::close_obsolete_alerts;
 use crate::records::{find_record, lock_record};
 use crate::secrets::{generate_token, hash_secret};
 use crate::state::AppState;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 const LINK_TYPE_SQL: &str = "
     SELECT 'plot' FROM plots WHERE company_id = $1 AND id = $2
@@ -112,13 +112,13 @@ async fn create_device(
     let token = generate_token();
     let device = body.into_device(access.company_id, &token, state.now())?;
     let (id, token) = match Write::begin(&state, &access, metadata, device.id).await? {
-        Begun::New(mut write) => {
+        BeginOutcome::New(mut write) => {
             let device = resolve_references(&write, device).await?;
             let device = write.insert(device).await?;
             write.commit().await?;
             (device.id, Some(token))
         }
-        Begun::Replay(id) => (id, None),
+        BeginOutcome::Replay(id) => (id, None),
     };
     Ok(Created(DeviceWithToken { device: find_device_view(&state, &access, id).await?, token }))
 }
@@ -131,7 +131,7 @@ async fn update_device(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<DeviceChanges>,
 ) -> ApiResult<Json<DeviceView>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Devices>(&write, id).await?;
         let device = resolve_references(&write, changes.apply_to(old.clone())?).await?;
         let device = write.update(&old, device).await?;
@@ -149,7 +149,7 @@ async fn archive_device(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Devices>(&write, id).await?;
         let device = write.update(&old, Device { archived: true, ..old.clone() }).await?;
         close_obsolete_alerts(&mut write, &device).await?;
@@ -167,7 +167,7 @@ async fn rotate_device_token(
     metadata: WriteMetadata,
 ) -> ApiResult<Json<DeviceWithToken>> {
     let token = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(mut write) => {
+        BeginOutcome::New(mut write) => {
             let token = generate_token();
             let old = lock_record::<Devices>(&write, id).await?;
             let device = Device {
@@ -179,7 +179,7 @@ async fn rotate_device_token(
             write.commit().await?;
             Some(token)
         }
-        Begun::Replay(_) => None,
+        BeginOutcome::Replay(_) => None,
     };
     Ok(Json(DeviceWithToken { device: find_device_view(&state, &access, id).await?, token }))
 }

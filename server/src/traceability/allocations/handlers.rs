@@ -22,7 +22,7 @@ use crate::records::{find_record, lock_record};
 use crate::state::AppState;
 use crate::time::Timestamp;
 use crate::traceability::weight::round_to_grams;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -99,8 +99,8 @@ async fn create_lot_allocation(
     access.require_permission(Permission::UseVineyard)?;
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_allocation(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return find_allocation(&state, &access, id).await.map(Created),
     };
     let target = AllocationTarget::lock_records(&write, body.lot_id, body.stop_id).await?;
     let allocation = target.insert_allocation(&mut write, id, body.weight_kg).await?;
@@ -139,7 +139,7 @@ async fn change_allocation(
 ) -> ApiResult<LotAllocation> {
     member.require_permission(Permission::UseVineyard)?;
     let LotAllocation { lot_id, stop_id, .. } = find_allocation(state, member, id).await?;
-    let Begun::New(mut write) = Write::begin(state, member, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(state, member, metadata, id).await? else {
         return find_allocation(state, member, id).await;
     };
     let target = AllocationTarget::lock_records(&write, lot_id, stop_id).await?;

@@ -21,7 +21,7 @@ use crate::state::AppState;
 use crate::traceability::allocations::load_allocated_weight;
 use crate::traceability::intervals::{check_harvest, lock_intervals};
 use crate::traceability::plot_records::PlotRecordFilter;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -75,8 +75,8 @@ async fn create_lot(
 ) -> ApiResult<Created<Lot>> {
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_lot(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return find_lot(&state, &access, id).await.map(Created),
     };
     lock_intervals(&write).await?;
     let mut lot = body.into_lot(&write, &access, id).await?;
@@ -116,7 +116,7 @@ async fn change_lot(
     id: Uuid,
     changes: LotChanges,
 ) -> ApiResult<()> {
-    let Begun::New(mut write) = Write::begin(state, member, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(state, member, metadata, id).await? else {
         return Ok(());
     };
     lock_intervals(&write).await?;

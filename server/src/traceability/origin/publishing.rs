@@ -14,7 +14,7 @@ use crate::records::{lock_record, require_not_deleted};
 use crate::state::AppState;
 use crate::traceability::lots::{Lot, find_lot, find_undeleted_lot};
 use crate::website::settings::reserve_site;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -69,7 +69,7 @@ async fn store_published_facts(
     published_facts: Option<OriginFacts>,
 ) -> ApiResult<Lot> {
     member.require_permission(Permission::ManageWebsite)?;
-    if let Begun::New(mut write) = Write::begin(state, member, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(state, member, metadata, id).await? {
         if published_facts.is_some() {
             reserve_site(&mut write, member).await?;
         }

@@ -18,7 +18,7 @@ use crate::state::AppState;
 use crate::traceability::intervals::{
     apply_treatment_change, list_plots_with_unrecorded_use, lock_intervals,
 };
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_products, create_product)).routes(routes!(
@@ -82,8 +82,8 @@ async fn create_product(
 ) -> ApiResult<Created<Product>> {
     let product = body.into_product(access.company_id, state.now());
     let mut write = match Write::begin(&state, &access, metadata, product.id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_product(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return find_product(&state, &access, id).await.map(Created),
     };
     let product = write.insert(product).await?;
     write.commit().await?;
@@ -98,7 +98,7 @@ async fn update_product(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<ProductChanges>,
 ) -> ApiResult<Json<Product>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_product(&state, &access, id).await.map(Json);
     };
     lock_intervals(&write).await?;
@@ -121,7 +121,7 @@ async fn archive_product(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Products>(&write, id).await?;
         write.update(&old, Product { archived: true, ..old.clone() }).await?;
         write.commit().await?;

@@ -21,7 +21,7 @@ use crate::http::{ApiError, ApiResult, ApiRouter, Path, Query, validate_date};
 use crate::records::{find_record, lock_record};
 use crate::state::AppState;
 use crate::vineyard::season::get_season;
-use crate::write::{Begun, Write, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(get_plot_ripeness, update_plot_ripeness))
@@ -114,7 +114,7 @@ async fn update_plot_ripeness(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, change): WriteRequest<RipenessTargetChange>,
 ) -> ApiResult<Json<PlotRipeness>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         store_target(&mut write, id, change).await?;
         write.commit().await?;
     }

@@ -19,7 +19,7 @@ use crate::records::{find_record, lock_record, require_not_deleted};
 use crate::state::AppState;
 use crate::traceability::plot_records::PlotRecordFilter;
 use crate::vineyard::season::DateRange;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_samples, create_sample)).routes(routes!(
@@ -97,8 +97,8 @@ async fn create_sample(
 ) -> ApiResult<Created<Sample>> {
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_sample(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return find_sample(&state, &access, id).await.map(Created),
     };
     let sample = body.into_sample(&write, &access, id).await?;
     write.insert(sample).await?;
@@ -113,7 +113,7 @@ async fn update_sample(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<SampleChanges>,
 ) -> ApiResult<Json<Sample>> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Samples>(&write, id).await?;
         let sample = changes.apply_to(&write, old.clone()).await?;
         write.update(&old, sample).await?;
@@ -129,7 +129,7 @@ async fn delete_sample(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Samples>(&write, id).await?;
         write.update(&old, Sample { deleted: true, ..old.clone() }).await?;
         write.commit().await?;

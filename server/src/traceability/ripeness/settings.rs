@@ -16,7 +16,7 @@ use crate::entities::traceability::sugar_settings::{self, Column, SugarUnit};
 use crate::http::{ApiResult, ApiRouter};
 use crate::state::AppState;
 use crate::traceability::audited::VINEYARD_USERS;
-use crate::write::{Audited, Begun, Change, Diff, FieldChange, Write, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Change, Diff, FieldChange, Write, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(get_sugar_settings, update_sugar_settings))
@@ -89,7 +89,9 @@ async fn update_sugar_settings(
     WriteRequest(metadata, SugarSettings { sugar_unit }): WriteRequest<SugarSettings>,
 ) -> ApiResult<Json<SugarSettings>> {
     let company_id = access.company_id;
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, company_id).await? {
+    if let BeginOutcome::New(mut write) =
+        Write::begin(&state, &access, metadata, company_id).await?
+    {
         let company = lock_company(&write).await?;
         let old_unit = load_sugar_unit(&write.transaction, company_id).await?;
         let row = sugar_settings::Model { company_id, sugar_unit };

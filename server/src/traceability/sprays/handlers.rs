@@ -22,7 +22,7 @@ use crate::time::Timestamp;
 use crate::traceability::intervals::{
     apply_treatment_change, lock_intervals, select_sprays_of_plots,
 };
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_sprays, create_spray)).routes(routes!(
@@ -96,8 +96,8 @@ async fn create_spray(
 ) -> ApiResult<Created<Spray>> {
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_spray(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return find_spray(&state, &access, id).await.map(Created),
     };
     lock_intervals(&write).await?;
     let spray = body.into_spray(&write, &access, id).await?;
@@ -137,7 +137,7 @@ async fn change_spray(
     id: Uuid,
     changes: SprayChanges,
 ) -> ApiResult<Spray> {
-    let Begun::New(mut write) = Write::begin(state, member, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(state, member, metadata, id).await? else {
         return find_spray(state, member, id).await;
     };
     lock_intervals(&write).await?;

@@ -23,7 +23,7 @@ use crate::http::{
 use crate::records::{find_record, lock_record, select_in_company};
 use crate::state::AppState;
 use crate::transport::events::publish_resync;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_drivers, create_driver)).routes(routes!(
@@ -156,8 +156,8 @@ async fn create_driver(
 ) -> ApiResult<Created<Driver>> {
     let driver = body.into_driver(access.company_id, state.now());
     let mut write = match Write::begin(&state, &access, metadata, driver.id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => {
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => {
             return find_driver(&state.database, access.company_id, id).await.map(Created);
         }
     };
@@ -175,7 +175,7 @@ async fn update_driver(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<DriverChanges>,
 ) -> ApiResult<Json<Driver>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_driver(&state.database, access.company_id, id).await.map(Json);
     };
     let driver = change_driver(&mut write, id, changes).await?;
@@ -191,7 +191,7 @@ async fn archive_driver(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let changes = DriverChanges { archived: Some(true), ..Default::default() };
         change_driver(&mut write, id, changes).await?;
         write.commit().await?;

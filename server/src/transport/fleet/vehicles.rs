@@ -21,7 +21,7 @@ use crate::records::{find_record, lock_record, select_in_company};
 use crate::state::AppState;
 use crate::transport::events::publish_trip_change;
 use crate::transport::state_machine::OPEN_STATUSES;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_vehicles, create_vehicle)).routes(routes!(
@@ -143,8 +143,8 @@ async fn create_vehicle(
 ) -> ApiResult<Created<Vehicle>> {
     let vehicle = body.into_vehicle(access.company_id, state.now());
     let mut write = match Write::begin(&state, &access, metadata, vehicle.id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => {
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => {
             return find_vehicle(&state.database, access.company_id, id).await.map(Created);
         }
     };
@@ -160,7 +160,7 @@ async fn update_vehicle(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<VehicleChanges>,
 ) -> ApiResult<Json<Vehicle>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_vehicle(&state.database, access.company_id, id).await.map(Json);
     };
     let vehicle = change_vehicle(&mut write, id, changes).await?;
@@ -176,7 +176,7 @@ async fn archive_vehicle(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let changes = VehicleChanges { archived: Some(true), ..Default::default() };
         change_vehicle(&mut write, id, changes).await?;
         write.commit().await?;

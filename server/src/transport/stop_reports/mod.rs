@@ -26,7 +26,7 @@ use crate::http::{
 use crate::records::{find_record, lock_record, select_in_company};
 use crate::state::AppState;
 use crate::time::Timestamp;
-use crate::write::{Begun, Write, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -107,8 +107,10 @@ async fn create_stop_report(
 ) -> ApiResult<Created<StopReport>> {
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_stop_report(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => {
+            return find_stop_report(&state, &access, id).await.map(Created);
+        }
     };
     let trip = lock_record::<trip::Entity>(&write, body.trip_id).await?;
     let driver = find_reporting_driver(&write, &access, &trip).await?;

@@ -19,7 +19,7 @@ use crate::transport::events::{TripEvent, emit_trip_event};
 use crate::transport::state_machine::{apply_reported_result, complete_reported_trip};
 use crate::transport::stops::{load_trip_stops, store_stop};
 use crate::transport::trips::assign_driver;
-use crate::write::{Begun, Write, WriteMetadata};
+use crate::write::{BeginOutcome, Write, WriteMetadata};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(apply_stop_report)).routes(routes!(dismiss_stop_report))
@@ -55,7 +55,7 @@ async fn resolve_report(
     id: Uuid,
     status: StopReportStatus,
 ) -> ApiResult<StopReport> {
-    let Begun::New(mut write) = Write::begin(state, member, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(state, member, metadata, id).await? else {
         return find_stop_report(state, member, id).await;
     };
     let trip_id =

@@ -21,7 +21,7 @@ use crate::transport::state_machine::{
 };
 use crate::transport::trips::{Trip, commit_trip, find_trip};
 use crate::transport::visibility::lock_visible_trip;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -39,8 +39,8 @@ async fn create_stop(
 ) -> ApiResult<Created<Stop>> {
     let id = *body.fields.id.get_or_insert_with(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => {
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => {
             return find_visible_stop(&state.database, &access, id).await.map(Created);
         }
     };
@@ -66,7 +66,7 @@ async fn update_stop(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<StopChanges>,
 ) -> ApiResult<Json<Stop>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_visible_stop(&state.database, &access, id).await.map(Json);
     };
     change_stop(&mut write, &access, id, changes).await?;
@@ -83,7 +83,7 @@ async fn delete_stop(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         change_stop(&mut write, &access, id, StopChanges::for_deletion()).await?;
         write.commit().await?;
     }
@@ -142,7 +142,7 @@ async fn reorder_stops(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, body): WriteRequest<StopOrder>,
 ) -> ApiResult<Json<Trip>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_trip(&state, &access, id).await.map(Json);
     };
     let trip = lock_visible_trip(&write, &access, id).await?;

@@ -20,7 +20,7 @@ use crate::transport::positions::trim_track;
 use crate::transport::state_machine;
 use crate::transport::stops::load_trip_stops;
 use crate::transport::visibility::{lock_visible_trip, require_assigned_driver};
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -61,7 +61,7 @@ async fn start_trip(
     let bytes = read_body(request).await?;
     metadata.hash_content(&bytes);
     let body = if bytes.is_empty() { TripStart::default() } else { parse_valid_json(&bytes)? };
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_trip(&state, &access, id).await.map(Json);
     };
     lock_transport_module(&write, &access).await?;
@@ -84,7 +84,7 @@ async fn finish_trip(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<Json<Trip>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_trip(&state, &access, id).await.map(Json);
     };
     let old = lock_visible_trip(&write, &access, id).await?;
@@ -103,7 +103,7 @@ async fn cancel_trip(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<Json<Trip>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_trip(&state, &access, id).await.map(Json);
     };
     let old = lock_visible_trip(&write, &access, id).await?;
@@ -127,7 +127,7 @@ async fn abort_trip(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, body): WriteRequest<TripAbort>,
 ) -> ApiResult<Json<Trip>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_trip(&state, &access, id).await.map(Json);
     };
     let old = lock_visible_trip(&write, &access, id).await?;

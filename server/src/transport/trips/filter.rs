@@ -7,7 +7,7 @@ use serde::Deserialize;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
-use crate::access::Member;
+use crate::access::{Member, Permission};
 use crate::entities::customer;
 use crate::entities::transport::trip::{Column, Entity as Trips, TripStatus};
 use crate::entities::transport::{driver, stop, vehicle};
@@ -105,29 +105,21 @@ pub fn has_customer(company_id: Uuid, customer_id: Uuid) -> Expr {
 }
 
 /// Keeps the trips whose vehicle, driver, customer or one of whose stops matches `search`.
+/// For a member who may not read customers, a customer matches by name only.
 pub fn apply_search(
     select: Select<Trips>,
-    company_id: Uuid,
+    member: &Member,
     search: &SearchQuery,
-) -> ApiResult<Select<Trips>> {
-    apply_restricted_search(select, company_id, search, true)
-}
-
-/// Without `can_read_customers`, a customer matches by name only.
-pub fn apply_restricted_search(
-    select: Select<Trips>,
-    company_id: Uuid,
-    search: &SearchQuery,
-    can_read_customers: bool,
 ) -> ApiResult<Select<Trips>> {
     if search.search.as_deref().is_none_or(|text| text.trim().is_empty()) {
         return Ok(select);
     }
+    let company_id = member.company_id;
     let vehicles = search.apply(select_in_company::<vehicle::Entity>(company_id))?;
     let drivers = search.apply(select_in_company::<driver::Entity>(company_id))?;
     let customers = select_in_company::<customer::Entity>(company_id);
     let mut customers = search.apply(customers)?;
-    if !can_read_customers {
+    if !member.has_permission(Permission::ManageCustomers) {
         customers = search.apply_to_text(customers, r#"normalize_text(name COLLATE "default")"#)?;
     }
     let customer_ids =

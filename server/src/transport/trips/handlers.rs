@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::assignment::{
     assign_driver, build_label, require_active_driver, require_active_vehicle,
 };
-use super::filter::{TripFilter, apply_restricted_search};
+use super::filter::{TripFilter, apply_search};
 use super::requests::{NewTrip, TripChanges};
 use super::view::{Trip, build_trips, commit_trip, find_trip};
 use crate::access::{Access, Permission, can};
@@ -23,7 +23,7 @@ use crate::transport::events::{TripEvent, emit_trip_event};
 use crate::transport::references::{check_customer, check_stop_references};
 use crate::transport::state_machine::{OPEN_STATUSES, STARTED_STATUSES, require_trip_status};
 use crate::transport::visibility::{lock_visible_trip, require_assigned_driver};
-use crate::write::{Begun, Write, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_trips, create_trip)).routes(routes!(get_trip, update_trip))
@@ -39,13 +39,7 @@ async fn list_trips(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<TripFilter>,
 ) -> ApiResult<Json<Paginated<Trip>>> {
-    let can_read_customers = access.has_permission(Permission::ManageCustomers);
-    let select = apply_restricted_search(
-        filter.build_select(&access),
-        access.company_id,
-        &search,
-        can_read_customers,
-    )?;
+    let select = apply_search(filter.build_select(&access), &access, &search)?;
     let page = paginate(&state.database, select, filter.get_sort_key(), &list).await?;
     let items = build_trips(&state.database, page.items).await?;
     Ok(Json(Paginated { items, next_cursor: page.next_cursor }))
@@ -68,8 +62,8 @@ async fn create_trip(
 ) -> ApiResult<Created<Trip>> {
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_trip(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return find_trip(&state, &access, id).await.map(Created),
     };
     let vehicle = require_active_vehicle(&write, body.vehicle_id).await?;
     let driver = require_active_driver(&write, body.driver_id).await?;
@@ -93,7 +87,7 @@ async fn update_trip(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<TripChanges>,
 ) -> ApiResult<Json<Trip>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_trip(&state, &access, id).await.map(Json);
     };
     let mut trip = lock_visible_trip(&write, &access, id).await?;

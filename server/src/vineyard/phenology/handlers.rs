@@ -23,7 +23,7 @@ use crate::live::{LiveEvent, Signal};
 use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
 use crate::state::AppState;
 use crate::vineyard::outlook::update_outlook;
-use crate::write::{Audited, Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
@@ -115,8 +115,10 @@ async fn create_phenology_record(
 ) -> ApiResult<Created<PhenologyRecord>> {
     let record = body.into_record(&access, metadata.occurred_at, state.now());
     let mut write = match Write::begin(&state, &access, metadata, record.id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_phenology_record(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => {
+            return find_phenology_record(&state, &access, id).await.map(Created);
+        }
     };
     let record = write.insert(record).await?;
     commit_with_outlook(*write, record.plot_id).await?;
@@ -130,7 +132,7 @@ async fn update_phenology_record(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<PhenologyRecordChanges>,
 ) -> ApiResult<Json<PhenologyRecord>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_phenology_record(&state, &access, id).await.map(Json);
     };
     let old = lock_record::<PhenologyRecords>(&write, id).await?;
@@ -146,7 +148,7 @@ async fn delete_phenology_record(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<PhenologyRecords>(&write, id).await?;
         write.update(&old, PhenologyRecord { deleted: true, ..old.clone() }).await?;
         commit_with_outlook(*write, old.plot_id).await?;

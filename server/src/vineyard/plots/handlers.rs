@@ -18,7 +18,7 @@ use crate::records::{lock_record, select_in_company};
 use crate::state::AppState;
 use crate::vineyard::outlook::update_outlook;
 use crate::vineyard::weather::discard_weather;
-use crate::write::{Begun, Write, WriteMetadata, WriteRequest};
+use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_plots, create_plot)).routes(routes!(
@@ -86,8 +86,8 @@ async fn create_plot(
 ) -> ApiResult<Created<PlotView>> {
     let plot = body.into_plot(&access, state.now())?;
     let mut write = match Write::begin(&state, &access, metadata, plot.id).await? {
-        Begun::New(write) => write,
-        Begun::Replay(id) => return find_view(&state, &access, id).await.map(Created),
+        BeginOutcome::New(write) => write,
+        BeginOutcome::Replay(id) => return find_view(&state, &access, id).await.map(Created),
     };
     let plot = write.insert(plot).await?;
     write.commit().await?;
@@ -102,7 +102,7 @@ async fn update_plot(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<PlotChanges>,
 ) -> ApiResult<Json<PlotView>> {
-    let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
+    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_view(&state, &access, id).await.map(Json);
     };
     let old = lock_record::<Plots>(&write, id).await?;
@@ -123,7 +123,7 @@ async fn archive_plot(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let Begun::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
         let old = lock_record::<Plots>(&write, id).await?;
         let plot = write.update(&old, Plot { archived: true, ..old.clone() }).await?;
         update_outlook(&mut write, &plot).await?;

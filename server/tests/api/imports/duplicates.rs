@@ -99,3 +99,10 @@ async fn numbered_names_continue_after_the_stored_ones() {
 
     assert_eq!(company.admin.list_field("/plots", "name").await, ["Plot 1", "Plot 2", "Plot 3"]);
 }
+
+#[tokio::test]
+async fn no_break_space_in_a_name_becomes_a_space() {
+    let result = preview_file("customers", "name\nAdega\u{A0}Central\n").await;
+
+    assert_eq!(result["preview"][0]["values"]["name"], "Adega Central");
+}
