@@ -54,6 +54,7 @@ impl NewPage {
 #[serde(rename_all = "camelCase")]
 pub struct PageChanges {
     /// Anything but the current status gives 409 `status_not_editable`.
+    #[schema(nullable = false)]
     pub status: Option<PageStatus>,
     #[serde(default, with = "unwrap_or_skip")]
     #[schema(nullable = false)]

@@ -81,6 +81,7 @@ impl NewTrip {
 #[serde(rename_all = "camelCase")]
 pub struct TripChanges {
     /// Anything but the current status gives 409 `status_not_editable`.
+    #[schema(nullable = false)]
     pub status: Option<TripStatus>,
     #[serde(default, with = "double_option")]
     customer_id: Option<Option<Uuid>>,
