@@ -9,6 +9,7 @@ import { translations } from './locales';
 import { TaskHarvest } from './lots/TaskHarvest';
 import { TaskProductFields } from './products/TaskProductFields';
 import {
+  ClusterRestrictionBadge,
   NoEntryFilter,
   PlotRestrictionNotice,
   RestrictionBadge,
@@ -110,6 +111,7 @@ export const traceabilityFeature: FeatureManifest = {
   extensions: [
     { point: 'plotNotice', order: 10, permission, component: PlotRestrictionNotice },
     { point: 'plotBadge', order: 10, permission, component: RestrictionBadge },
+    { point: 'clusterBadge', order: 10, permission, component: ClusterRestrictionBadge },
     { point: 'plotFilter', order: 20, permission, component: NoEntryFilter },
     { point: 'plotDetail', order: 35, permission, component: PlotRecords },
     { point: 'plotAnalysis', order: 5, permission, component: PlotRipenessCard },

@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import type { PlotRestriction, Spray, Task } from '@/core/api';
 import { getRelativeDate } from '@dev/fake-api/records/identity';
 import { buildTask } from '@dev/fake-api/records/tasks';
 import { buildPlotRestriction, buildProduct, buildSpray } from '@dev/fake-api/records/traceability';
 import { buildStop, buildTrip } from '@dev/fake-api/records/transport';
-import { servePlot } from '@dev/fake-api/records/vineyard';
+import { buildPlot, servePlot } from '@dev/fake-api/records/vineyard';
 import { fillField, pressControl, TestApp } from '@tests/render-app';
 
 const SPRAYING_TASK: Partial<Task> = {
@@ -63,6 +63,17 @@ describe('restrictions', () => {
     await app.launch({ path: 'plots' });
 
     expect(await screen.findByText('Spray status unknown')).toBeOnTheScreen();
+  });
+
+  test('a marker that several plots share shows the restriction of any of them', async () => {
+    const app = createApp({ restrictions: [buildPlotRestriction()] });
+    app.api.addResource('/plots', buildPlot, [{ id: 'plot-2', name: 'East' }, { id: 'plot-1' }]);
+    await app.launch({ path: 'plots' });
+
+    await pressControl('Map', 'radio');
+
+    const cluster = await screen.findByLabelText('2 plots');
+    expect(await within(cluster).findByLabelText('No entry')).toBeOnTheScreen();
   });
 
   test('a spraying task that is marked done offline restricts other tasks at once', async () => {

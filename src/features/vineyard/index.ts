@@ -67,6 +67,8 @@ declare module '@/core/features/registry' {
     plotAnalysisAction: { plot: Plot; seasonStart: string };
     /** A `PlotBadge` on the plot's card and map marker. It must not run a query per plot. */
     plotBadge: PlotBadgeProps;
+    /** A `PlotBadge` on the map marker that `plots` share. */
+    clusterBadge: { plots: Plot[] };
     /** A `PlotFilterChip` above the plot list. */
     plotFilter: PlotFilterProps;
     /** An `ActionMenuItem` in the plot list's menu. */

@@ -18,6 +18,22 @@ export function RestrictionBadge(props: PlotBadgeProps) {
   return text && <PlotBadge {...props} icon={text.icon} color={text.color} label={text.label} />;
 }
 
+/** An entry ban on any of `plots` takes precedence over a pre-harvest interval. */
+export function ClusterRestrictionBadge({ plots }: { plots: Plot[] }) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const getStatus = usePlotStatusLookup();
+  const statuses = plots.map((plot) => getStatus(plot.id));
+  const strictestStatus =
+    statuses.find(({ restriction }) => forbidsEntry(restriction)) ??
+    statuses.find(({ restriction }) => restriction !== null) ??
+    statuses[0];
+  const text = strictestStatus && describePlotStatus(strictestStatus, t, formatter);
+  return (
+    text && <PlotBadge variant="marker" icon={text.icon} color={text.color} label={text.label} />
+  );
+}
+
 export function NoEntryFilter(props: PlotFilterProps) {
   const t = useTranslate();
   const getStatus = usePlotStatusLookup();

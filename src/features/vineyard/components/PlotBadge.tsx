@@ -1,7 +1,9 @@
+import { use, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Icon } from '@/components';
 import type { Plot } from '@/core/api';
+import { MarkerRedrawContext } from '@/platform';
 import { type ColorName, createStyles, type IconName, radius, useTheme } from '@/theme';
 
 export interface PlotBadgeProps {
@@ -15,9 +17,15 @@ export function PlotBadge({
   icon,
   color,
   label,
-}: PlotBadgeProps & { icon: IconName; color: ColorName; label: string }) {
+}: Pick<PlotBadgeProps, 'variant'> & { icon: IconName; color: ColorName; label: string }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const requestRedraw = use(MarkerRedrawContext);
+  useEffect(() => {
+    requestRedraw?.();
+    return () => requestRedraw?.();
+  }, [requestRedraw, icon, color]);
+
   return variant === 'card' ? (
     <Badge icon={icon} color={color} label={label} />
   ) : (

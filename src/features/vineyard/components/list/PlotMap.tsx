@@ -81,7 +81,7 @@ export function PlotMap({ plots, filterKey }: PlotMapProps) {
             id: `cluster-${plot?.id}`,
             coordinate,
             label: t('vineyard.plotCount', { count: items.length }),
-            content: <ClusterMarker plotCount={items.length} />,
+            content: <ClusterMarker plots={items} />,
             onPress: () => map?.showRegion(fitPlots(items)),
           };
         }

@@ -36,13 +36,16 @@ export function PlotMarker({ plot, showsName }: { plot: Plot; showsName: boolean
 }
 
 /** Has an icon and another shape than `PlotMarker`, so that its count is not read as a stage. */
-export function ClusterMarker({ plotCount }: { plotCount: number }) {
+export function ClusterMarker({ plots }: { plots: Plot[] }) {
   return (
-    <Inline gap="xs" style={useStyles().cluster}>
-      <Icon name="layers" size={13} color="background" />
-      <Text variant="label" color="background" maxFontSizeMultiplier={1}>
-        {useFormatter().formatNumber(plotCount)}
-      </Text>
+    <Inline gap="none">
+      <Inline gap="xs" style={useStyles().cluster}>
+        <Icon name="layers" size={13} color="background" />
+        <Text variant="label" color="background" maxFontSizeMultiplier={1}>
+          {useFormatter().formatNumber(plots.length)}
+        </Text>
+      </Inline>
+      <Extensions point="clusterBadge" props={{ plots }} />
     </Inline>
   );
 }
