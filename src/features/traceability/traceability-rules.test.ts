@@ -42,7 +42,7 @@ function computeRestriction(sources: Partial<TreatmentSources>, now = NOW) {
   const products = [buildProduct({ id: 'product-1', reEntryHours: 48, preHarvestDays: 21 })];
   const treatments = listTreatments(
     'plot-1',
-    { reportedTreatments: [], sprays: [], unsentSprayIds: [], tasks: [], products, ...sources },
+    { reportedTreatments: [], sprays: [], unsentSprayIds: [], tasks: [], changedTaskIds: [], products, ...sources },
     now,
     formatter,
   );
@@ -103,6 +103,22 @@ test('an older copy of a task does not end the spraying that the server reported
   expect(computeRestriction({ reportedTreatments: [taskInProgress], tasks })?.isSpraying).toBe(
     true,
   );
+});
+
+test.each([
+  ['restricts again when it ends long after its record', 240, NOW + 48 * HOUR_MS],
+  ['is covered by a record of the same day', 12, null],
+])('a reopened task that is done offline %s', (_, recordAgeHours, expectedNoEntryUntil) => {
+  const sprayedAt = NOW - recordAgeHours * HOUR_MS;
+  const spray = buildSpray({ sprayedAt, noEntryUntil: sprayedAt, harvestFrom: '2026-08-20' });
+
+  const restriction = computeRestriction({
+    tasks: [{ ...doneTask, sprayId: spray.id }],
+    changedTaskIds: [doneTask.id],
+    sprays: [spray],
+  });
+
+  expect(restriction?.noEntryUntil).toBe(expectedNoEntryUntil);
 });
 
 test('an unsent record replaces the unknown interval of its task', () => {

@@ -1,4 +1,4 @@
-/** The server's interval rules, applied to the records that the device knows. */
+/** The server's interval rules, applied to the cached and unsent records. */
 
 import type { Product, Restriction, Spray, Task, Treatment } from '@/core/api';
 import { addDays, type Formatter } from '@/core/format';
@@ -6,6 +6,8 @@ import { addDays, type Formatter } from '@/core/format';
 const HOUR_MS = 3_600_000;
 /** How long a treatment with unknown products is reported: the length of a growing season. */
 const UNKNOWN_INTERVAL_MS = 180 * 24 * HOUR_MS;
+/** A reopened task that ends later than this after its record was sprayed a second time. */
+const MAX_DELAY_AFTER_RECORD_MS = 12 * HOUR_MS;
 
 export type Intervals = Pick<Product, 'reEntryHours' | 'preHarvestDays'>;
 
@@ -15,6 +17,8 @@ export interface TreatmentSources {
   sprays: Spray[];
   unsentSprayIds: string[];
   tasks: Task[];
+  /** The tasks that have queued writes. */
+  changedTaskIds: string[];
   products: Product[];
 }
 
@@ -31,6 +35,16 @@ export function computeIntervalEnds(products: Intervals[], sprayedAt: number, da
 export function isUnrecordedSpray(task: Task): boolean {
   const hasEnded = task.status === 'done' || Boolean(task.interruptedAt);
   return task.type === 'spraying' && (task.status === 'in_progress' || (hasEnded && !task.sprayId));
+}
+
+/** True when the server will clear `task.sprayId`. A record that `sprays` lacks counts as old. */
+function isSprayedAgain(task: Task, { sprays, changedTaskIds }: TreatmentSources): boolean {
+  const endedAt = task.doneAt ?? task.interruptedAt;
+  if (task.type !== 'spraying' || !endedAt || !changedTaskIds.includes(task.id)) {
+    return false;
+  }
+  const record = sprays.find(({ id }) => id === task.sprayId);
+  return !record || endedAt - record.sprayedAt > MAX_DELAY_AFTER_RECORD_MS;
 }
 
 export function recordsTask(spray: Spray, taskId: string): boolean {
@@ -97,7 +111,8 @@ export function listTreatments(
   const sprays = sources.sprays.filter(({ plots }) => plots.some((plot) => plot.plotId === plotId));
   const unsentSprays = sprays.filter(({ id }) => sources.unsentSprayIds.includes(id));
   const taskTreatments = sources.tasks
-    .filter((task) => task.plotId === plotId && isUnrecordedSpray(task))
+    .filter((task) => task.plotId === plotId)
+    .filter((task) => isUnrecordedSpray(task) || isSprayedAgain(task, sources))
     .map((task) => convertTask(task, sources.products, now, formatter));
 
   const hasEnded = (reported: Treatment) =>

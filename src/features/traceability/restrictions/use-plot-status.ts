@@ -9,12 +9,7 @@ import { useEntityWrites } from '@/core/offline';
 import { defineValueQuery, type QueryResult, useCollection, useValueQuery } from '@/core/queries';
 import { currentTasksQuery } from '@/features/tasks';
 
-import {
-  convertTreatment,
-  isUnrecordedSpray,
-  listTreatments,
-  mergeRestrictions,
-} from './treatments';
+import { convertTreatment, listTreatments, mergeRestrictions } from './treatments';
 import { productsQuery } from '../products/products.api';
 import { useRecentSprays } from '../sprays/sprays.api';
 
@@ -51,7 +46,11 @@ export function usePlotStatusLookup() {
     unsentSprayIds: useEntityWrites('spray')
       .filter((write) => write.isCreate)
       .map((write) => write.recordId),
-    tasks: useCollection(unsortedTasksQuery, undefined).data?.filter(isUnrecordedSpray) ?? [],
+    tasks:
+      useCollection(unsortedTasksQuery, undefined).data?.filter(
+        ({ type }) => type === 'spraying',
+      ) ?? [],
+    changedTaskIds: useEntityWrites('task').map((write) => write.recordId),
     products: useCollection(productsQuery, undefined).data ?? [],
   };
 

@@ -79,18 +79,20 @@ export const copperTotalsQuery = defineValueQuery<CopperTotal[], { plotId?: stri
     fetchAllPages((page) => listCopperTotals({ ...filter, ...page }, options)),
 });
 
+function useUnsentSprays(): Spray[] {
+  return applyWrites<Spray>([], useEntityWrites('spray')).filter((spray) => !spray.deleted);
+}
+
 /** The latest records, which are on the device also without signal, and the unsent ones. */
 export function useRecentSprays(): Spray[] {
-  return usePagedList(spraysQuery, {}).data ?? [];
+  const unsentSprays = useUnsentSprays();
+  return usePagedList(spraysQuery, {}).data ?? unsentSprays;
 }
 
 /** Returns the id of the record of a spraying task, also while that record is unsent. */
 export function useTaskSprayId(task: Task): string | undefined {
-  const unsentSprays = applyWrites<Spray>([], useEntityWrites('spray'));
   return (
-    unsentSprays.find((spray) => !spray.deleted && recordsTask(spray, task.id))?.id ??
-    task.sprayId ??
-    undefined
+    useUnsentSprays().find((spray) => recordsTask(spray, task.id))?.id ?? task.sprayId ?? undefined
   );
 }
 
