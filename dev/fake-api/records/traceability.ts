@@ -2,7 +2,9 @@ import type {
   Lot,
   LotTrace,
   PlotRestriction,
+  PlotRipeness,
   Product,
+  Recall,
   Sample,
   Shipment,
   Spray,
@@ -201,5 +203,39 @@ export function buildLotTrace(fields: Partial<LotTrace> = {}): LotTrace {
     samples: [buildSample()],
     trips: [buildTracedTrip()],
     ...fields,
+  };
+}
+
+export function buildPlotRipeness(): PlotRipeness {
+  return {
+    seasonStart: getRelativeDate(-100),
+    seasonEnd: getRelativeDate(200),
+    sugarUnit: 'brix',
+    targetSugar: 24,
+    samples: [buildSample()],
+    trend: {
+      date: getRelativeDate(-1),
+      sugar: 21.5,
+      sugarPerDay: 0.25,
+      targetDate: getRelativeDate(9),
+    },
+  };
+}
+
+export function buildRecall(): Recall {
+  return {
+    weightKg: 900,
+    lots: [{ lot: buildLot(), treatments: [], shipments: [buildShipment()] }],
+    customers: [
+      {
+        id: 'customer-1',
+        name: 'Adega Central',
+        phone: null,
+        email: null,
+        lotCodes: ['2026-NS-001'],
+        deliveredKg: 500,
+        pendingKg: 400,
+      },
+    ],
   };
 }

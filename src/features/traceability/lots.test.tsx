@@ -1,13 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { Company, Lot, PlotRipeness, Recall } from '@/core/api';
+import type { Company, Lot } from '@/core/api';
 import { getRelativeDate } from '@dev/fake-api/records/identity';
 import {
   buildLot,
   buildLotTrace,
   buildPlotRestriction,
+  buildPlotRipeness,
+  buildProduct,
+  buildRecall,
   buildSample,
-  buildShipment,
+  buildSpray,
 } from '@dev/fake-api/records/traceability';
 import { buildTrip } from '@dev/fake-api/records/transport';
 import { servePlot } from '@dev/fake-api/records/vineyard';
@@ -22,6 +25,8 @@ function createApp(lot: Partial<Lot> = {}, company: Partial<Company> = {}): Test
   app.api.addResource('/trips', buildTrip, [{ id: 'trip-1' }]);
   app.api.respond('GET /restrictions', () => ({ items: [], nextCursor: null }));
   app.api.respond('GET /lots/:id/trace', () => buildLotTrace());
+  app.api.respond('GET /plots/:id/ripeness', buildPlotRipeness);
+  app.api.respond('GET /recall', buildRecall);
   app.api.respond('POST /lot-allocations', ({ body }) => body);
   return app;
 }
@@ -29,6 +34,37 @@ function createApp(lot: Partial<Lot> = {}, company: Partial<Company> = {}): Test
 function getRequestBody(app: TestApp, route: string) {
   return app.api.listRequests(route)[0]?.body;
 }
+
+async function launchWithDocuments(app: TestApp, path: string) {
+  const documents = {
+    ...testPlatform.documents,
+    sharePdf: jest.fn(testPlatform.documents.sharePdf),
+    downloadFile: jest.fn(testPlatform.documents.downloadFile),
+  };
+  await app.launch({ path, platform: { documents } });
+  return documents;
+}
+
+test.each([
+  ['sprays?plotId=plot-1', 'sprays?plotId=plot-1&format=xlsx'],
+  ['sprays?view=products', 'products?format=xlsx'],
+  ['lots?plotId=plot-1', 'lots?plotId=plot-1&format=xlsx'],
+  ['plots/plot-1/ripeness', 'samples?plotId=plot-1&format=xlsx'],
+])('the list at %s exports %s', async (path, expectedExportPath) => {
+  const app = createApp();
+  app.api.addResource('/sprays', buildSpray, [{}]);
+  app.api.addResource('/products', buildProduct, [{}]);
+  const { downloadFile } = await launchWithDocuments(app, path);
+
+  await pressControl('Export');
+  await pressControl('Share file');
+
+  await waitFor(() =>
+    expect(downloadFile.mock.lastCall?.[0]).toBe(
+      `https://api.headland.example/exports/${expectedExportPath}`,
+    ),
+  );
+});
 
 describe('samples', () => {
   test('a sample is sent with the unit that its field showed', async () => {
@@ -46,23 +82,38 @@ describe('samples', () => {
 
   test('the chart says when the target will be reached', async () => {
     const app = createApp();
-    app.api.respond('GET /plots/:id/ripeness', (): PlotRipeness => ({
-      seasonStart: getRelativeDate(-100),
-      seasonEnd: getRelativeDate(200),
-      sugarUnit: 'brix',
-      targetSugar: 24,
-      samples: [buildSample()],
-      trend: {
-        date: getRelativeDate(-1),
-        sugar: 21.5,
-        sugarPerDay: 0.25,
-        targetDate: getRelativeDate(9),
-      },
-    }));
 
     await app.launch({ path: 'plots/plot-1/ripeness' });
 
     expect(await screen.findByText(/^\+0\.25\s°Bx a day · target around/)).toBeOnTheScreen();
+  });
+
+  test('a target is sent with the unit that its field showed', async () => {
+    const app = createApp();
+    app.api.respond('PATCH /plots/:id/ripeness', buildPlotRipeness);
+    await app.launch({ path: 'plots/plot-1/ripeness' });
+
+    await pressControl(/^Target sugar/);
+    await fillField('Target sugar', '23,5');
+    await pressControl('Save');
+
+    await screen.findByText('Target saved');
+    expect(getRequestBody(app, 'PATCH /plots/:id/ripeness')).toEqual({
+      targetSugar: 23.5,
+      sugarUnit: 'brix',
+    });
+  });
+
+  test('choosing a sugar unit changes it for the company', async () => {
+    const app = createApp();
+    app.api.respond('PATCH /sugar-settings', ({ body }) => body);
+    await app.launch({ path: 'plots/plot-1/ripeness' });
+
+    await pressControl('°Brix');
+    await pressControl(/°Baumé/, 'radio');
+
+    await screen.findByText('Sugar unit changed');
+    expect(getRequestBody(app, 'PATCH /sugar-settings')).toEqual({ sugarUnit: 'baume' });
   });
 });
 
@@ -80,7 +131,7 @@ describe('lots', () => {
     expect(app.api.listRequests('POST /lots')).toEqual([]);
   });
 
-  test('the reason field appears for an interval that only the server knows', async () => {
+  test('the reason field appears for an interval that only the server reports', async () => {
     const app = createApp();
     app.api.refuse('POST /lots', {
       status: 409,
@@ -96,7 +147,7 @@ describe('lots', () => {
     expect(screen.getByLabelText('Reason for harvesting early')).toHaveDisplayValue('Hail');
   });
 
-  test('a lot that is recorded offline waits for its code', async () => {
+  test('a lot that is recorded offline has no code until it is sent', async () => {
     const app = createApp();
     await app.launch({ path: 'lots/form?plotId=plot-1' });
     await app.setOffline(true);
@@ -191,17 +242,14 @@ describe('trace and recall', () => {
   });
 
   test('the PDF keeps user text as text', async () => {
-    const sharePdf = jest.fn();
-    await createApp({ plotName: '<b>North</b>' }).launch({
-      path: 'lots/lot-1',
-      platform: { documents: { ...testPlatform.documents, sharePdf } },
-    });
+    const app = createApp({ plotName: '<b>North</b>' });
+    const { sharePdf } = await launchWithDocuments(app, 'lots/lot-1');
     await screen.findByText('Harvested');
 
     await pressControl('PDF');
 
     await waitFor(() => expect(sharePdf).toHaveBeenCalledTimes(1));
-    expect(sharePdf.mock.calls[0][0].html).toContain('&#60;b&#62;North');
+    expect(sharePdf.mock.lastCall?.[0].html).toContain('&#60;b&#62;North');
   });
 
   test('a field worker can neither assign nor publish a lot', async () => {
@@ -217,25 +265,36 @@ describe('trace and recall', () => {
 
   test('the recall list shows what can still be stopped', async () => {
     const app = createApp();
-    app.api.respond('GET /recall', (): Recall => ({
-      weightKg: 900,
-      lots: [{ lot: buildLot(), treatments: [], shipments: [buildShipment()] }],
-      customers: [
-        {
-          id: 'customer-1',
-          name: 'Adega Central',
-          phone: null,
-          email: null,
-          lotCodes: ['2026-NS-001'],
-          deliveredKg: 500,
-          pendingKg: 400,
-        },
-      ],
-    }));
 
     await app.launch({ path: 'recall?plotId=plot-1' });
 
     expect(await screen.findByText(/^400\skg can still be stopped$/)).toBeOnTheScreen();
+  });
+
+  test('the recall PDF lists each customer with their lots', async () => {
+    const { sharePdf } = await launchWithDocuments(createApp(), 'recall?plotId=plot-1');
+
+    await pressControl('Share as PDF');
+
+    await waitFor(() =>
+      expect(sharePdf.mock.lastCall?.[0].html).toMatch(/Adega Central(<[^>]+>)+2026-NS-001/),
+    );
+  });
+
+  test('the printed QR code is embedded in its document', async () => {
+    const qrCode = { url: 'https://headland.example/lots/1', svg: '<svg viewBox="0 0 1 1"></svg>' };
+    const app = createApp({ publicUrl: qrCode.url, publishedFacts: ['plot'] });
+    app.api.respond('GET /lots/:id/qr-code', () => qrCode);
+    const { sharePdf } = await launchWithDocuments(app, 'lots/lot-1/origin');
+    await screen.findByRole('img', { name: /QR/ });
+
+    await pressControl('Print');
+
+    await waitFor(() =>
+      expect(sharePdf.mock.lastCall?.[0].html).toContain(
+        `src="data:image/svg+xml,${encodeURIComponent(qrCode.svg)}"`,
+      ),
+    );
   });
 
   test('an origin page is published with the chosen facts only', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import type { PlotRestriction, Spray, Task } from '@/core/api';
 import { getRelativeDate } from '@dev/fake-api/records/identity';
+import { buildSprayReport } from '@dev/fake-api/records/reports';
 import { buildTask } from '@dev/fake-api/records/tasks';
 import { buildPlotRestriction, buildProduct, buildSpray } from '@dev/fake-api/records/traceability';
 import { buildStop, buildTrip } from '@dev/fake-api/records/transport';
@@ -67,7 +68,8 @@ describe('restrictions', () => {
 
   test('a marker that several plots share shows the restriction of any of them', async () => {
     const app = createApp({ restrictions: [buildPlotRestriction()] });
-    app.api.addResource('/plots', buildPlot, [{ id: 'plot-2', name: 'East' }, { id: 'plot-1' }]);
+    const distantPlot = { name: 'West', lat: 45, lon: 0 };
+    app.api.addResource('/plots', buildPlot, [{ name: 'East' }, { id: 'plot-1' }, distantPlot]);
     await app.launch({ path: 'plots' });
 
     await pressControl('Map', 'radio');
@@ -242,6 +244,17 @@ describe('spray records', () => {
     await pressControl(/Bordeaux mixture/);
 
     expect(await screen.findByText('Rui Santos')).toBeOnTheScreen();
+  });
+
+  test('the register opens the report of its plot', async () => {
+    const app = createApp({ sprays: [{}] });
+    app.api.respond('GET /reports/sprays', buildSprayReport);
+    await app.launch({ path: 'sprays?plotId=plot-1' });
+
+    await pressControl('Report');
+
+    await screen.findByText('Share PDF');
+    expect(app.api.listRequests('GET /reports/sprays')[0]?.params.plotId).toBe('plot-1');
   });
 
   test('a copper total above the limit says by how much', async () => {

@@ -1,4 +1,12 @@
-import { Button, EmptyState, RecordList, Row, SyncBadge } from '@/components';
+import {
+  Button,
+  ChipBar,
+  EmptyState,
+  ExportAction,
+  RecordList,
+  Row,
+  SyncBadge,
+} from '@/components';
 import { useAppNavigation } from '@/core/features';
 import { matchesSearch } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
@@ -23,6 +31,13 @@ export function ProductList({ search, onClearSearch }: RegisterViewProps) {
       getSection={({ archived }) => ({
         title: t(archived ? 'fields.product.archived' : 'products.inUse'),
       })}
+      header={
+        Boolean(result.data?.length) && (
+          <ChipBar>
+            <ExportAction variant="chip" list="products" filter={{ search }} />
+          </ChipBar>
+        )
+      }
       activeFilter={search !== '' && { search, onClear: onClearSearch }}
       renderItem={(product) => (
         <Row

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import {
   Chip,
   ChipBar,
+  ExportAction,
   IconButton,
   RecordList,
   Screen,
@@ -63,6 +64,7 @@ export function LotListScreen() {
         label={t('recall.title')}
         onPress={() => navigation.navigate('Recall', { plotId })}
       />
+      {view === 'lots' && <ExportAction variant="chip" list="lots" filter={filter} />}
     </ChipBar>
   );
 

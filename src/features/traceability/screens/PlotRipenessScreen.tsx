@@ -3,6 +3,7 @@ import { useState } from 'react';
 import {
   Button,
   EmptyState,
+  ExportAction,
   IconButton,
   QueryView,
   RecordList,
@@ -48,12 +49,17 @@ function PlotSamples({ plot }: { plot: Plot }) {
       title={t('ripeness.title')}
       subtitle={joinDetails(plot.name, plot.variety)}
       actions={
-        <IconButton
-          variant="primary"
-          icon="add"
-          label={t('ripeness.newSample')}
-          onPress={addSample}
-        />
+        <>
+          {Boolean(result.data?.length) && (
+            <ExportAction variant="iconButton" list="samples" filter={{ plotId: plot.id }} />
+          )}
+          <IconButton
+            variant="primary"
+            icon="add"
+            label={t('ripeness.newSample')}
+            onPress={addSample}
+          />
+        </>
       }
     >
       <RecordList

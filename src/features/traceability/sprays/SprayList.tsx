@@ -6,18 +6,17 @@ import {
   Chip,
   ChipBar,
   EmptyState,
+  ExportAction,
   RecordList,
   Row,
-  Spinner,
   SyncBadge,
   useDebouncedValue,
 } from '@/components';
-import { exportSprays, type Spray } from '@/core/api';
+import type { Spray } from '@/core/api';
 import { useAppNavigation, useRouteParams } from '@/core/features';
 import { joinDetails, useFormatter, useNow } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { usePagedList } from '@/core/queries';
-import { useShareDownload } from '@/features/reports';
 
 import { APPEARANCE } from '../appearance';
 import type { RegisterViewProps } from './register-views';
@@ -31,7 +30,6 @@ export function SprayList({ search, onClearSearch }: RegisterViewProps) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const download = useShareDownload();
   const [plotId, setPlotId] = useState(useRouteParams<'SprayRegister'>().plotId ?? null);
   const [productId, setProductId] = useState<string | null>(null);
   const filter = {
@@ -47,8 +45,6 @@ export function SprayList({ search, onClearSearch }: RegisterViewProps) {
     setProductId(null);
     onClearSearch();
   };
-  const exportRegister = () =>
-    download.run((options) => exportSprays({ ...filter, format: 'xlsx' }, options));
 
   return (
     <RecordList
@@ -62,11 +58,12 @@ export function SprayList({ search, onClearSearch }: RegisterViewProps) {
           <ChipBar>
             <PlotChip value={plotId} onChange={setPlotId} />
             <ProductChip value={productId} onChange={setProductId} />
-            {download.isRunning ? (
-              <Spinner />
-            ) : (
-              <Chip icon="share-outline" label={t('sprays.export')} onPress={exportRegister} />
-            )}
+            <Chip
+              icon="bar-chart-outline"
+              label={t('sprays.report')}
+              onPress={() => navigation.navigate('SprayReport', { plotId: filter.plotId })}
+            />
+            <ExportAction variant="chip" list="sprays" filter={filter} />
           </ChipBar>
         )
       }
