@@ -17,7 +17,7 @@ export interface RecordedRequest {
 }
 
 type Handler = (request: RecordedRequest) => unknown;
-type ProblemFields = Pick<Problem, 'status' | 'code' | 'errors'>;
+type ProblemFields = Pick<Problem, 'status' | 'code' | 'errors'> & { row?: number };
 
 class ProblemError extends Error {
   constructor(readonly problem: ProblemFields) {

@@ -9,6 +9,11 @@ export interface Refusal {
   fieldErrors: FieldError[];
 }
 
+/** An extension member of the problem document of an import. */
+interface RowReference {
+  row?: number;
+}
+
 /** The code of a request that got no answer from the Headland server. */
 export const UNREACHABLE_CODE = 'unreachable';
 
@@ -17,13 +22,20 @@ export class ApiError extends Error implements Refusal {
   readonly code: string;
   readonly fieldErrors: FieldError[];
   readonly retryAfterMs: number;
+  /** The row of an imported file that caused the refusal. */
+  readonly row: number | undefined;
 
-  constructor({ status, code, fieldErrors }: Refusal, detail = '', retryAfterMs = 0) {
+  constructor(
+    { status, code, fieldErrors, row }: Refusal & RowReference,
+    detail = '',
+    retryAfterMs = 0,
+  ) {
     super(`${status} ${code}: ${detail}`);
     this.status = status;
     this.code = code;
     this.fieldErrors = fieldErrors;
     this.retryAfterMs = retryAfterMs;
+    this.row = row;
   }
 }
 
@@ -38,7 +50,7 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  if (!isAxiosError<Partial<Problem> | null>(error)) {
+  if (!isAxiosError<Partial<Problem & RowReference> | null>(error)) {
     return new ApiError({ status: 0, code: 'internal_error', fieldErrors: [] }, String(error));
   }
   const status = error.response?.status ?? 0;
@@ -48,6 +60,7 @@ export function toApiError(error: unknown): ApiError {
       status,
       code: problem?.code ?? PROXY_CODES[status] ?? UNREACHABLE_CODE,
       fieldErrors: problem?.errors ?? [],
+      row: problem?.row,
     },
     `${error.config?.method} ${error.config?.url}: ${problem?.detail ?? error.message}`,
     (Number(error.response?.headers['retry-after']) || 0) * 1000,

@@ -121,6 +121,18 @@ describe('import', () => {
     expect(screen.getByRole('button', { name: 'Import 1 customer' })).toBeEnabled();
   });
 
+  test('an unclosed quote is reported with its row', async () => {
+    const app = new TestApp();
+    app.api.refuse(IMPORT_ROUTE, { status: 422, code: 'unclosed_quote', row: 7 });
+    await launchWithDocuments(app, 'data/import/customers', {
+      pickFile: async () => ({ name: 'records.csv', byteCount: 100, formPart: new Blob([]) }),
+    });
+
+    await pressControl('Choose a file');
+
+    expect(await screen.findByText(/^Row 7 · A quotation mark/)).toBeOnTheScreen();
+  });
+
   test('a file over 20 MB is refused without being sent', async () => {
     const app = await chooseFile({}, { byteCount: 21 * 1024 * 1024 });
 

@@ -1,5 +1,5 @@
 import { type ImportError, type ImportField, toApiError } from '@/core/api';
-import type { Formatter } from '@/core/format';
+import { type Formatter, joinDetails } from '@/core/format';
 import { describeFieldError, describeRefusal, isTranslationKey, translate } from '@/core/i18n';
 import { formatArea, formatStage } from '@/features/vineyard';
 
@@ -7,7 +7,10 @@ export function describeFileError(error: unknown): string {
   const refusal = toApiError(error);
   const cause = refusal.code === 'validation_failed' ? refusal.fieldErrors[0]?.field : refusal.code;
   const key = `imports.fileErrors.${cause}`;
-  return isTranslationKey(key) ? translate(key) : describeRefusal(refusal);
+  return joinDetails(
+    refusal.row !== undefined && translate('imports.review.row', { row: refusal.row }),
+    isTranslationKey(key) ? translate(key) : describeRefusal(refusal),
+  );
 }
 
 export function describeRowError({ code, field }: ImportError): string {
