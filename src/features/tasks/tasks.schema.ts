@@ -25,7 +25,7 @@ export const taskSchema = z
       }),
     ),
     earlyHarvestReason: createOptionalTextSchema(500),
-    /** Set by the `taskFields` extension that knows the pre-harvest intervals. */
+    /** Set by the `taskFields` extension that computes the pre-harvest intervals. */
     isEarlyHarvest: z.boolean(),
     repeats: z.boolean(),
     intervalDays: createNumberSchema(z.number().int().min(1).max(365)),

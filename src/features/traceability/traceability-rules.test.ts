@@ -15,7 +15,7 @@ import {
   mergeRestrictions,
   type TreatmentSources,
 } from './restrictions/treatments';
-import { interpolatePoints, listDailyMeans } from './ripeness/ripeness-series';
+import { listDailyMeans } from './ripeness/ripeness-series';
 import { buildTemperatureChart } from './trace/temperature-chart';
 
 const formatter = new Formatter('en', 'en-GB', 'Pacific/Auckland');
@@ -42,7 +42,15 @@ function computeRestriction(sources: Partial<TreatmentSources>, now = NOW) {
   const products = [buildProduct({ id: 'product-1', reEntryHours: 48, preHarvestDays: 21 })];
   const treatments = listTreatments(
     'plot-1',
-    { reportedTreatments: [], sprays: [], unsentSprayIds: [], tasks: [], changedTaskIds: [], products, ...sources },
+    {
+      reportedTreatments: [],
+      sprays: [],
+      unsentSprayIds: [],
+      tasks: [],
+      changedTaskIds: [],
+      products,
+      ...sources,
+    },
     now,
     formatter,
   );
@@ -153,18 +161,6 @@ test('samples of one day are averaged', () => {
   const samples = [20, 22, null].map((sugar) => buildSample({ date: '2026-08-12', sugar }));
 
   expect(listDailyMeans(samples, 'sugar', '2026-08-10')).toEqual([{ index: 2, value: 21 }]);
-});
-
-test('the ripeness line connects samples and does not extend beyond them', () => {
-  expect(
-    interpolatePoints(
-      [
-        { index: 1, value: 20 },
-        { index: 3, value: 22 },
-      ],
-      5,
-    ),
-  ).toEqual([null, 20, 21, 22, null]);
 });
 
 test('a sensor outage leaves a gap in the temperature chart', () => {

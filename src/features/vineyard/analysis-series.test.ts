@@ -8,6 +8,7 @@ import {
   listPreviousSums,
   selectLabeledPoints,
   sumGroups,
+  interpolatePoints,
 } from './analysis-series';
 
 test('a week is the seven days before today', () => {
@@ -44,4 +45,16 @@ test('the latest stage takes the label from a key stage next to it', () => {
     { index: 206, bbch: 83 },
   ];
   expect(selectLabeledPoints(points).map(({ bbch }) => bbch)).toEqual([83, 9]);
+});
+
+test('a line connects its points and does not extend beyond them', () => {
+  expect(
+    interpolatePoints(
+      [
+        { index: 1, value: 20 },
+        { index: 3, value: 22 },
+      ],
+      5,
+    ),
+  ).toEqual([null, 20, 21, 22, null]);
 });

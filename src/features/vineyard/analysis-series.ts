@@ -77,17 +77,27 @@ export function listStagePoints(records: PhenologyRecord[], seasonStart: string)
   return records.map(({ date, bbch }) => ({ index: countDaysBetween(seasonStart, date), bbch }));
 }
 
-/** Returns one value per day, joining consecutive `points` with straight lines. */
-export function interpolateStages(points: StagePoint[], dayCount: number): ChartValue[] {
-  return Array.from({ length: dayCount }, (_, index) => {
-    const before = points.filter((point) => point.index <= index).at(-1);
-    const after = points.find((point) => point.index > index);
-    if (before && after) {
-      const fraction = (index - before.index) / (after.index - before.index);
-      return before.bbch + fraction * (after.bbch - before.bbch);
+/** Returns `length` values on straight lines through `points`, and `null` outside them. */
+export function interpolatePoints(
+  points: { index: number; value: number }[],
+  length: number,
+): ChartValue[] {
+  return Array.from({ length }, (_, index) => {
+    const previous = points.filter((point) => point.index <= index).at(-1);
+    const next = points.find((point) => point.index >= index);
+    if (!previous || !next) {
+      return null;
     }
-    return before?.index === index ? before.bbch : null;
+    const fraction = (index - previous.index) / (next.index - previous.index || 1);
+    return previous.value + fraction * (next.value - previous.value);
   });
+}
+
+export function interpolateStages(points: StagePoint[], dayCount: number): ChartValue[] {
+  return interpolatePoints(
+    points.map(({ index, bbch }) => ({ index, value: bbch })),
+    dayCount,
+  );
 }
 
 /** Returns the latest point and the key stages, as far as their labels do not overlap. */

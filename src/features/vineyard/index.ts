@@ -21,7 +21,7 @@ import { PlotListScreen } from './screens/PlotListScreen';
 import { PlotWeatherScreen } from './screens/PlotWeatherScreen';
 import { StageHistoryScreen } from './screens/StageHistoryScreen';
 
-export { buildDateLabels } from './analysis-series';
+export { buildDateLabels, interpolatePoints } from './analysis-series';
 export { DailyChart } from './components/analysis/DailyChart';
 export { PlotFilterChip, type PlotFilterProps } from './components/list/PlotFilterChip';
 export { PlotBadge, type PlotBadgeProps } from './components/PlotBadge';
@@ -31,6 +31,7 @@ export { StageCode } from './components/StageCode';
 export { WeatherCredit } from './components/weather/WeatherCredit';
 export { WeatherStatusNotice } from './components/weather/WeatherStatusNotice';
 export { buildPolygons, listExtent, listParts } from './geometry';
+export { useDeleteRecord } from './hooks/use-delete-record';
 export { useIsUnsentPlot, usePlotOptions, usePlots } from './hooks/use-plots';
 export { plotQuery } from './plots.api';
 export { formatSeason, getAnniversary, getDefaultSeasonStart, getSeasonStart } from './season';
@@ -71,8 +72,6 @@ declare module '@/core/features/registry' {
     clusterBadge: { plots: Plot[] };
     /** A `PlotFilterChip` above the plot list. */
     plotFilter: PlotFilterProps;
-    /** An `ActionMenuItem` in the plot list's menu. */
-    plotListAction: object;
     /** The photos of a saved stage record. */
     phenologyDetail: { record: PhenologyRecord };
   }

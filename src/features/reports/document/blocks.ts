@@ -21,8 +21,6 @@ export interface TableColumn<Row> {
   total?: Content;
 }
 
-export const PAGE_BREAK = markup`<div class="page-break"></div>`;
-
 function renderValue(content: Content): Content {
   return content || content === 0 ? content : MISSING_VALUE;
 }

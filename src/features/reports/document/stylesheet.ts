@@ -33,7 +33,6 @@ export function renderStylesheet({ width, height, margin }: PageLayout): Markup 
     footer { margin-top: 16pt; padding-top: 6pt; border-top: 0.75pt solid ${colors.border}; break-before: avoid }
     .note { margin: 6pt 0; font-size: 8pt; color: ${colors.textSubtle} }
     .badge { padding: 1pt 5pt; border-radius: 8pt; font-size: 8pt; font-weight: 600; white-space: nowrap }
-    .page-break { break-after: page }
 
     .figures { display: flex; gap: 8pt; margin-bottom: 8pt; break-inside: avoid }
     .figures div { flex: 1; min-width: 0; padding: 10pt 12pt; border-radius: 9pt; background: ${colors.background} }

@@ -3,7 +3,8 @@ import { deleteTaskSeries, type Task } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { useOnlineAction, useWrite } from '@/core/offline';
+import { useOnlineAction } from '@/core/offline';
+import { useDeleteRecord } from '@/features/vineyard';
 import { requestConfirmation } from '@/store';
 
 import { useTaskStatus } from '../hooks/use-task-status';
@@ -15,21 +16,12 @@ export function TaskMenu({ task }: { task: Task }) {
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const { setStatus } = useTaskStatus(task);
-  const removeTask = useWrite(taskMutations.remove);
-  const updateTask = useWrite(taskMutations.update);
+  const deleteRecord = useDeleteRecord(taskMutations, t('tasks.deleted'));
   const removeSeries = useOnlineAction(
     (id: string) => deleteTaskSeries(id, { from: task.dueDate }).then(navigation.goBack),
     { topics: ['task'], message: t('tasks.seriesDeleted') },
   );
-  const record = { recordId: task.id, label: task.title };
   const { seriesId } = task;
-
-  const deleteTask = async () => {
-    const onUndo = () => updateTask.enqueue({ ...record, input: { deleted: false } });
-    if (await removeTask.enqueue({ ...record, input: null, message: t('tasks.deleted'), onUndo })) {
-      navigation.goBack();
-    }
-  };
 
   const deleteSeries = async (id: string) => {
     const message = t('tasks.deleteSeriesMessage', { date: formatter.formatDate(task.dueDate) });
@@ -63,7 +55,7 @@ export function TaskMenu({ task }: { task: Task }) {
         icon="trash-outline"
         label={t('actions.delete')}
         isDestructive
-        onPress={deleteTask}
+        onPress={() => deleteRecord(task.id, task.title)}
       />
       {seriesId !== null && (
         <ActionMenuItem

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryView, Screen, ScrollContent, Skeleton } from '@/components';
+import { LoadingScreen, Skeleton } from '@/components';
 import type { QueryResult } from '@/core/queries';
 
 interface RecordScreenProps<Item> {
@@ -16,12 +16,10 @@ export function RecordScreen<Item>({ title, result, children }: RecordScreenProp
     return children(result.data);
   }
   return (
-    <Screen title={title}>
-      <ScrollContent>
-        <QueryView result={result} skeleton={<Skeleton blockHeights={[150]} rowCount={4} />}>
-          {children}
-        </QueryView>
-      </ScrollContent>
-    </Screen>
+    <LoadingScreen
+      title={title}
+      result={result}
+      skeleton={<Skeleton blockHeights={[150]} rowCount={4} />}
+    />
   );
 }

@@ -9,11 +9,11 @@ interface EarlyHarvestFieldProps<Input extends FieldValues, Output> extends Pick
   FieldProps<Input, Output>,
   'control' | 'name'
 > {
-  /** The end of the interval that contains the harvest, as far as the device knows. */
+  /** The end of the interval that contains the harvest, computed from cached records. */
   allowedFrom: string | null;
 }
 
-/** Appears for a harvest inside an interval, also when only the server knows of that interval. */
+/** Appears for a harvest inside an interval, also when only the server reports that interval. */
 export function EarlyHarvestField<Input extends FieldValues, Output>({
   allowedFrom,
   ...fieldProps

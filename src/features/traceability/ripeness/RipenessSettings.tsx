@@ -109,7 +109,7 @@ function TargetForm({
     defaultValues: { targetSugar: formatter.formatNumberInput(targetSugar) },
     onSubmit: (values) => saveTarget.submit({ ...values, sugarUnit }),
   });
-  const submit = async () => (await form.submit()) && onSaved();
+  const submitTarget = async () => (await form.submit()) && onSaved();
 
   return (
     <>
@@ -119,7 +119,7 @@ function TargetForm({
         label={t('fields.plot.targetSugar')}
         suffix={SUGAR_SYMBOLS[sugarUnit]}
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitTarget}
       />
       <OfflineNotice />
       {form.errorMessage !== undefined && <Notice message={form.errorMessage} />}
@@ -127,7 +127,7 @@ function TargetForm({
         label={t('actions.save')}
         isBusy={form.isSubmitting}
         isDisabled={saveTarget.isOffline}
-        onPress={submit}
+        onPress={submitTarget}
       />
     </>
   );

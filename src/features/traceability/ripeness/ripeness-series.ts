@@ -1,4 +1,3 @@
-import type { ChartValue } from '@/components';
 import type { Sample } from '@/core/api';
 import { addDays, countDaysBetween } from '@/core/format';
 
@@ -24,21 +23,5 @@ export function listDailyMeans(
     return values.length > 0
       ? { index: countDaysBetween(firstDate, date), value: sum / values.length }
       : [];
-  });
-}
-
-/** Returns `length` values on straight lines through `points`, and `null` outside them. */
-export function interpolatePoints(
-  points: { index: number; value: number }[],
-  length: number,
-): ChartValue[] {
-  return Array.from({ length }, (_, index) => {
-    const previous = points.filter((point) => point.index <= index).at(-1);
-    const next = points.find((point) => point.index >= index);
-    if (!previous || !next) {
-      return null;
-    }
-    const fraction = (index - previous.index) / (next.index - previous.index || 1);
-    return previous.value + fraction * (next.value - previous.value);
   });
 }

@@ -22,6 +22,7 @@ import { useEntityWrites } from '@/core/offline';
 import { refetchTopics, useRecord, useValueQuery } from '@/core/queries';
 import { MISSING_VALUE } from '@/features/reports';
 import { formatLoad, TRUCK_ICON } from '@/features/transport';
+import { useDeleteRecord } from '@/features/vineyard';
 import { usePermission } from '@/store';
 
 import { getUnallocatedWeight } from '../allocations/allocations.api';
@@ -29,7 +30,6 @@ import { RECALL_ICON } from '../appearance';
 import { HeroCard } from '../components/HeroCard';
 import { RecordScreen } from '../components/RecordScreen';
 import { EarlyHarvestNotice } from '../early-harvest/EarlyHarvestNotice';
-import { useDeleteRecord } from '../hooks/use-delete-record';
 import { getLotTitle, lotMutations, lotQuery, traceQuery } from '../lots/lots.api';
 import { useCanPublish } from '../origin/use-can-publish';
 import { formatSugar } from '../ripeness/sugar-format';

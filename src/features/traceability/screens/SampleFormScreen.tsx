@@ -18,10 +18,9 @@ import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { generateId, useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
-import { usePlotOptions, usePlots } from '@/features/vineyard';
+import { useDeleteRecord, usePlotOptions, usePlots } from '@/features/vineyard';
 
 import { FieldPair } from '../components/FieldPair';
-import { useDeleteRecord } from '../hooks/use-delete-record';
 import { sampleMutations, sampleQuery, useSugarUnit } from '../ripeness/ripeness.api';
 import { sampleSchema } from '../ripeness/ripeness.schema';
 import { SUGAR_SYMBOLS } from '../ripeness/sugar-format';

@@ -15,12 +15,11 @@ import { useAppNavigation, useRouteParams } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useRecord } from '@/core/queries';
-import { formatArea } from '@/features/vineyard';
+import { formatArea, useDeleteRecord } from '@/features/vineyard';
 import { requestConfirmation } from '@/store';
 
 import { HeroCard } from '../components/HeroCard';
 import { RecordScreen } from '../components/RecordScreen';
-import { useDeleteRecord } from '../hooks/use-delete-record';
 import { describeIntervals, formatCopper, formatDose } from '../products/product-format';
 import { getSprayTitle, sprayMutations, sprayQuery } from '../sprays/sprays.api';
 

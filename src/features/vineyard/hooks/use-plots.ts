@@ -66,12 +66,12 @@ export function usePlotOptions(): Option<string>[] {
   );
 }
 
-/** True while the server does not know the plot, because its creation is still queued. */
+/** True while the create write of `plotId` is queued. */
 export function useIsUnsentPlot(plotId: string): boolean {
   return useEntityWrites('plot').some((write) => write.isCreate && write.recordId === plotId);
 }
 
-/** `records` are latest first. Until `result` has loaded, they are those that the device knows. */
+/** `records` are latest first. Until `result` has loaded, they are the cached and unsent ones. */
 export function useStageRecords({ id, currentStage }: Plot) {
   const result = useCollection(plotRecordsQuery, id);
   const listed = result.data ?? [];

@@ -18,12 +18,12 @@ import type { PhenologyRecord, Plot } from '@/core/api';
 import { Extensions, useAppNavigation, useRouteParams } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
 
 import { RecordStageSheet } from '../components/phenology/RecordStageSheet';
 import { PlotThumbnail } from '../components/PlotThumbnail';
 import { StageCode } from '../components/StageCode';
+import { useDeleteRecord } from '../hooks/use-delete-record';
 import { usePlot } from '../hooks/use-plots';
 import { phenologyMutations, phenologyRecordQuery } from '../phenology.api';
 import { formatStage, getStageName, isNamedStage } from '../stages';
@@ -108,30 +108,16 @@ function RecordDetails({ record, plot }: { record: PhenologyRecord; plot: Plot |
 
 function RecordMenu({ record }: { record: PhenologyRecord }) {
   const t = useTranslate();
-  const navigation = useAppNavigation();
-  const removeRecord = useWrite(phenologyMutations.remove);
-  const updateRecord = useWrite(phenologyMutations.update);
-  const request = { recordId: record.id, label: formatStage(record.bbch, t) };
-
-  const deleteRecord = async () => {
-    const isStored = await removeRecord.enqueue({
-      ...request,
-      input: null,
-      message: t('phenology.deleted'),
-      onUndo: () => updateRecord.enqueue({ ...request, input: { deleted: false } }),
-    });
-    if (isStored) {
-      navigation.goBack();
-    }
-  };
+  const deleteRecord = useDeleteRecord(phenologyMutations, t('phenology.deleted'));
+  const title = formatStage(record.bbch, t);
 
   return (
-    <ActionMenu title={request.label} record={{ entity: 'phenology', recordId: record.id }}>
+    <ActionMenu title={title} record={{ entity: 'phenology', recordId: record.id }}>
       <ActionMenuItem
         icon="trash-outline"
         label={t('actions.delete')}
         isDestructive
-        onPress={deleteRecord}
+        onPress={() => deleteRecord(record.id, title)}
       />
     </ActionMenu>
   );

@@ -13,7 +13,7 @@ import {
   Stack,
 } from '@/components';
 import type { Plot } from '@/core/api';
-import { Extensions, useAppNavigation } from '@/core/features';
+import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { sizes, spacing } from '@/theme';
@@ -115,7 +115,6 @@ function PlotListMenu({ exportItem }: { exportItem: ReactNode }) {
         label={t('comparison.title')}
         onPress={() => navigation.navigate('PlotComparison')}
       />
-      <Extensions point="plotListAction" props={{}} />
       <ImportAction variant="menuItem" resource="plots" />
       {exportItem}
       <ActionMenuItem
