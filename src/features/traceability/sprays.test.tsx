@@ -201,6 +201,20 @@ describe('spray records', () => {
     expect(screen.getByText(/^No entry until/)).toBeOnTheScreen();
   });
 
+  test('an unsent record restricts its plot although the register failed to load', async () => {
+    const app = createApp();
+    app.api.refuse('GET /sprays', { status: 500, code: 'internal_error' });
+    app.api.refuse('POST /sprays', { status: 429, code: 'rate_limited' });
+    await app.launch({ path: 'plots/plot-1' });
+
+    await pressControl('Record a spray');
+    await pressControl('Add a product');
+    await pressControl(/Bordeaux mixture/, 'radio');
+    await pressControl('Save record');
+
+    expect(await screen.findByText(/^Sprayed .* · Harvest from/)).toBeOnTheScreen();
+  });
+
   test('an empty record names what is missing', async () => {
     await createApp().launch({ path: 'sprays/form' });
 
