@@ -1,4 +1,5 @@
 /** Sensor values as pure functions of time, so that the simulator continues the seeded history. */
+import { clampValue } from '../weather/climate';
 
 export const HOUR_MS = 3_600_000;
 
@@ -66,14 +67,10 @@ export function createSoilMoisture(seed: number, minimum: number): Signal {
   };
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** The rain since midnight, with an afternoon shower on about one day in five. */
 export const getDailyRainfall: Signal = ({ localHours }) => {
   const dayTotal = Math.max(getRandomFraction(7, Math.floor(localHours / 24)) - 0.8, 0) * 60;
-  return dayTotal * clamp(((localHours % 24) - 15) / 4, 0, 1);
+  return dayTotal * clampValue(((localHours % 24) - 15) / 4, 0, 1);
 };
 
 const SHIFT_HOURS = 8;
@@ -84,7 +81,7 @@ export function createMachine(seed: number, maxStopHours: number) {
   const getRunningHours = (shift: number, hoursIntoShift: number) => {
     const stopHours = getRandomFraction(seed, shift) * maxStopHours;
     const stopStart = getRandomFraction(seed + 0.5, shift) * (SHIFT_HOURS - stopHours);
-    const stoppedHours = clamp(hoursIntoShift - stopStart, 0, stopHours);
+    const stoppedHours = clampValue(hoursIntoShift - stopStart, 0, stopHours);
     return {
       hours: hoursIntoShift - stoppedHours,
       isStopped: stoppedHours > 0 && stoppedHours < stopHours,

@@ -1,4 +1,4 @@
-/** Replays driving that took place in the past, as a phone does after a day without signal. */
+/** Replays past trips with their original timestamps, as the offline write queue does. */
 
 import {
   createPositions,

@@ -51,7 +51,7 @@ function sampleNoise(seed: number, day: DayNumber, periodDays: number): number {
   return 2 * ((1 - weight) * hashToUnit(seed, index) + weight * hashToUnit(seed, index + 1)) - 1;
 }
 
-function clampValue(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
