@@ -135,3 +135,12 @@ test('a planned task is started from its detail screen', async () => {
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
 });
+
+test('deleting a done spraying task asks first', async () => {
+  await launchWithTasks('tasks/task-1', [{ id: 'task-1', type: 'spraying', status: 'done' }]);
+  await pressControl('More actions');
+
+  await pressControl(/Delete$/);
+
+  expect(await screen.findByText('Delete this spraying task?')).toBeOnTheScreen();
+});

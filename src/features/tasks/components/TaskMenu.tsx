@@ -23,6 +23,21 @@ export function TaskMenu({ task }: { task: Task }) {
   );
   const { seriesId } = task;
 
+  const deleteTask = async () => {
+    const mayRestrictPlot = task.type === 'spraying' && task.status !== 'planned';
+    const isConfirmed =
+      !mayRestrictPlot ||
+      (await requestConfirmation({
+        title: t('tasks.deleteSprayedTitle'),
+        message: t('tasks.deleteSprayedMessage'),
+        confirmLabel: t('actions.delete'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      await deleteRecord(task.id, task.title);
+    }
+  };
+
   const deleteSeries = async (id: string) => {
     const message = t('tasks.deleteSeriesMessage', { date: formatter.formatDate(task.dueDate) });
     if (
@@ -55,7 +70,7 @@ export function TaskMenu({ task }: { task: Task }) {
         icon="trash-outline"
         label={t('actions.delete')}
         isDestructive
-        onPress={() => deleteRecord(task.id, task.title)}
+        onPress={deleteTask}
       />
       {seriesId !== null && (
         <ActionMenuItem
