@@ -29,7 +29,7 @@ async function editOffline(page: Page, field: string, value: string): Promise<vo
   await expect(getButton(page, 'You’re offline. 1 change will send later.')).toBeVisible();
 }
 
-async function reconnect(page: Page): Promise<void> {
+async function restoreConnection(page: Page): Promise<void> {
   const response = page.waitForResponse((candidate) => candidate.request().method() === 'PATCH');
   await page.context().setOffline(false);
   await response;
@@ -82,8 +82,8 @@ test('of two offline edits to one field the later arrival wins, and both are aud
   await editOffline(earlierEditor, 'Title', 'Arrives last');
   await editOffline(laterEditor, 'Title', 'Arrives first');
 
-  await reconnect(laterEditor);
-  await reconnect(earlierEditor);
+  await restoreConnection(laterEditor);
+  await restoreConnection(earlierEditor);
 
   expect((await getTask(id, admin.api)).title).toBe('Arrives last');
   expect(
@@ -105,8 +105,8 @@ test('offline edits to different fields both survive', async ({
   await editOffline(first, 'Title', 'Sample 200 berries');
   await editOffline(second, 'Note', 'Start at the top row');
 
-  await reconnect(first);
-  await reconnect(second);
+  await restoreConnection(first);
+  await restoreConnection(second);
 
   expect(await getTask(id, admin.api)).toMatchObject({
     title: 'Sample 200 berries',

@@ -68,7 +68,7 @@ export function FormScreen({
     }
   });
 
-  const save = async () => {
+  const saveForm = async () => {
     if (await form.submit()) {
       isSavedRef.current = true;
       (onSaved ?? goBack)();
@@ -95,7 +95,7 @@ export function FormScreen({
             label={submitLabel ?? t('actions.save')}
             isBusy={form.isSubmitting}
             isDisabled={requiresConnection && isOffline}
-            onPress={save}
+            onPress={saveForm}
           />
         </ScreenFooter>
       </KeyboardStickyView>

@@ -104,7 +104,7 @@ export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefine
   if (!onRefresh) {
     return undefined;
   }
-  const refresh = async () => {
+  const handleRefresh = async () => {
     setIsRefreshing(true);
     await Promise.allSettled([onRefresh()]);
     setIsRefreshing(false);
@@ -112,7 +112,7 @@ export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefine
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={handleRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
@@ -148,7 +148,7 @@ interface LoadingScreenProps {
   skeleton: ReactNode;
 }
 
-/** Takes the place of a screen while `result` has no data, with a skeleton or the error. */
+/** Replaces a screen while `result` has no data, with a skeleton or the error. */
 export function LoadingScreen({ title, result, skeleton }: LoadingScreenProps) {
   return (
     <Screen title={title}>

@@ -18,7 +18,7 @@ export function MyLocationButton({ onLocate }: { onLocate(coordinate: Coordinate
   const { location } = usePlatform();
   const [isLocating, setIsLocating] = useState(false);
 
-  const locate = async () => {
+  const locateUser = async () => {
     setIsLocating(true);
     const coordinate = await location.getCurrentPosition();
     setIsLocating(false);
@@ -30,7 +30,7 @@ export function MyLocationButton({ onLocate }: { onLocate(coordinate: Coordinate
       icon="locate-outline"
       label={t('map.myLocation')}
       isBusy={isLocating}
-      onPress={locate}
+      onPress={locateUser}
     />
   );
 }

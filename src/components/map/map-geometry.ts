@@ -27,8 +27,8 @@ export function fitRegion(
   return {
     lat: (south + north) / 2,
     lon: (west + east) / 2,
-    latSpan: clamp((north - south) * paddingFactor, minSpan, 170),
-    lonSpan: clamp((east - west) * paddingFactor, minSpan, 350),
+    latSpan: clampValue((north - south) * paddingFactor, minSpan, 170),
+    lonSpan: clampValue((east - west) * paddingFactor, minSpan, 350),
   };
 }
 
@@ -39,7 +39,7 @@ export function isInRegion({ lat, lon }: Coordinate, region: MapRegion): boolean
   );
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
@@ -58,7 +58,7 @@ export class Projection {
     private readonly width: number,
     private readonly height: number,
   ) {
-    const lonScale = Math.cos((clamp(region.lat, -85, 85) * Math.PI) / 180);
+    const lonScale = Math.cos((clampValue(region.lat, -85, 85) * Math.PI) / 180);
     this.pixelsPerLat = Math.min(height / region.latSpan, width / (region.lonSpan * lonScale));
     this.pixelsPerLon = this.pixelsPerLat * lonScale;
   }
@@ -72,8 +72,8 @@ export class Projection {
 
   toCoordinate({ x, y }: Point): Coordinate {
     return {
-      lat: clamp(this.region.lat - (y - this.height / 2) / this.pixelsPerLat, -85, 85),
-      lon: clamp(this.region.lon + (x - this.width / 2) / this.pixelsPerLon, -180, 180),
+      lat: clampValue(this.region.lat - (y - this.height / 2) / this.pixelsPerLat, -85, 85),
+      lon: clampValue(this.region.lon + (x - this.width / 2) / this.pixelsPerLon, -180, 180),
     };
   }
 
@@ -87,7 +87,7 @@ export class Projection {
 
   /** Returns the visible region after dragging by `offset` and magnifying by `zoom`. */
   moveRegion(offset: Point, zoom: number): MapRegion {
-    const latSpan = clamp(this.height / this.pixelsPerLat / zoom, MIN_SPAN / 10, 170);
+    const latSpan = clampValue(this.height / this.pixelsPerLat / zoom, MIN_SPAN / 10, 170);
     const center = this.toCoordinate({
       x: this.width / 2 - offset.x,
       y: this.height / 2 - offset.y,

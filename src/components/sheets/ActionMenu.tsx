@@ -35,7 +35,7 @@ export function ActionMenu({ title, record, children }: ActionMenuProps) {
   const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const contributedItems = useExtensions('recordMenu');
-  const close = () => setIsOpen(false);
+  const closeMenu = () => setIsOpen(false);
   return (
     <>
       <IconButton
@@ -43,8 +43,8 @@ export function ActionMenu({ title, record, children }: ActionMenuProps) {
         label={t('actions.more')}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} onClose={close} title={title}>
-        <CloseMenuContext value={close}>
+      <Sheet isOpen={isOpen} onClose={closeMenu} title={title}>
+        <CloseMenuContext value={closeMenu}>
           <RowGroup>
             {record && contributedItems.map((Item, index) => <Item key={index} {...record} />)}
             {children}

@@ -62,7 +62,7 @@ test.each([
   expect(new Formatter('en', 'en-US', timeZone).toInstant(date, time)).toBe(Date.parse(expected));
 });
 
-test("a time zone that the phone does not know falls back to the phone's own", () => {
+test("a time zone that the phone does not support falls back to the phone's own", () => {
   const expected = new Formatter('en', 'en-GB', undefined).formatTime(0);
 
   expect(new Formatter('en', 'en-GB', 'Europe/Unknown').formatTime(0)).toBe(expected);

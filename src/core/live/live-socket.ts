@@ -28,9 +28,9 @@ export function openLiveSocket({
   onClose,
 }: LiveSocketOptions): LiveSocket {
   let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
-  let socket = connect();
+  let socket = createConnection();
 
-  function connect(): ReconnectingWebSocket {
+  function createConnection(): ReconnectingWebSocket {
     const connection = new ReconnectingWebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`, [], {
       minReconnectionDelay: 1000 + Math.random() * 1000,
       reconnectionDelayGrowFactor: 2,
@@ -70,7 +70,7 @@ export function openLiveSocket({
     close,
     reconnect() {
       close();
-      socket = connect();
+      socket = createConnection();
     },
   };
 }

@@ -90,8 +90,9 @@ export function useRecord<Item extends Identified>(
   // Offline, a list that was fetched later than this query holds the newer copy.
   const isCurrent = query.data !== undefined && !query.isStale;
   const listedCopy = id && !isCurrent ? findCachedRecord<Item>(definition.entity, id) : undefined;
-  const isGone = query.error !== null && [403, 404].includes(toApiError(query.error).status);
-  const storedRecord = isGone
+  const isInaccessible =
+    query.error !== null && [403, 404].includes(toApiError(query.error).status);
+  const storedRecord = isInaccessible
     ? undefined
     : (listedCopy?.record ?? (query.data as Item | undefined));
   const record = useMemo(

@@ -53,13 +53,13 @@ function PendingStopActions({ trip, stop }: StopProps) {
   const index = pendingIds.indexOf(stopId);
 
   // Only the two exchanged stops are sent, so that the driver's progress on others is no conflict.
-  const move = (offset: number) => {
+  const handleMove = (offset: number) => {
     const stopIds = moveItem(pendingIds, index, offset).filter(
       (id, newIndex) => id !== pendingIds[newIndex],
     );
     return reorderStops.enqueue({ ...target, input: { stopIds } });
   };
-  const remove = async () => {
+  const handleRemove = async () => {
     const isConfirmed = await requestConfirmation({
       title: t('stops.removeTitle'),
       message: t('stops.removeMessage', { address }),
@@ -83,20 +83,20 @@ function PendingStopActions({ trip, stop }: StopProps) {
         icon="arrow-up"
         label={t('stops.moveUp', { address })}
         isDisabled={index === 0}
-        onPress={() => move(-1)}
+        onPress={() => handleMove(-1)}
       />
       <IconButton
         icon="arrow-down"
         label={t('stops.moveDown', { address })}
         isDisabled={index === pendingIds.length - 1}
-        onPress={() => move(1)}
+        onPress={() => handleMove(1)}
       />
       <IconButton
         variant="destructive"
         icon="trash-outline"
         label={t('stops.remove', { address })}
         isDisabled={trip.stops.length === 1}
-        onPress={remove}
+        onPress={handleRemove}
       />
     </Inline>
   );

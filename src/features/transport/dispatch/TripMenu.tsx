@@ -25,7 +25,7 @@ export function TripMenu({ trip }: { trip: Trip }) {
   const isPlanned = trip.status === 'planned';
   const isInProgress = trip.status === 'in_progress';
 
-  const cancel = async () => {
+  const handleCancel = async () => {
     const isConfirmed = await requestConfirmation({
       title: t('trips.cancelTitle'),
       message: t('trips.cancelMessage', { name: trip.driverName }),
@@ -58,7 +58,7 @@ export function TripMenu({ trip }: { trip: Trip }) {
             isDestructive
             icon="close-circle-outline"
             label={t('trips.cancel')}
-            onPress={cancel}
+            onPress={handleCancel}
           />
         )}
         {isInProgress && openStopCount > 0 && (

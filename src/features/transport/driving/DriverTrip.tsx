@@ -82,7 +82,7 @@ function FinishButton({ trip }: { trip: Trip }) {
   const finishTrip = useWrite(tripMutations.finish);
   const [isFinishing, setIsFinishing] = useState(false);
   const count = listOpenStops(trip).length;
-  const finish = async () => {
+  const handleFinish = async () => {
     setIsFinishing(true);
     await finishTrip.enqueue({
       ...getWriteTarget(trip),
@@ -98,7 +98,7 @@ function FinishButton({ trip }: { trip: Trip }) {
         label={t('driving.finish')}
         isDisabled={count > 0}
         isBusy={isFinishing}
-        onPress={finish}
+        onPress={handleFinish}
       />
       <Text variant="caption" color="textSubtle" align="center">
         {count > 0 ? t('driving.stopsToFinish', { count }) : t('driving.finishHint')}

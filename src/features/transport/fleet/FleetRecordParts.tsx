@@ -30,19 +30,19 @@ export function FleetRecordMenu({ record }: FleetRecordProps) {
   const isOnTheRoad = Boolean(useCurrentTripId(record));
   const target = { recordId: record.id, label: isVehicle ? record.plate : record.name };
 
-  const restore = () =>
+  const handleRestore = () =>
     updateRecord.enqueue({
       ...target,
       input: { archived: false },
       message: t(`fleet.${entity}.restored`),
     });
-  const archive = async () => {
+  const handleArchive = async () => {
     if (
       await archiveRecord.enqueue({
         ...target,
         input: null,
         message: t(`fleet.${entity}.archived`),
-        onUndo: restore,
+        onUndo: handleRestore,
       })
     ) {
       navigation.goBack();
@@ -52,7 +52,11 @@ export function FleetRecordMenu({ record }: FleetRecordProps) {
   return (
     <ActionMenu title={target.label} record={{ entity, recordId: record.id }}>
       {record.archived ? (
-        <ActionMenuItem icon="arrow-undo-outline" label={t('fleet.restore')} onPress={restore} />
+        <ActionMenuItem
+          icon="arrow-undo-outline"
+          label={t('fleet.restore')}
+          onPress={handleRestore}
+        />
       ) : (
         <ActionMenuItem
           isDestructive
@@ -60,7 +64,7 @@ export function FleetRecordMenu({ record }: FleetRecordProps) {
           label={t('fleet.archive')}
           description={t(isOnTheRoad ? 'fleet.archiveAfterTrip' : 'fleet.archiveHint')}
           isDisabled={isOnTheRoad}
-          onPress={archive}
+          onPress={handleArchive}
         />
       )}
     </ActionMenu>

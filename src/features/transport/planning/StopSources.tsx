@@ -20,7 +20,7 @@ export function StopSources({ onSelect }: { onSelect(stop: NewTripStop): void })
     useValueQuery(stopSuggestionsQuery, useDebouncedValue(search), { keepsPreviousData: true })
       .data ?? [];
 
-  const close = () => {
+  const closeSheet = () => {
     setOpenSheet(null);
     setSearch('');
   };
@@ -55,7 +55,7 @@ export function StopSources({ onSelect }: { onSelect(stop: NewTripStop): void })
       </ChipBar>
       <OptionSheet
         isOpen={openSheet === 'stops'}
-        onClose={close}
+        onClose={closeSheet}
         title={t('stops.earlierStop')}
         options={earlierStops.map((stop) => ({
           value: stop.id,
@@ -70,7 +70,7 @@ export function StopSources({ onSelect }: { onSelect(stop: NewTripStop): void })
       />
       <OptionSheet
         isOpen={openSheet === 'plots'}
-        onClose={close}
+        onClose={closeSheet}
         title={t('fields.stop.plotId')}
         options={plotOptions}
         selectedValues={[]}

@@ -228,26 +228,26 @@ export function stopTripSharing(tripId: string): Promise<void> {
 
 /** Resumes the stored trip and follows its state. Returns the function that stops following it. */
 export function startLocationSharing(location: LocationService): () => void {
-  const reconcile = () => runExclusively(() => reconcileSharing(location));
+  const queueReconciliation = () => runExclusively(() => reconcileSharing(location));
   void runExclusively(loadTrackedTrip);
-  void reconcile();
+  void queueReconciliation();
 
-  const pollTimer = setInterval(reconcile, ACCESS_POLL_INTERVAL_MS);
-  const appStateSubscription = AppState.addEventListener('change', reconcile);
+  const pollTimer = setInterval(queueReconciliation, ACCESS_POLL_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener('change', queueReconciliation);
   const unsubscribers = [
     location.setTrackingListener({
-      onFixes: (fixes) => runExclusively(() => bufferFixes(fixes)).then(reconcile),
-      onError: reconcile,
+      onFixes: (fixes) => runExclusively(() => bufferFixes(fixes)).then(queueReconciliation),
+      onError: queueReconciliation,
     }),
-    useSessionStore.subscribe(reconcile),
-    useCompanyStore.subscribe(reconcile),
-    writeStorage.state.subscribe(reconcile),
+    useSessionStore.subscribe(queueReconciliation),
+    useCompanyStore.subscribe(queueReconciliation),
+    writeStorage.state.subscribe(queueReconciliation),
     queryClient.getQueryCache().subscribe(({ type, query }) => {
       if (
         type === 'updated' &&
         parseQueryKey(query.queryKey).definition?.name === ownTripsQuery.name
       ) {
-        void reconcile();
+        void queueReconciliation();
       }
     }),
     writeSender.subscribe((write, outcome) => {
@@ -256,7 +256,9 @@ export function startLocationSharing(location: LocationService): () => void {
         outcome.status === 'acknowledged' &&
         (outcome.response as PositionReceipt).rejected.some(({ code }) => code === 'outside_trip')
       ) {
-        void runExclusively(() => handleRejectedPositions(write.recordId)).then(reconcile);
+        void runExclusively(() => handleRejectedPositions(write.recordId)).then(
+          queueReconciliation,
+        );
       }
     }),
   ];

@@ -43,7 +43,7 @@ export function SendReportAction({ write }: { write: QueuedWrite }) {
     return null;
   }
 
-  const send = async () => {
+  const handleSend = async () => {
     const isConfirmed = await requestConfirmation({
       title: t('stopReports.sendTitle'),
       message: t('stopReports.sendMessage'),
@@ -62,7 +62,7 @@ export function SendReportAction({ write }: { write: QueuedWrite }) {
       <Text color="textMuted">
         {t('stopReports.keptResults', { count: report.results.length })}
       </Text>
-      <Button icon="paper-plane-outline" label={t('stopReports.send')} onPress={send} />
+      <Button icon="paper-plane-outline" label={t('stopReports.send')} onPress={handleSend} />
     </>
   );
 }

@@ -60,7 +60,7 @@ export function DeviceSetup({ deviceId, registration, onDone }: DeviceSetupProps
   );
 }
 
-/** Tokens exist only in component state, so they are gone once the screen closes. */
+/** Tokens exist only in component state, so they are discarded when the screen closes. */
 function SetupGuide({ device, initialToken }: { device: Device; initialToken?: string }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
