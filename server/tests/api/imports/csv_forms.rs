@@ -58,6 +58,17 @@ async fn undecodable_text_raises_a_question_with_examples() {
 }
 
 #[tokio::test]
+async fn encoding_examples_show_a_letter_on_which_they_differ() {
+    let file = b"name\nCaf\xE9 Central and its long-established cellar\nDvo\xF8ak\n";
+
+    let result = preview_file("customers", file).await;
+
+    let choices = &result["questions"][0]["choices"];
+    assert!(choices[0]["example"].as_str().unwrap().ends_with("Dvoøak"));
+    assert!(choices[2]["example"].as_str().unwrap().ends_with("Dvořak"));
+}
+
+#[tokio::test]
 async fn open_question_refuses_the_import() {
     let response = upload_to_new_company("customers?skipInvalidRows=true", WINDOWS_1252_FILE).await;
 
