@@ -17,13 +17,14 @@ function describeSyncState(
   changes: QueuedWrite[],
 ): string | null {
   const refusedCount = changes.filter((write) => write.refusal).length;
+  if (refusedCount > 0) {
+    const refusalText = t('sync.refused', { count: refusedCount });
+    return isOffline ? `${t('sync.offline')} ${refusalText}` : refusalText;
+  }
   if (isOffline) {
     return changes.length > 0
       ? t('sync.offlineWithChanges', { count: changes.length })
       : t('sync.offline');
-  }
-  if (refusedCount > 0) {
-    return t('sync.refused', { count: refusedCount });
   }
   // A write that is sent at its first attempt shows no banner.
   return changes.some((write) => write.madeOffline || write.serverErrorCount > 0)

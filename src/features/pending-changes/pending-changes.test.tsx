@@ -201,3 +201,11 @@ test('an edit that waits for a refused write says so', async () => {
 
   expect(await screen.findByText(/waits for a change that wasn’t accepted/)).toBeOnTheScreen();
 });
+
+test('the offline banner does not promise to send a refused write', async () => {
+  const { app } = await openRefusedCreate();
+
+  await app.setOffline(true);
+
+  expect(await screen.findByText(/You’re offline.*1 change wasn’t accepted/)).toBeOnTheScreen();
+});
