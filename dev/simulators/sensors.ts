@@ -15,7 +15,8 @@ import { CACHE_DIRECTORY } from '../services/processes';
 const REPORT_INTERVAL_MS = 10_000;
 const HISTORY_MS = 30 * 24 * HOUR_MS;
 /** This much of the history has several readings an hour; the rest has one. */
-const DENSE_HISTORY_MS = 40 * HOUR_MS;
+const DENSE_HISTORY_MS = 7 * 24 * HOUR_MS;
+const MAX_BATCH_SIZE = 5000;
 const OUTAGE_MS = 3 * HOUR_MS;
 /** A replaced token or an archived device gives 401, and a disabled module 403. */
 const REFUSAL_STATUSES = [401, 403];
@@ -63,10 +64,10 @@ class SensorSimulator {
         device.isOffline ? now - OUTAGE_MS : now,
         device.isOnVehicle ? HOUR_MS / 12 : HOUR_MS / 4,
       );
-      await this.sendReadings(
-        device,
-        timestamps.flatMap((ts) => this.buildReadings(device, ts)),
-      );
+      const readings = timestamps.flatMap((ts) => this.buildReadings(device, ts));
+      for (let start = 0; start < readings.length; start += MAX_BATCH_SIZE) {
+        await this.sendReadings(device, readings.slice(start, start + MAX_BATCH_SIZE));
+      }
     }
     this.state.lastReportAt = now;
     mkdirSync(CACHE_DIRECTORY, { recursive: true });
