@@ -141,10 +141,12 @@ fn enter_stop_status(old: &Stop, status: StopStatus, at: Timestamp) -> Stop {
     }
 }
 
-/// Applies a reported result in any trip status. A recorded delivery is never overwritten.
+/// Applies a reported result in any trip status. A recorded delivery is never overwritten; it
+/// only gains a recipient's name that it lacks.
 pub fn apply_reported_result(stop: &Stop, result: &StopResult) -> Stop {
     if stop.status == StopStatus::Delivered {
-        return stop.clone();
+        let recipient_name = stop.recipient_name.clone().or_else(|| result.recipient_name.clone());
+        return Stop { recipient_name, ..stop.clone() };
     }
     Stop {
         fail_reason: result.fail_reason.clone(),

@@ -90,6 +90,20 @@ async fn reported_failure_never_overwrites_a_delivery() {
 }
 
 #[tokio::test]
+async fn reported_recipient_is_added_to_a_recorded_delivery() {
+    let (_app, _, driver) = TestDriver::set_up().await;
+    let trip = driver.start_new_trip().await;
+    trip.set_stop_status(0, "delivered").await;
+    let mut body = build_report(&trip, &["delivered"]);
+    body["results"][0]["recipientName"] = json!("Ana Silva");
+    let report = trip.driver.create_record("/stop-reports", body).await;
+
+    resolve_report(&trip, &report, "apply").await.expect_status(200);
+
+    assert_eq!(trip.list_stop_field("recipientName").await[0], "Ana Silva");
+}
+
+#[tokio::test]
 async fn dismissed_report_leaves_the_trip_unchanged() {
     let (_app, _, driver) = TestDriver::set_up().await;
     let trip = driver.plan_trip(json!({})).await;
