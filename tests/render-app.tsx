@@ -10,6 +10,7 @@ import { createApp } from '@/App';
 import { apiClient, type Company, type LiveEvent } from '@/core/api';
 import { cachePersister, queryClient } from '@/core/queries';
 import { probeServer } from '@/core/session';
+import { RESYNC_DELAY_MS } from '@/core/session/synchronization';
 import type { PlatformServices } from '@/platform';
 import { useCompanyStore, useConnectionStore, useFeedbackStore, useSettingsStore } from '@/store';
 import { FakeApi } from '@dev/fake-api/fake-api';
@@ -94,6 +95,8 @@ export class TestApp {
       await stopRuntime();
     };
     await screen.findAllByRole('heading');
+    // The app refetches everything after it connects; a test's own steps must not race that.
+    await act(() => sleep(RESYNC_DELAY_MS));
   }
 
   /** Cuts or restores the connection, and lets the app notice. */

@@ -25,7 +25,7 @@ import {
 
 const REFUSAL_CLOSE_CODES = [4401, 4403];
 /** A reconnect and the socket's `ready` usually fall within this time and then share one refetch. */
-const RESYNC_DELAY_MS = 300;
+export const RESYNC_DELAY_MS = 300;
 const QUERY_RETRY_DELAY_MS = 3000;
 
 function refreshProfile(): void {
