@@ -2,8 +2,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
@@ -18,7 +18,7 @@ import { features } from '@/navigation/features';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { PlatformContext } from '@/platform';
 import { useSettingsStore } from '@/store';
-import { fontAssets, ThemeContext, themes } from '@/theme';
+import { fontAssets, TEXT_SIZE_SCALES, TextScaleContext, ThemeContext, themes } from '@/theme';
 
 /**
  * Starts the runtime at once, because a background task can run with no React tree mounted, and
@@ -75,6 +75,9 @@ function AppProviders({ children }: { children: ReactNode }) {
   const preference = useSettingsStore((settings) => settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[preference === 'system' ? systemScheme : preference];
+  const systemScale = useWindowDimensions().fontScale;
+  const minScale = useSettingsStore((settings) => TEXT_SIZE_SCALES[settings.textSize]);
+  const textScale = useMemo(() => ({ systemScale, minScale }), [systemScale, minScale]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
@@ -84,7 +87,9 @@ function AppProviders({ children }: { children: ReactNode }) {
             <QueryClientProvider client={queryClient}>
               <ThemeContext value={theme}>
                 <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-                <PaperProvider theme={theme.paper}>{children}</PaperProvider>
+                <TextScaleContext value={textScale}>
+                  <PaperProvider theme={theme.paper}>{children}</PaperProvider>
+                </TextScaleContext>
               </ThemeContext>
             </QueryClientProvider>
           </FeaturesContext>

@@ -7,6 +7,7 @@ export * from './base/Logo';
 export * from './base/ProgressBar';
 export * from './base/SegmentedControl';
 export * from './base/Text';
+export * from './base/TextInput';
 export * from './base/Touchable';
 export * from './feedback/EmptyState';
 export * from './feedback/ErrorBoundary';

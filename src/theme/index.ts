@@ -1,3 +1,4 @@
 export * from './fonts';
+export * from './text-scale';
 export * from './theme';
 export * from './tokens';

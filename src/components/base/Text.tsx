@@ -1,20 +1,35 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, MAX_FONT_SCALE, type TextVariant, typography, useTheme } from '@/theme';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+  useScaledTextStyle,
+  useTheme,
+} from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
+  maxFontSizeMultiplier?: number;
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
+  const scaledStyle = useScaledTextStyle(
+    [typography[variant], { color: colors[color], textAlign: align }, style],
+    maxFontSizeMultiplier,
+  );
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
-      {...props}
-    />
+    <NativeText maxFontSizeMultiplier={maxFontSizeMultiplier} style={scaledStyle} {...props} />
   );
 }

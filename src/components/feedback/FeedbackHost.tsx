@@ -4,7 +4,7 @@ import { Modal, Portal, Snackbar } from 'react-native-paper';
 
 import { useTranslate } from '@/core/i18n';
 import { type PendingConfirmation, type SnackbarMessage, useFeedbackStore } from '@/store';
-import { createStyles, radius, spacing, typography } from '@/theme';
+import { createStyles, radius, spacing, typography, useScaledTextStyle } from '@/theme';
 
 import { useAnnouncement } from './use-announcement';
 import { Button } from '../base/Button';
@@ -38,12 +38,13 @@ export function FeedbackHost() {
 function FeedbackSnackbar({ snackbar }: { snackbar: SnackbarMessage }) {
   const styles = useStyles();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const labelStyle = useScaledTextStyle(typography.bodyStrong);
   useAnnouncement(snackbar.message);
   return (
     <Snackbar
       visible
       duration={snackbar.action ? 7000 : 4000}
-      action={snackbar.action && { ...snackbar.action, labelStyle: typography.bodyStrong }}
+      action={snackbar.action && { ...snackbar.action, labelStyle }}
       onDismiss={() =>
         useFeedbackStore.setState((state) =>
           state.snackbar === snackbar ? { snackbar: null } : {},
@@ -52,7 +53,7 @@ function FeedbackSnackbar({ snackbar }: { snackbar: SnackbarMessage }) {
       wrapperStyle={[styles.snackbarWrapper, { bottom: SNACKBAR_OFFSET + keyboardHeight }]}
       style={styles.snackbar}
     >
-      {snackbar.message}
+      <Text color="background">{snackbar.message}</Text>
     </Snackbar>
   );
 }

@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Platform, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useFormatter } from '@/core/format';
-import { createStyles, MAX_FONT_SCALE, spacing, typography, useTheme } from '@/theme';
+import { spacing, typography, useFontScale } from '@/theme';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Text } from '../base/Text';
+import { TextInput, type TextInputProps } from '../base/TextInput';
 
 const LABEL_TOP = 10;
 
 interface TextFieldProps<Input extends FieldValues, Output>
-  extends FieldProps<Input, Output>, Omit<TextInputProps, 'value' | 'onChangeText' | 'style'> {
+  extends
+    FieldProps<Input, Output>,
+    Omit<TextInputProps, 'value' | 'onChangeText' | 'style' | 'ref'> {
   /** A unit after the value. */
   suffix?: string;
   /** Rewrites the text when the field loses focus. */
@@ -29,17 +32,13 @@ export function TextField<Input extends FieldValues, Output>({
   normalizeText,
   ...inputProps
 }: TextFieldProps<Input, Output>) {
-  const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   // The input extends under the label, so that a tap anywhere in the frame focuses it.
-  const paddingTop =
-    LABEL_TOP +
-    typography.caption.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const paddingTop = LABEL_TOP + typography.caption.lineHeight * useFontScale();
 
   const handleBlur = () => {
     setIsFocused(false);
@@ -61,10 +60,6 @@ export function TextField<Input extends FieldValues, Output>({
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        placeholderTextColor={colors.textSubtle}
-        cursorColor={colors.primary}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        keyboardAppearance={scheme}
         {...(!inputProps.multiline && {
           returnKeyType: 'next',
           submitBehavior: 'submit',
@@ -101,19 +96,15 @@ export function NumberField<Input extends FieldValues, Output>({
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   label: { position: 'absolute', top: LABEL_TOP, left: 14, right: 14, pointerEvents: 'none' },
   input: {
-    ...typography.input,
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
     paddingHorizontal: 14,
     paddingBottom: spacing.sm,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   suffix: { alignSelf: 'flex-end', paddingRight: 14, paddingBottom: spacing.sm },
-}));
+});

@@ -1,21 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBackButton } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
-import {
-  createStyles,
-  MAX_FONT_SCALE,
-  radius,
-  sizes,
-  spacing,
-  typography,
-  useTheme,
-} from '@/theme';
+import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { IconButton } from '../base/Button';
 import { Icon } from '../base/Icon';
+import { TextInput } from '../base/TextInput';
 
 const DEBOUNCE_DELAY_MS = 200;
 const MAX_SEARCH_LENGTH = 200;
@@ -39,12 +32,10 @@ export function SearchField({ value, onChange, placeholder, autoFocus }: SearchF
         value={value}
         onChangeText={onChange}
         placeholder={placeholder}
-        placeholderTextColor={useTheme().colors.textSubtle}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         returnKeyType="search"
         style={styles.input}
       />
@@ -103,12 +94,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   input: {
-    ...typography.input,
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));

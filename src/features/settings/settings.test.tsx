@@ -28,6 +28,17 @@ test('the chosen theme survives a restart', async () => {
   });
 });
 
+test('the chosen text size survives a restart', async () => {
+  const app = new TestApp();
+  await app.launch({ path: 'settings' });
+  await pressControl(/Text size/);
+  await pressControl(/Extra large/, 'radio');
+
+  await app.launchFromStorage({ path: 'settings' });
+
+  expect(await screen.findByText('Extra large')).toBeOnTheScreen();
+});
+
 test.each([
   ['driver', 'Transport is turned off'],
   ['web', 'Website is turned off'],

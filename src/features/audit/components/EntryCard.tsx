@@ -5,7 +5,7 @@ import { Badge, Card, Icon, Inline, Stack, Text } from '@/components';
 import type { AuditEntry } from '@/core/api';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { spacing } from '@/theme';
+import { spacing, useFontScale } from '@/theme';
 
 import { ActorAvatar } from './ActorAvatar';
 import { ChangeList } from './ChangeList';
@@ -25,8 +25,7 @@ export const EntryCard = memo(function EntryCard({ entry, onPress }: EntryCardPr
   const formatter = useFormatter();
   const recordLabel = getRecordLabel(entry, formatter);
   const time = formatter.formatTime(entry.at);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_BADGE;
+  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_WIDTH_FOR_BADGE;
 
   return (
     <Card onPress={() => onPress(entry)} style={styles.card}>

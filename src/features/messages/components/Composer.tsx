@@ -1,12 +1,18 @@
 import { useRef, useState } from 'react';
-import { TextInput } from 'react-native';
 
-import { IconButton, Inline, ScreenFooter, Text } from '@/components';
+import {
+  IconButton,
+  Inline,
+  ScreenFooter,
+  Text,
+  TextInput,
+  type TextInputHandle,
+} from '@/components';
 import type { Mention } from '@/core/api';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { usePhotoPicker } from '@/features/attachments';
-import { createStyles, radius, sizes, spacing, typography, useTheme } from '@/theme';
+import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { DraftImages } from './DraftImages';
 import { MentionSuggestions } from './MentionSuggestions';
@@ -28,13 +34,12 @@ export function Composer({ target, autoFocus, onSent }: ComposerProps) {
   const t = useTranslate();
   const styles = useStyles();
   const formatter = useFormatter();
-  const { colors, scheme } = useTheme();
   const { targetId } = target;
   const draft = useDraft(targetId);
   const members = useMentionableMembers(target);
   const sendDraft = useSendDraft(target, members);
   const { pickPhoto, sheet } = usePhotoPicker();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<TextInputHandle>(null);
   // Counted from the end, which typing leaves unchanged, because selection events lag behind it.
   const [lengthAfterCursor, setLengthAfterCursor] = useState(0);
   const cursor = Math.max(draft.text.length - lengthAfterCursor, 0);
@@ -81,9 +86,6 @@ export function Composer({ target, autoFocus, onSent }: ComposerProps) {
           multiline
           aria-label={t('comments.write')}
           placeholder={t('comments.write')}
-          placeholderTextColor={colors.textSubtle}
-          cursorColor={colors.primary}
-          keyboardAppearance={scheme}
           maxFontSizeMultiplier={1.5}
           autoFocus={autoFocus}
           value={draft.text}
@@ -110,7 +112,6 @@ export function Composer({ target, autoFocus, onSent }: ComposerProps) {
 
 const useStyles = createStyles((colors) => ({
   input: {
-    ...typography.input,
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
@@ -122,9 +123,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.border,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   emptyInput: { height: sizes.touchTarget },
 }));

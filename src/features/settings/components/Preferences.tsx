@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { type Option, OptionSheet, Row, RowGroup } from '@/components';
 import { isLanguage, type Language, LANGUAGES, useTranslate } from '@/core/i18n';
 import { type ThemePreference, useSettingsStore } from '@/store';
-import type { ColorName, IconName } from '@/theme';
+import type { ColorName, IconName, TextSize } from '@/theme';
 
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
+const TEXT_SIZES: TextSize[] = ['system', 'large', 'extraLarge'];
 
 export function Preferences() {
   const t = useTranslate();
@@ -19,6 +20,10 @@ export function Preferences() {
   const themeOptions = THEME_PREFERENCES.map((value) => ({
     value,
     label: t(`settings.themes.${value}`),
+  }));
+  const textSizeOptions = TEXT_SIZES.map((value) => ({
+    value,
+    label: t(`settings.textSizes.${value}`),
   }));
 
   return (
@@ -38,6 +43,14 @@ export function Preferences() {
         options={themeOptions}
         value={settings.theme}
         onChange={(theme) => useSettingsStore.setState({ theme })}
+      />
+      <PreferenceRow
+        title={t('settings.textSize')}
+        icon="text-outline"
+        iconColor="sensor"
+        options={textSizeOptions}
+        value={settings.textSize}
+        onChange={(textSize) => useSettingsStore.setState({ textSize })}
       />
     </RowGroup>
   );

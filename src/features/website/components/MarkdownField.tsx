@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { FieldFrame, Stack, Text } from '@/components';
+import { FieldFrame, Stack, Text, TextInput } from '@/components';
 import { useTranslate } from '@/core/i18n';
-import { createStyles, spacing, typography, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import type { MarkdownEditor } from '../hooks/use-markdown-editor';
 import type { PageForm } from '../hooks/use-page-form';
@@ -14,8 +14,6 @@ const MIN_HEIGHT = 260;
 /** The page's body. It grows with its text, so that only the screen around it scrolls. */
 export function MarkdownField({ form, editor }: { form: PageForm; editor: MarkdownEditor }) {
   const t = useTranslate();
-  const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const {
     field: { ref, value, onChange },
   } = useController({ control: form.control, name: 'bodyMd' });
@@ -38,9 +36,6 @@ export function MarkdownField({ form, editor }: { form: PageForm; editor: Markdo
           multiline
           scrollEnabled={false}
           placeholder={t('pageEditor.bodyPlaceholder')}
-          placeholderTextColor={colors.textSubtle}
-          cursorColor={colors.primary}
-          keyboardAppearance={scheme}
           style={[styles.input, { minHeight: Math.max(MIN_HEIGHT, contentHeight) }]}
           {...editor.inputProps}
         />
@@ -49,17 +44,13 @@ export function MarkdownField({ form, editor }: { form: PageForm; editor: Markdo
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   label: { paddingTop: 10, paddingHorizontal: 14 },
   input: {
-    ...typography.input,
     lineHeight: 24,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
     paddingHorizontal: 14,
-    color: colors.text,
     textAlignVertical: 'top',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
-}));
+});
