@@ -2,7 +2,7 @@ import { signIn } from '@dev/services/accounts';
 
 import { captureScreen } from '../support/capture-screen';
 import { API_URL, BASE_PORT } from '../support/environment';
-import { generatePerson, getButton, getField } from '../support/fixtures';
+import { generatePerson, getButton, getField, respondAsServer } from '../support/fixtures';
 
 captureScreen('sign-in', {
   path: '/',
@@ -50,11 +50,7 @@ captureScreen('pending-changes', {
   states: ['offline'],
   async prepare(page) {
     await page.route(`${API_URL}/tasks/*`, (route) =>
-      route.fulfill({
-        status: 404,
-        json: { code: 'not_found' },
-        headers: { 'access-control-allow-origin': '*' },
-      }),
+      respondAsServer(route, 404, { code: 'not_found' }),
     );
     await page
       .getByRole('checkbox', { name: /^Done:/ })

@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import type { Page, Route } from '@playwright/test';
 
 import type { Role } from '@/core/api';
@@ -9,11 +8,32 @@ import type { DemoEstate } from '@dev/demo/estate';
 import type { Member } from '@dev/services/accounts';
 import { CACHE_DIRECTORY } from '@dev/services/processes';
 
+import { findAccessibilityViolations } from './accessibility';
+import { saveContactSheet } from './contact-sheet';
 import { API_URL, DEMO_FILE, PHONE_VIEWPORT } from './environment';
-import { expect, test } from './fixtures';
+import { expect, respondAsServer, test } from './fixtures';
+import { findClippedTexts, findRawValues } from './text-defects';
 
 const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'screenshots');
-const SETTLE_DELAY_MS = 500;
+const SETTLE_DELAY_MS = 400;
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+const TABLET_VIEWPORT = { width: 1024, height: 768 };
+const TEXT_VIEWPORT = { width: 360, height: 780 };
+const MAX_TEXT_VIEWPORT_HEIGHT = 1800;
+
+/** The settings that make text longer, by the name of their image. */
+const TEXT_SETTINGS = {
+  large: { textSize: 'extraLarge' },
+  es: { language: 'es' },
+  pt: { language: 'pt' },
+  it: { language: 'it' },
+  fr: { language: 'fr' },
+};
+
+const REQUEST_FAULTS = {
+  loading: () => undefined,
+  error: (route: Route) => respondAsServer(route, 500, { code: 'internal_error' }),
+};
 
 interface ScreenOptions {
   /** Defaults to `admin`. */
@@ -23,61 +43,101 @@ interface ScreenOptions {
   path: string | ((demo: DemoEstate) => Promise<string>);
   /** Brings the screen into the state to capture, such as an open sheet. */
   prepare?(page: Page): Promise<void>;
-  /** Captured in addition to light, dark, 320 wide and tablet. */
+  /** Captured in addition to light, dark, 320 wide, tablet, large text and each language. */
   states?: ('loading' | 'empty' | 'error' | 'offline')[];
 }
 
-const REQUEST_FAULTS = {
-  loading: () => undefined,
-  error: (route: Route) =>
-    route.fulfill({
-      status: 500,
-      json: { code: 'internal_error' },
-      headers: { 'access-control-allow-origin': '*' },
-    }),
-};
+/** Collects the images and clipped texts of one contact sheet. */
+class Recorder {
+  private readonly images = new Map<string, Buffer>();
+  readonly clippedTexts: string[] = [];
+
+  constructor(private readonly screenName: string) {}
+
+  async captureState(page: Page, state: string): Promise<void> {
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    const imagePath = path.join(OUTPUT_DIRECTORY, this.screenName, `${state}.png`);
+    this.images.set(state, await page.screenshot({ path: imagePath }));
+    this.clippedTexts.push(...(await findClippedTexts(page)).map((text) => `${state}, ${text}\n`));
+    expect.soft(await findRawValues(page), `raw values in state ${state}`).toEqual([]);
+  }
+
+  saveSheet(page: Page, extension: string): Promise<void> {
+    const sheetPath = path.join(OUTPUT_DIRECTORY, this.screenName + extension);
+    return saveContactSheet(page, sheetPath, this.images);
+  }
+}
+
+async function waitForScreen(page: Page): Promise<void> {
+  await page.getByRole('heading').or(page.getByRole('button')).first().waitFor();
+}
 
 async function waitUntilLoaded(page: Page): Promise<void> {
-  await page.getByRole('heading').or(page.getByRole('button')).first().waitFor();
+  await waitForScreen(page);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 
-async function checkAccessibility(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
-  // Keyboard focus of a scrolling region applies to browsers only.
-  const serious = violations.filter(
-    ({ id, impact }) =>
-      id !== 'scrollable-region-focusable' && (impact === 'serious' || impact === 'critical'),
+async function applySettings(page: Page, settings: object): Promise<void> {
+  const state = { textSize: 'system', language: null, ...settings };
+  await page.evaluate(
+    (value) => {
+      localStorage.setItem('settings', value);
+      window.dispatchEvent(new StorageEvent('storage', { key: 'settings' }));
+    },
+    JSON.stringify({ version: 1, state }),
   );
-  expect
-    .soft(
-      serious.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(-200)}`),
-      ),
-    )
-    .toEqual([]);
 }
 
-async function saveContactSheet(
-  page: Page,
-  name: string,
-  images: Map<string, Buffer>,
-): Promise<void> {
-  const figures = [...images].map(
-    ([state, image]) =>
-      `<figure style="margin:0"><figcaption>${state}</figcaption><img src="data:image/png;base64,${image.toString('base64')}"></figure>`,
+/** Makes the viewport tall enough to show the content below the fold. */
+async function extendViewport(page: Page): Promise<void> {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  const hiddenHeights = await page.evaluate(() =>
+    [...document.querySelectorAll('div:not([aria-hidden="true"] *)')]
+      .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .map((element) => element.scrollHeight - element.clientHeight),
   );
-  await page.setViewportSize({ width: 2190, height: 800 });
-  await page.setContent(
-    `<body style="display:flex;flex-wrap:wrap;gap:12px;background:#999;font:14px sans-serif">${figures.join('')}</body>`,
-  );
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), fullPage: true });
+  const height = TEXT_VIEWPORT.height + Math.max(0, ...hiddenHeights);
+  await page.setViewportSize({
+    width: TEXT_VIEWPORT.width,
+    height: Math.min(height, MAX_TEXT_VIEWPORT_HEIGHT),
+  });
 }
 
-/** Saves each state of a screen and one sheet of them all, and checks the screen's accessibility. */
+async function captureLayouts(page: Page, recorder: Recorder): Promise<void> {
+  await recorder.captureState(page, 'light');
+  expect.soft(await findAccessibilityViolations(page)).toEqual([]);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await recorder.captureState(page, 'dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await recorder.captureState(page, 'narrow');
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await recorder.captureState(page, 'tablet');
+  await page.setViewportSize(PHONE_VIEWPORT);
+}
+
+async function captureTexts(page: Page, recorder: Recorder, member: Member): Promise<void> {
+  // Parallel captures share the member, so the language must not reach the server.
+  await page.route(`${API_URL}/me`, (route) =>
+    route.request().method() === 'PATCH'
+      ? respondAsServer(route, 200, { ...member.user, ...route.request().postDataJSON() })
+      : route.fallback(),
+  );
+  await page.setViewportSize(TEXT_VIEWPORT);
+  await applySettings(page, TEXT_SETTINGS.large);
+  await extendViewport(page);
+  for (const [state, settings] of Object.entries(TEXT_SETTINGS)) {
+    await applySettings(page, settings);
+    await recorder.captureState(page, state);
+  }
+  await applySettings(page, {});
+  await page.setViewportSize(PHONE_VIEWPORT);
+}
+
+/**
+ * Saves each state of a screen, the sheets `<name>.png` and `<name>.text.png`, and the list
+ * `<name>.clipped.txt`. Fails on a serious accessibility violation or a raw value.
+ */
 export function captureScreen(
   name: string,
   { role = 'admin', getMember, path: screenPath, prepare, states = [] }: ScreenOptions,
@@ -86,48 +146,42 @@ export function captureScreen(
     const demo: DemoEstate = JSON.parse(readFileSync(DEMO_FILE, 'utf8'));
     const member = (await getMember?.(demo)) ?? demo.members[role];
     const url = typeof screenPath === 'string' ? screenPath : await screenPath(demo);
-    const images = new Map<string, Buffer>();
-    const captureState = async (page: Page, state: string) => {
-      await page.waitForTimeout(SETTLE_DELAY_MS);
-      images.set(
-        state,
-        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name, `${state}.png`) }),
-      );
-    };
+    const stateRecorder = new Recorder(name);
+    const textRecorder = new Recorder(name);
 
     const page = await openDevice(member, url, { reducedMotion: 'reduce' });
     await waitUntilLoaded(page);
     await prepare?.(page);
-    await captureState(page, 'light');
-    await checkAccessibility(page);
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await captureState(page, 'dark');
-    await page.emulateMedia({ colorScheme: 'light' });
-    await page.setViewportSize({ width: 320, height: 640 });
-    await captureState(page, 'narrow');
-    await page.setViewportSize({ width: 1024, height: 768 });
-    await captureState(page, 'tablet');
-    await page.setViewportSize(PHONE_VIEWPORT);
+    await captureLayouts(page, stateRecorder);
+    await captureTexts(page, textRecorder, member);
 
     for (const state of states) {
       if (state === 'offline') {
         await page.context().setOffline(true);
         await page.getByRole('button', { name: /You’re offline/ }).waitFor();
-        await captureState(page, state);
+        await stateRecorder.captureState(page, state);
       } else if (state === 'empty') {
         const emptyPage = await openDevice(await createMember(role), url, {
           reducedMotion: 'reduce',
         });
         await waitUntilLoaded(emptyPage);
-        await captureState(emptyPage, state);
+        await stateRecorder.captureState(emptyPage, state);
+        await emptyPage.close();
       } else {
         const faultyPage = await openDevice(member, 'about:blank', { reducedMotion: 'reduce' });
         await faultyPage.route(`${API_URL}/**`, REQUEST_FAULTS[state]);
         await faultyPage.goto(url);
-        await faultyPage.getByRole('heading').or(faultyPage.getByRole('button')).first().waitFor();
-        await captureState(faultyPage, state);
+        await (state === 'error' ? waitUntilLoaded(faultyPage) : waitForScreen(faultyPage));
+        await stateRecorder.captureState(faultyPage, state);
+        await faultyPage.close();
       }
     }
-    await saveContactSheet(sheetPage, name, images);
+
+    await stateRecorder.saveSheet(sheetPage, '.png');
+    await textRecorder.saveSheet(sheetPage, '.text.png');
+    writeFileSync(
+      path.join(OUTPUT_DIRECTORY, `${name}.clipped.txt`),
+      [...stateRecorder.clippedTexts, ...textRecorder.clippedTexts].join(''),
+    );
   });
 }

@@ -6,6 +6,7 @@ import {
   expect,
   type Locator,
   type Page,
+  type Route,
   test as base,
 } from '@playwright/test';
 
@@ -97,6 +98,16 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
     .getByText(text, { exact: true })
     .and(page.locator(':not([aria-hidden="true"] *)'))
     .filter({ visible: true });
+}
+
+/** Answers an intercepted request with the headers by which the app recognizes the server. */
+export function respondAsServer(route: Route, status: number, json: object): Promise<void> {
+  const headers = {
+    'access-control-allow-origin': '*',
+    'access-control-expose-headers': 'x-request-id',
+    'x-request-id': randomUUID(),
+  };
+  return route.fulfill({ status, json, headers });
 }
 
 export async function openFromMenu(page: Page, name: string): Promise<void> {
