@@ -1,5 +1,6 @@
+import { clampValue } from '@/core/clamp-value';
+
 /** Sensor values as pure functions of time, so that the simulator continues the seeded history. */
-import { clampValue } from '../weather/climate';
 
 export const HOUR_MS = 3_600_000;
 

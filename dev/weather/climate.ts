@@ -1,6 +1,8 @@
 // Generates the weather of a wine region with wet winters and dry summers. Every value is a pure
 // function of the coordinate and the day, and neighbouring coordinates share their weather systems.
 
+import { clampValue } from '@/core/clamp-value';
+
 import type { DayNumber } from './calendar';
 
 export interface Coordinate {
@@ -49,10 +51,6 @@ function sampleNoise(seed: number, day: DayNumber, periodDays: number): number {
   const index = Math.floor(day / periodDays);
   const weight = easeCosine(day / periodDays - index);
   return 2 * ((1 - weight) * hashToUnit(seed, index) + weight * hashToUnit(seed, index + 1)) - 1;
-}
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 export function generateDay({ latitude, longitude }: Coordinate, day: DayNumber): DayWeather {

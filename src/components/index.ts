@@ -22,6 +22,7 @@ export * from './form/FieldFrame';
 export * from './form/FormScreen';
 export * from './form/TextField';
 export * from './layout/Card';
+export * from './layout/FiguresCard';
 export * from './layout/Row';
 export * from './layout/Screen';
 export * from './layout/Stack';

@@ -1,3 +1,4 @@
+import { clampValue } from '@/core/clamp-value';
 import type { Coordinate, MapRegion } from '@/platform';
 
 /** About 300 m; the span of a region around a single point. */
@@ -37,10 +38,6 @@ export function isInRegion({ lat, lon }: Coordinate, region: MapRegion): boolean
     Math.abs(lat - region.lat) <= region.latSpan / 2 &&
     Math.abs(lon - region.lon) <= region.lonSpan / 2
   );
-}
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 export interface Point {

@@ -1,3 +1,5 @@
+import { clampValue } from '@/core/clamp-value';
+
 export interface Point {
   x: number;
   y: number;
@@ -15,11 +17,6 @@ export interface Zoom extends Point {
 
 export const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 5;
-
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Translates by `offset`, as far as the content still covers `frame`. */
 export function translateZoom({ scale, x, y }: Zoom, offset: Point, frame: Size): Zoom {

@@ -11,7 +11,6 @@ import {
 } from './screens/ReportScreens';
 
 export { ExpandableRows } from './components/ExpandableRows';
-export { FiguresCard } from './components/FiguresCard';
 export * from './document/blocks';
 export * from './document/charts';
 export type { PrintableDocument } from './document/document';

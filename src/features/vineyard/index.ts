@@ -31,7 +31,6 @@ export { StageCode } from './components/StageCode';
 export { WeatherCredit } from './components/weather/WeatherCredit';
 export { WeatherStatusNotice } from './components/weather/WeatherStatusNotice';
 export { buildPolygons, listExtent, listParts } from './geometry';
-export { useDeleteRecord } from './hooks/use-delete-record';
 export { useIsUnsentPlot, usePlotOptions, usePlots } from './hooks/use-plots';
 export { plotQuery } from './plots.api';
 export { formatSeason, getAnniversary, getDefaultSeasonStart, getSeasonStart } from './season';

@@ -1,10 +1,18 @@
 import { useMemo } from 'react';
 
-import { Badge, Button, type ImportResource, Notice, Row, SectionTitle } from '@/components';
+import {
+  Badge,
+  Button,
+  FiguresCard,
+  type ImportResource,
+  Notice,
+  Row,
+  SectionTitle,
+} from '@/components';
 import type { ImportRow } from '@/core/api';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { ExpandableRows, FiguresCard } from '@/features/reports';
+import { ExpandableRows } from '@/features/reports';
 import { formatArea, PlotThumbnail } from '@/features/vineyard';
 import { useIsOffline } from '@/store';
 

@@ -1,7 +1,15 @@
-import { Card, ChartCard, Inline, ProgressBar, Stack, Text, TimeSeriesChart } from '@/components';
+import {
+  Card,
+  ChartCard,
+  FiguresCard,
+  Inline,
+  ProgressBar,
+  Stack,
+  Text,
+  TimeSeriesChart,
+} from '@/components';
 import { joinDetails } from '@/core/format';
 
-import { FiguresCard } from './FiguresCard';
 import { ReportTable } from './ReportTable';
 import type {
   ChartBlock,

@@ -1,11 +1,12 @@
 /** A report as formatted data, from which both its screen and its PDF are drawn. */
 
+import type { Figure } from '@/components';
 import type { Formatter } from '@/core/format';
 import type { Translate } from '@/core/i18n';
 import type { useSensorFormatter } from '@/features/iot';
 import type { ColorName } from '@/theme';
 
-import { type Figure, MISSING_VALUE } from '../document/blocks';
+import { MISSING_VALUE } from '../document/blocks';
 import type { DocumentChart, RankedBar } from '../document/charts';
 import type { Period } from '../period/periods';
 

@@ -1,16 +1,10 @@
+import type { Figure } from '@/components';
 import { type ColorName, getTint, lightColors } from '@/theme';
 
 import { type Content, type Markup, markup } from './markup';
 
 /** Stands for a value that was not recorded. */
 export const MISSING_VALUE = '–';
-
-export interface Figure {
-  label: string;
-  value: string;
-  unit?: string;
-  caption?: string;
-}
 
 export interface TableColumn<Row> {
   label: string;

@@ -3,8 +3,7 @@ import { deleteTaskSeries, type Task } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { useOnlineAction } from '@/core/offline';
-import { useDeleteRecord } from '@/features/vineyard';
+import { useDeleteRecord, useOnlineAction } from '@/core/offline';
 import { requestConfirmation } from '@/store';
 
 import { useTaskStatus } from '../hooks/use-task-status';

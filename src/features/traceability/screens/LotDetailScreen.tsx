@@ -4,6 +4,7 @@ import {
   ActionMenu,
   ActionMenuItem,
   Button,
+  FiguresCard,
   Inline,
   Notice,
   QueryView,
@@ -18,16 +19,14 @@ import type { Lot, LotTrace } from '@/core/api';
 import { useAppNavigation, useRouteParams } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { useEntityWrites } from '@/core/offline';
+import { useDeleteRecord, useEntityWrites } from '@/core/offline';
 import { refetchTopics, useRecord, useValueQuery } from '@/core/queries';
 import { MISSING_VALUE } from '@/features/reports';
 import { formatLoad, TRUCK_ICON } from '@/features/transport';
-import { useDeleteRecord } from '@/features/vineyard';
 import { usePermission } from '@/store';
 
 import { getUnallocatedWeight } from '../allocations/allocations.api';
 import { RECALL_ICON } from '../appearance';
-import { HeroCard } from '../components/HeroCard';
 import { RecordScreen } from '../components/RecordScreen';
 import { EarlyHarvestNotice } from '../early-harvest/EarlyHarvestNotice';
 import { getLotTitle, lotMutations, lotQuery, traceQuery } from '../lots/lots.api';
@@ -101,10 +100,12 @@ function LotSummary({ lot, isUnsent }: { lot: Lot; isUnsent: boolean }) {
         />
       )}
       <EarlyHarvestNotice harvest={lot} onEdit={() => navigation.navigate('LotForm', { lotId })} />
-      <HeroCard
-        overline={joinDetails(lot.plotName, lot.variety)}
-        value={formatLoad(formatter, lot.weightKg)}
-        caption={lot.note ?? undefined}
+      <FiguresCard
+        headline={{
+          label: joinDetails(lot.plotName, lot.variety),
+          value: formatLoad(formatter, lot.weightKg),
+          caption: lot.note ?? undefined,
+        }}
         figures={figures}
       />
       {!isUnsent && (canPublish || lot.publicUrl !== null) && (

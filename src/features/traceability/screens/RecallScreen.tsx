@@ -1,6 +1,13 @@
 import { useState } from 'react';
 
-import { EmptyState, IconButton, RecordList, Screen, ScrollContent } from '@/components';
+import {
+  EmptyState,
+  FiguresCard,
+  IconButton,
+  RecordList,
+  Screen,
+  ScrollContent,
+} from '@/components';
 import type { GetRecallParams, Recall, RecalledLot } from '@/core/api';
 import { useRouteParams } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
@@ -11,7 +18,6 @@ import { formatLoad } from '@/features/transport';
 import { plotQuery } from '@/features/vineyard';
 
 import { RECALL_ICON } from '../appearance';
-import { HeroCard } from '../components/HeroCard';
 import { LotRow } from '../lots/LotRow';
 import { recallQuery } from '../lots/lots.api';
 import { productQuery } from '../products/products.api';
@@ -98,10 +104,12 @@ function RecallSummary({ recall: { lots, customers, weightKg } }: { recall: Reca
   const t = useTranslate();
   const formatter = useFormatter();
   return (
-    <HeroCard
-      overline={t('recall.affected')}
-      value={formatLoad(formatter, weightKg)}
-      caption={customers?.length === 0 ? t('recall.noCustomers') : undefined}
+    <FiguresCard
+      headline={{
+        label: t('recall.affected'),
+        value: formatLoad(formatter, weightKg),
+        caption: customers?.length === 0 ? t('recall.noCustomers') : undefined,
+      }}
       figures={[
         { label: t('lots.views.lots'), value: formatter.formatNumber(lots.length) },
         {

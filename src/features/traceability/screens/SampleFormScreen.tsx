@@ -16,9 +16,9 @@ import { useRouteParams } from '@/core/features';
 import { joinDetails, useFormatter, useToday } from '@/core/format';
 import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
-import { generateId, useWrite } from '@/core/offline';
+import { generateId, useDeleteRecord, useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
-import { useDeleteRecord, usePlotOptions, usePlots } from '@/features/vineyard';
+import { usePlotOptions, usePlots } from '@/features/vineyard';
 
 import { FieldPair } from '../components/FieldPair';
 import { sampleMutations, sampleQuery, useSugarUnit } from '../ripeness/ripeness.api';

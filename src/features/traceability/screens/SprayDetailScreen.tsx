@@ -2,6 +2,7 @@ import {
   ActionMenu,
   ActionMenuItem,
   DetailRow,
+  FiguresCard,
   Row,
   RowGroup,
   Screen,
@@ -14,11 +15,11 @@ import type { Spray } from '@/core/api';
 import { useAppNavigation, useRouteParams } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
+import { useDeleteRecord } from '@/core/offline';
 import { useRecord } from '@/core/queries';
-import { formatArea, useDeleteRecord } from '@/features/vineyard';
+import { formatArea } from '@/features/vineyard';
 import { requestConfirmation } from '@/store';
 
-import { HeroCard } from '../components/HeroCard';
 import { RecordScreen } from '../components/RecordScreen';
 import { describeIntervals, formatCopper, formatDose } from '../products/product-format';
 import { getSprayTitle, sprayMutations, sprayQuery } from '../sprays/sprays.api';
@@ -52,16 +53,18 @@ function SpraySummary({ spray }: { spray: Spray }) {
     instant === null ? [] : formatter.formatTime(instant),
   );
   return (
-    <HeroCard
-      overline={t('restrictions.sprayed')}
-      value={formatter.formatDate(spray.date, 'medium')}
-      caption={joinDetails(
-        times.join('–'),
-        formatArea(
-          spray.plots.reduce((sum, { areaHa }) => sum + areaHa, 0),
-          formatter,
+    <FiguresCard
+      headline={{
+        label: t('restrictions.sprayed'),
+        value: formatter.formatDate(spray.date, 'medium'),
+        caption: joinDetails(
+          times.join('–'),
+          formatArea(
+            spray.plots.reduce((sum, { areaHa }) => sum + areaHa, 0),
+            formatter,
+          ),
         ),
-      )}
+      }}
       figures={[
         {
           label: t('fields.spray.noEntryUntil'),

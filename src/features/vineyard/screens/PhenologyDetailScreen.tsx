@@ -18,12 +18,12 @@ import type { PhenologyRecord, Plot } from '@/core/api';
 import { Extensions, useAppNavigation, useRouteParams } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
+import { useDeleteRecord } from '@/core/offline';
 import { useRecord } from '@/core/queries';
 
 import { RecordStageSheet } from '../components/phenology/RecordStageSheet';
 import { PlotThumbnail } from '../components/PlotThumbnail';
 import { StageCode } from '../components/StageCode';
-import { useDeleteRecord } from '../hooks/use-delete-record';
 import { usePlot } from '../hooks/use-plots';
 import { phenologyMutations, phenologyRecordQuery } from '../phenology.api';
 import { formatStage, getStageName, isNamedStage } from '../stages';

@@ -1,7 +1,15 @@
-import { Card, Inline, Stack, Text } from '@/components';
 import { createStyles, spacing } from '@/theme';
 
-import type { Figure } from '../document/blocks';
+import { Card } from './Card';
+import { Inline, Stack } from './Stack';
+import { Text } from '../base/Text';
+
+export interface Figure {
+  label: string;
+  value: string;
+  unit?: string;
+  caption?: string;
+}
 
 /** A dark card with one large figure above a row of smaller ones. */
 export function FiguresCard({ headline, figures }: { headline: Figure; figures: Figure[] }) {
@@ -12,15 +20,15 @@ export function FiguresCard({ headline, figures }: { headline: Figure; figures: 
         <Text variant="overline" color="onHeroMuted">
           {headline.label}
         </Text>
-        <Inline gap="sm" align="baseline">
-          <Text variant="display" color="onHero">
+        <Inline wraps gap="sm" align="baseline">
+          <Text variant="display" color="onHero" maxFontSizeMultiplier={1.2}>
             {headline.value}
           </Text>
           <Text variant="rowTitle" color="onHeroMuted">
             {headline.unit}
           </Text>
         </Inline>
-        {headline.caption !== undefined && (
+        {Boolean(headline.caption) && (
           <Text variant="captionStrong" color="heroAccent">
             {headline.caption}
           </Text>

@@ -1,5 +1,6 @@
-import { useAppNavigation } from '@/core/features';
-import { type Identified, type MutationDefinition, useWrite } from '@/core/offline';
+import type { Identified, MutationDefinition } from './mutations';
+import { useWrite } from './use-write';
+import { useAppNavigation } from '../features/use-app-navigation';
 
 interface SoftDeleteMutations<Item extends Identified> {
   remove: MutationDefinition<Item, null>;
