@@ -35,7 +35,7 @@ export { useIsUnsentPlot, usePlotOptions, usePlots } from './hooks/use-plots';
 export { plotQuery } from './plots.api';
 export { formatSeason, getAnniversary, getDefaultSeasonStart, getSeasonStart } from './season';
 export { formatStage, getStageName } from './stages';
-export { formatArea, formatRain, GDD_UNIT } from './vineyard-format';
+export { formatArea, formatRain, GDD_UNIT, SUGAR_SYMBOLS } from './vineyard-format';
 
 declare module '@/core/features/registry' {
   interface Translations {

@@ -1,8 +1,17 @@
-import type { Plot } from '@/core/api';
+import type { Plot, SugarUnit } from '@/core/api';
 import { type Formatter, joinDetails } from '@/core/format';
 import type { Translate } from '@/core/i18n';
 
 export const GDD_UNIT = '°C·d';
+
+export const SUGAR_SYMBOLS: Record<SugarUnit, string> = {
+  brix: '°Bx',
+  baume: '°Bé',
+  oechsle: '°Oe',
+  kmw: '°KMW',
+  grams_per_litre: 'g/L',
+  potential_alcohol: '%\u00A0vol',
+};
 
 export function formatArea(areaHa: number, formatter: Formatter): string {
   return `${formatter.formatNumber(areaHa, areaHa < 0.1 ? 4 : 2)} ha`;
