@@ -1,8 +1,8 @@
 export * from './mutations';
 export * from './overlay';
 export * from './pending-writes';
-export { dependsOn, findDependents, type QueuedWrite } from './queued-write';
-export * from './stalled-writes';
+export { findBlockedWrites, type QueuedWrite } from './queued-write';
+export { useIsStalled } from './stalled-writes';
 export * from './use-delete-record';
 export * from './use-online-action';
 export * from './use-write';

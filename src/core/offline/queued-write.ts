@@ -50,7 +50,7 @@ export function refersToCreate(later: QueuedWrite, earlier: QueuedWrite): boolea
   );
 }
 
-export function dependsOn(later: QueuedWrite, earlier: QueuedWrite): boolean {
+function dependsOn(later: QueuedWrite, earlier: QueuedWrite): boolean {
   if (earlier.sequence >= later.sequence) {
     return false;
   }
@@ -60,12 +60,18 @@ export function dependsOn(later: QueuedWrite, earlier: QueuedWrite): boolean {
   return (isOrdered && later.recordId === earlier.recordId) || refersToCreate(later, earlier);
 }
 
-/** Returns the oldest write of `lane` that is not refused and depends on no unsent write. */
-export function findSendableWrite(writes: QueuedWrite[], lane: Lane): QueuedWrite | undefined {
-  return writes.find(
-    (write) =>
-      write.lane === lane && !write.refusal && !writes.some((earlier) => dependsOn(write, earlier)),
-  );
+/**
+ * Returns the oldest write of `lane` that is not refused and depends on no unsent write. A stalled
+ * write comes last, so that it delays only the writes that depend on it.
+ */
+export function findSendableWrite(
+  writes: QueuedWrite[],
+  lane: Lane,
+  isStalled: (write: QueuedWrite) => boolean,
+): QueuedWrite | undefined {
+  const isSendable = (write: QueuedWrite) =>
+    write.lane === lane && !write.refusal && !writes.some((earlier) => dependsOn(write, earlier));
+  return writes.find((write) => !isStalled(write) && isSendable(write)) ?? writes.find(isSendable);
 }
 
 /** Returns the writes that are linked to one of `roots` by `isLinked`, directly or through others. */
@@ -81,4 +87,10 @@ export function findDependents(
     }
   }
   return linkedWrites.slice(roots.length);
+}
+
+/** Returns the writes that cannot be sent until the user resolves a refused write. */
+export function findBlockedWrites(writes: QueuedWrite[]): QueuedWrite[] {
+  const refusedWrites = writes.filter((write) => write.refusal);
+  return findDependents(writes, refusedWrites, dependsOn);
 }

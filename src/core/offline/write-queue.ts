@@ -9,7 +9,12 @@ import {
   type MutationDefinition,
 } from './mutations';
 import { getOwnWrites, writeStorage } from './pending-writes';
-import { dependsOn, findDependents, type QueuedWrite, refersToCreate } from './queued-write';
+import {
+  findBlockedWrites,
+  findDependents,
+  type QueuedWrite,
+  refersToCreate,
+} from './queued-write';
 import type { WriteOutcome } from './write-sender';
 import { writeSender } from './write-transport';
 import { ApiError } from '../api';
@@ -81,11 +86,8 @@ export async function enqueueWrite<Item extends Identified, Input>(
   await appendWrite(generateId(), mutation, request, scope);
 }
 
-/** True when the write `id` cannot be sent until the user resolves a refused write. */
 function isBlockedByRefusal(id: string): boolean {
-  const writes = getOwnWrites();
-  const refusedWrites = writes.filter((write) => write.refusal);
-  return findDependents(writes, refusedWrites, dependsOn).some((write) => write.id === id);
+  return findBlockedWrites(getOwnWrites()).some((write) => write.id === id);
 }
 
 /** Runs `queueWrite` and returns the first outcome of the write `id`; offline, that is `deferred`. */

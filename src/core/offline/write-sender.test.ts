@@ -50,6 +50,7 @@ class Simulation {
       getUserId: () => this.userId,
       sendWrite: (write) => this.sendWrite(write),
       acknowledgeWrite: () => sleep(5),
+      isStalled: ({ label }) => label === 'stalled',
     });
     const stopSender = this.sender.start();
     this.killProcess = () => {
@@ -197,6 +198,26 @@ test('a write that refers to a refused create waits with it', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(simulation.attemptedLabels).toEqual(['plot']);
+});
+
+test('a stalled write holds later writes to the same record and lets others proceed', async () => {
+  const simulation = await startSimulation();
+  simulation.getRefusal = ({ label }) => (label === 'stalled' ? buildError(502) : undefined);
+
+  await simulation.enqueue('stalled', { recordId: 'task' });
+  await simulation.enqueue('same record', { recordId: 'task' });
+  await simulation.enqueue('other record');
+
+  expect(await simulation.listAppliedLabels()).toEqual(['other record']);
+});
+
+test('a stalled write is still retried', async () => {
+  const simulation = await startSimulation();
+  simulation.faults = ['droppedRequest'];
+
+  await simulation.enqueue('stalled');
+
+  expect(await simulation.listAppliedLabels()).toEqual(['stalled']);
 });
 
 test('five responses of 500 count as a refusal', async () => {

@@ -11,7 +11,7 @@ const RETRYABLE_STATUSES = [401, 408, 429];
 export type WriteOutcome =
   | { status: 'acknowledged'; response: unknown }
   | { status: 'refused'; error: ApiError }
-  | { status: 'deferred' };
+  | { status: 'deferred'; error?: ApiError };
 
 export interface WriteSenderDependencies {
   storage: WriteStorage;
@@ -20,6 +20,7 @@ export interface WriteSenderDependencies {
   sendWrite(write: QueuedWrite): Promise<unknown>;
   /** Stores the response durably. The write is removed only afterwards. */
   acknowledgeWrite(write: QueuedWrite, response: unknown): Promise<void>;
+  isStalled(write: QueuedWrite): boolean;
 }
 
 interface LaneState {
@@ -87,11 +88,12 @@ export class WriteSender {
     if (!this.isRunning || state.isSending || state.retryTimer) {
       return;
     }
-    const { storage, getUserId } = this.dependencies;
+    const { storage, getUserId, isStalled } = this.dependencies;
     const userId = getUserId();
     const write = findSendableWrite(
       storage.writes.filter((queued) => queued.userId === userId),
       lane,
+      isStalled,
     );
     if (!write) {
       return;
@@ -99,12 +101,14 @@ export class WriteSender {
 
     state.isSending = true;
     state.shouldSkipBackoff = false;
-    let outcome: WriteOutcome = { status: 'deferred' };
+    let outcome: WriteOutcome;
     try {
       outcome = await this.attemptWrite(write);
       state.failureCount = 0;
-    } catch (error) {
-      this.scheduleRetry(state, toApiError(error).retryAfterMs);
+    } catch (cause) {
+      const error = toApiError(cause);
+      outcome = { status: 'deferred', error };
+      this.scheduleRetry(state, error.retryAfterMs);
     }
     state.isSending = false;
     this.listeners.forEach((listener) => listener(write, outcome));

@@ -4,6 +4,7 @@ import { findMutation, type Identified } from './mutations';
 import { applyWrite } from './overlay';
 import { writeStorage } from './pending-writes';
 import { listRecordIds, type QueuedWrite } from './queued-write';
+import { countFailure, isStalled } from './stalled-writes';
 import { WriteSender } from './write-sender';
 import { ApiError, buildAccessHeaders } from '../api';
 import { cachePersister } from '../queries/cache-persistence';
@@ -78,8 +79,10 @@ export const writeSender = new WriteSender({
   getUserId: () => getSession()?.user.id,
   sendWrite,
   acknowledgeWrite,
+  isStalled,
 });
 
+writeSender.subscribe(countFailure);
 writeSender.subscribe((write, outcome) => {
   if (outcome.status === 'acknowledged') {
     findMutation(write.mutationName)?.releaseInput?.(write.input);

@@ -1,8 +1,7 @@
 import { EmptyState, IconButton, RecordList, Screen } from '@/components';
 import { useTranslate } from '@/core/i18n';
 import {
-  dependsOn,
-  findDependents,
+  findBlockedWrites,
   type QueuedWrite,
   usePendingChanges,
   writeSender,
@@ -18,7 +17,7 @@ function sendNow(): Promise<void> {
 
 function groupWrites(writes: QueuedWrite[]) {
   const refused = writes.filter((write) => write.refusal);
-  const blocked = findDependents(writes, refused, dependsOn);
+  const blocked = findBlockedWrites(writes);
   const queued = writes.filter((write) => !write.refusal && !blocked.includes(write));
   const groups = { refused, blocked, queued };
   return (['refused', 'blocked', 'queued'] as const).flatMap((group) =>
