@@ -158,6 +158,17 @@ test('a start removes the cache that an interrupted sign-out left behind', async
   expect(JSON.stringify(storedRows)).not.toContain('Leaf removal');
 });
 
+test('a session that the keychain kept through a reinstall is revoked', async () => {
+  const app = await launchWithTask();
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => !key.startsWith('secure:')));
+
+  await app.launchFromStorage();
+
+  expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
+  expect(app.api.listRequests('POST /auth/logout')).toHaveLength(1);
+});
+
 describe('app state', () => {
   const { currentState } = AppState;
   afterEach(() => Object.assign(AppState, { currentState }));

@@ -12,14 +12,21 @@ interface CompanyState {
   selectedCompanyId: string | null;
 }
 
+const STORAGE_KEY = 'companies';
+
 export const useCompanyStore = create<CompanyState>()(
   persist((): CompanyState => ({ userId: null, companies: null, selectedCompanyId: null }), {
-    name: 'companies',
+    name: STORAGE_KEY,
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
   }),
 );
+
+/** False until the first start of this installation has stored the state. */
+export async function isCompanyStateStored(): Promise<boolean> {
+  return (await AsyncStorage.getItem(STORAGE_KEY)) !== null;
+}
 
 function findSelectedCompany(state: CompanyState): Company | undefined {
   return state.companies?.find((company) => company.id === state.selectedCompanyId);

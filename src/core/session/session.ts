@@ -2,7 +2,13 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import type { SecureStorage } from '@/platform';
-import { type ActiveSession, getSession, useCompanyStore, useSessionStore } from '@/store';
+import {
+  type ActiveSession,
+  getSession,
+  isCompanyStateStored,
+  useCompanyStore,
+  useSessionStore,
+} from '@/store';
 
 import {
   buildAccessHeaders,
@@ -39,17 +45,23 @@ async function readStoredSession(storage: SecureStorage): Promise<string | null>
 export async function restoreSession(storage: SecureStorage): Promise<() => void> {
   const json = await readStoredSession(storage);
   useSessionStore.setState(json ? JSON.parse(json) : useSessionStore.getInitialState());
+  const isNewInstallation = !(await isCompanyStateStored());
   await useCompanyStore.persist.rehydrate();
   if (useCompanyStore.getState().userId !== getSession()?.user.id) {
     useCompanyStore.setState(useCompanyStore.getInitialState());
   }
 
   const executor = new SerialExecutor();
-  return useSessionStore.subscribe((state) => {
+  const stopMirroring = useSessionStore.subscribe((state) => {
     executor
       .run(() => storage.setItem(SESSION_KEY, JSON.stringify(state)))
       .catch((error) => console.warn('cannot store the session', error));
   });
+  // The iOS keychain outlives an uninstall.
+  if (isNewInstallation) {
+    endLocalSession();
+  }
+  return stopMirroring;
 }
 
 export function beginSession(session: ActiveSession): void {
@@ -82,13 +94,17 @@ export function expireSession(token: string): void {
   }
 }
 
-/** Signs out at once. Offline, the server revokes the token when the connection returns. */
-export function endSession(): void {
+function endLocalSession(): void {
   useSessionStore.setState(({ session, tokensToRevoke }) => ({
     session: null,
     tokensToRevoke: session ? [...tokensToRevoke, session.token] : tokensToRevoke,
   }));
   clearUserData();
+}
+
+/** Signs out at once. Offline, the server revokes the token when the connection returns. */
+export function endSession(): void {
+  endLocalSession();
   void revokeEndedSessions();
 }
 
