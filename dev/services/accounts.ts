@@ -41,6 +41,7 @@ export interface InboxMail {
   id: string;
   to: { address: string }[];
   subject: string;
+  html: string;
   text: string;
 }
 

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
-import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle, useWindowDimensions } from 'react-native';
 
-import { MAX_FONT_SCALE } from './tokens';
+import { MAX_FONT_SCALE, sizes } from './tokens';
 
 export const TEXT_SIZE_SCALES = { system: 0, large: 1.25, extraLarge: 1.5 } as const;
 
@@ -14,6 +14,11 @@ export const TextScaleContext = createContext({ systemScale: 1, minScale: 0 });
 export function useFontScale(maxScale: number = MAX_FONT_SCALE): number {
   const { systemScale, minScale } = use(TextScaleContext);
   return Math.min(Math.max(systemScale, minScale), maxScale);
+}
+
+/** True on a small phone or with large text, where a line has no room for a title and a badge. */
+export function useIsNarrowLayout(): boolean {
+  return useWindowDimensions().width / useFontScale() < sizes.narrowWidth;
 }
 
 /** Enlarges `style` by the part of the font scale that the system does not apply itself. */

@@ -71,7 +71,10 @@ export const radius = {
 export const sizes = {
   touchTarget: 48,
   largeTouchTarget: 60,
+  /** Below this window width, divided by the font scale, rows stack their parts. */
+  narrowWidth: 350,
   maxContentWidth: 720,
+  maxWideContentWidth: 1120,
   /** From this window width on, the drawer is permanent. */
   tabletWidth: 900,
 } as const;

@@ -18,7 +18,7 @@ export function Badge({ label, color = 'primary', icon, hasDot }: BadgeProps) {
     <View style={[styles.badge, { backgroundColor: getTint(colors[color]) }]}>
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
       {icon && <Icon name={icon} size={13} color={color} />}
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.3} numberOfLines={1}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -30,9 +30,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.button,
   },
+  label: { flexShrink: 1 },
   dot: { width: 6, height: 6, borderRadius: radius.pill },
 });

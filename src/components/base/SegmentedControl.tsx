@@ -48,6 +48,7 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radius.input,
     backgroundColor: colors.surfaceVariant,

@@ -3,7 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { useTranslate } from '@/core/i18n';
 import { useIsOffline } from '@/store';
-import { type ColorName, getTint, type IconName, radius, spacing, useTheme } from '@/theme';
+import {
+  type ColorName,
+  getTint,
+  type IconName,
+  radius,
+  spacing,
+  useIsNarrowLayout,
+  useTheme,
+} from '@/theme';
 
 import { useAnnouncement } from './use-announcement';
 import { Icon } from '../base/Icon';
@@ -26,21 +34,25 @@ export function Notice({
   action,
 }: NoticeProps) {
   const backgroundColor = getTint(useTheme().colors[color]);
+  const isNarrow = useIsNarrowLayout();
   useAnnouncement(color === 'error' ? message : undefined);
   return (
     <Inline style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} color={color} />
-      <Stack accessible role="alert" aria-live="polite" gap="none" fills>
-        {title !== undefined && (
-          <Text variant="bodyStrong" color={color}>
-            {title}
+      <Stack gap="none" fills>
+        <Stack accessible role="alert" aria-live="polite" gap="none">
+          {title !== undefined && (
+            <Text variant="bodyStrong" color={color}>
+              {title}
+            </Text>
+          )}
+          <Text variant="caption" color={color}>
+            {message}
           </Text>
-        )}
-        <Text variant="caption" color={color}>
-          {message}
-        </Text>
+        </Stack>
+        {isNarrow && action && <Inline>{action}</Inline>}
       </Stack>
-      {action}
+      {!isNarrow && action}
     </Inline>
   );
 }

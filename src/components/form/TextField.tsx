@@ -37,8 +37,9 @@ export function TextField<Input extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
+  const [labelHeight, setLabelHeight] = useState(typography.caption.lineHeight * useFontScale());
   // The input extends under the label, so that a tap anywhere in the frame focuses it.
-  const paddingTop = LABEL_TOP + typography.caption.lineHeight * useFontScale();
+  const paddingTop = LABEL_TOP + labelHeight;
 
   const handleBlur = () => {
     setIsFocused(false);
@@ -50,7 +51,13 @@ export function TextField<Input extends FieldValues, Output>({
 
   return (
     <FieldFrame isFocused={isFocused} error={fieldState.error?.message} hint={hint}>
-      <Text aria-hidden variant="caption" color="textSubtle" numberOfLines={1} style={styles.label}>
+      <Text
+        aria-hidden
+        variant="caption"
+        color="textSubtle"
+        onLayout={({ nativeEvent }) => setLabelHeight(nativeEvent.layout.height)}
+        style={styles.label}
+      >
         {label}
       </Text>
       <TextInput

@@ -2,7 +2,14 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { type ColorName, createStyles, type IconName, radius, spacing } from '@/theme';
+import {
+  type ColorName,
+  createStyles,
+  type IconName,
+  radius,
+  spacing,
+  useIsNarrowLayout,
+} from '@/theme';
 
 import { Inline, Stack } from './Stack';
 import { Icon, IconBox } from '../base/Icon';
@@ -19,6 +26,8 @@ export interface RowProps {
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row; pass `null` for nothing. */
   trailing?: ReactNode;
+  /** A status or value after the text, or below it in a narrow layout. */
+  badge?: ReactNode;
   /** Makes the row a radio button, or a checkbox with `isMultiple`. */
   isSelected?: boolean;
   isMultiple?: boolean;
@@ -34,12 +43,14 @@ export function Row({
   titleColor,
   leading,
   trailing,
+  badge,
   isSelected,
   isMultiple,
   isDisabled,
   onPress,
 }: RowProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const isChoice = isSelected !== undefined;
   const defaultTrailing = isChoice ? (
     <CheckMark isChecked={isSelected} />
@@ -50,15 +61,25 @@ export function Row({
     <>
       {leading ?? (icon && <IconBox name={icon} color={isDisabled ? 'textSubtle' : iconColor} />)}
       <Stack gap="none" fills>
-        <Text variant="rowTitle" color={isDisabled ? 'textSubtle' : titleColor} numberOfLines={2}>
+        <Text
+          variant="rowTitle"
+          color={isDisabled ? 'textSubtle' : titleColor}
+          numberOfLines={isNarrow ? 4 : 2}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSubtle" numberOfLines={4}>
+          <Text variant="caption" color="textSubtle" numberOfLines={isNarrow ? 8 : 4}>
             {subtitle}
           </Text>
         )}
+        {isNarrow && badge && (
+          <Inline wraps gap="xs" style={styles.badges}>
+            {badge}
+          </Inline>
+        )}
       </Stack>
+      {!isNarrow && badge}
       {trailing === undefined ? defaultTrailing : trailing}
     </>
   );
@@ -181,6 +202,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  badges: { marginTop: spacing.xs },
   group: {
     overflow: 'hidden',
     borderRadius: radius.card,

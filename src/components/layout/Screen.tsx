@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, use, useState } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation } from '@/core/features';
@@ -8,6 +8,7 @@ import { useTranslate } from '@/core/i18n';
 import type { QueryResult } from '@/core/queries';
 import { createStyles, sizes, spacing, useTheme } from '@/theme';
 
+import { WideScreenContext } from './Columns';
 import { Inline, Stack } from './Stack';
 import { IconButton } from '../base/Button';
 import { Text } from '../base/Text';
@@ -25,6 +26,8 @@ export interface ScreenProps {
   toolbar?: ReactNode;
   /** Defaults to true on stack screens and to false on top-level screens. */
   hasBackButton?: boolean;
+  /** Uses a tablet's full width, for a stack screen with `Columns`. */
+  isWide?: boolean;
   children: ReactNode;
 }
 
@@ -36,6 +39,7 @@ export function Screen({
   actions,
   toolbar,
   hasBackButton,
+  isWide = false,
   children,
 }: ScreenProps) {
   const t = useTranslate();
@@ -44,6 +48,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isTopLevel = use(BottomTabBarHeightContext) !== undefined;
   const showsBackButton = hasBackButton ?? !isTopLevel;
+  const usesFullWidth = useWindowDimensions().width >= sizes.tabletWidth && isWide;
 
   return (
     <View
@@ -52,7 +57,7 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <Stack style={[contentWidthStyle, styles.header]}>
+      <Stack style={[contentWidthStyle, styles.header, usesFullWidth && styles.wide]}>
         <SyncBanner />
         <Inline>
           {showsBackButton && (
@@ -78,7 +83,7 @@ export function Screen({
         </Inline>
         {toolbar}
       </Stack>
-      {children}
+      <WideScreenContext value={usesFullWidth}>{children}</WideScreenContext>
     </View>
   );
 }
@@ -127,13 +132,15 @@ export function ScrollContent({
   children: ReactNode;
   onRefresh?(): Promise<unknown>;
 }) {
+  const styles = useStyles();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[
         contentWidthStyle,
-        useStyles().scrollContent,
+        styles.scrollContent,
+        use(WideScreenContext) && styles.wide,
         { paddingBottom: useBottomClearance() },
       ]}
     >
@@ -179,6 +186,7 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingVertical: spacing.md },
+  wide: { maxWidth: sizes.maxWideContentWidth },
   scrollContent: { flexGrow: 1, gap: spacing.md },
   footer: {
     paddingTop: spacing.md,

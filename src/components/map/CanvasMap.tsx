@@ -7,7 +7,7 @@ import { useTranslate } from '@/core/i18n';
 import type { Coordinate, MapMarker, MapPolygon, MapViewProps } from '@/platform';
 import { createStyles, sizes, spacing, useTheme } from '@/theme';
 
-import { type Point, Projection } from './map-geometry';
+import { isInsideRing, type Point, Projection } from './map-geometry';
 import { IconButton } from '../base/Button';
 import { Touchable } from '../base/Touchable';
 import { Stack } from '../layout/Stack';
@@ -16,21 +16,8 @@ const GRID_SIZE = 40;
 const NO_OFFSET = { x: 0, y: 0 };
 const SETTLE_DELAY_MS = 120;
 
-/** Even-odd test over the outline and its holes. */
-function containsCoordinate(
-  { outline, holes = [] }: MapPolygon,
-  { lat, lon }: Coordinate,
-): boolean {
-  const crossings = [outline, ...holes].flatMap((ring) =>
-    ring.filter((start, index) => {
-      const end = ring.at(index - 1) ?? start;
-      return (
-        start.lat > lat !== end.lat > lat &&
-        lon < start.lon + ((lat - start.lat) / (end.lat - start.lat)) * (end.lon - start.lon)
-      );
-    }),
-  );
-  return crossings.length % 2 === 1;
+function containsCoordinate({ outline, holes = [] }: MapPolygon, coordinate: Coordinate): boolean {
+  return isInsideRing(coordinate, outline) && !holes.some((hole) => isInsideRing(coordinate, hole));
 }
 
 /** Draws a map's geometry on a blank, pannable canvas, for builds without a Google Maps key. */

@@ -40,6 +40,18 @@ export function isInRegion({ lat, lon }: Coordinate, region: MapRegion): boolean
   );
 }
 
+/** Applies the even-odd rule. */
+export function isInsideRing({ lat, lon }: Coordinate, ring: Coordinate[]): boolean {
+  const crossings = ring.filter((start, index) => {
+    const end = ring.at(index - 1) ?? start;
+    return (
+      start.lat > lat !== end.lat > lat &&
+      lon < start.lon + ((lat - start.lat) / (end.lat - start.lat)) * (end.lon - start.lon)
+    );
+  });
+  return crossings.length % 2 === 1;
+}
+
 export interface Point {
   x: number;
   y: number;

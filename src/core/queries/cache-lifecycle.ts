@@ -24,7 +24,7 @@ export async function activateCache(scope: Scope): Promise<void> {
   await cachePersister.restoreScope(scope);
 }
 
-function prefetchQuery(scope: Scope, definition: AnyQuery, params: unknown): Promise<void> {
+export function prefetchQuery(scope: Scope, definition: AnyQuery, params: unknown): Promise<void> {
   switch (definition.kind) {
     case 'collection':
       return queryClient.prefetchQuery(buildCollectionOptions(scope, definition, params));

@@ -45,7 +45,10 @@ function buildOfflineTile(iot: IotSummary, t: Translate): DetailTile {
   return {
     label: t('dashboard.tiles.offlineDevices'),
     count: iot.offlineCount,
-    caption: t('dashboard.tiles.deviceCount', { count: iot.deviceCount }),
+    caption:
+      iot.deviceCount > 0
+        ? t('dashboard.tiles.deviceCount', { count: iot.deviceCount })
+        : t('dashboard.tiles.noDevices'),
     icon: 'cloud-offline-outline',
     color: 'warning',
     route: ['Devices'],
@@ -56,7 +59,10 @@ function buildDueTodayTile(tasks: TaskSummary, t: Translate): DetailTile {
   return {
     label: t('dashboard.tiles.dueToday'),
     count: tasks.dueTodayCount,
-    caption: t('dashboard.tiles.taskCount', { count: tasks.openCount }),
+    caption:
+      tasks.openCount > 0
+        ? t('dashboard.tiles.taskCount', { count: tasks.openCount })
+        : t('dashboard.tiles.noOpenTasks'),
     icon: 'today-outline',
     color: 'transport',
     route: ['Tasks'],
