@@ -7,10 +7,12 @@ import {
   uploadAttachment,
 } from '@/core/api';
 import { translate } from '@/core/i18n';
-import { defineMutation, getRecordIdentity } from '@/core/offline';
+import { defineMutation, enqueueWrite, generateId, getRecordIdentity } from '@/core/offline';
 import { defineCollectionQuery } from '@/core/queries';
 import type { LocalImage, PhotoService } from '@/platform';
 import { getSelectedCompany } from '@/store';
+
+import { definePhotoDestination } from './photo-recovery';
 
 /** Allows a 1 MB photo at about 30 kbit/s. */
 export const UPLOAD_TIMEOUT_MS = 300_000;
@@ -23,8 +25,7 @@ export type PhotoTarget = Pick<Attachment, 'targetType' | 'targetId'>;
 export type PhotoFilter =
   PhotoTarget | { tripId: string } | { stopReportId: string } | { plotId: string };
 
-export type PhotoUpload = PhotoTarget &
-  Pick<Attachment, 'kind' | 'tripId'> & { localImage: LocalImage };
+type PhotoUpload = PhotoTarget & Pick<Attachment, 'kind' | 'tripId'> & { localImage: LocalImage };
 
 let photoService: PhotoService | undefined;
 
@@ -100,3 +101,16 @@ export const photoMutations = {
     describe: () => translate('photos.restored'),
   }),
 };
+
+/** Queues a photo for its target. `label` names the target under Pending changes. */
+export const uploadDestination = definePhotoDestination<
+  PhotoTarget & Pick<Attachment, 'tripId'> & { label: string }
+>({
+  name: 'upload',
+  storePhoto: (localImage, { label, ...target }) =>
+    enqueueWrite(photoMutations.upload, {
+      recordId: generateId(),
+      input: { ...target, kind: 'photo', localImage },
+      label,
+    }),
+});

@@ -78,6 +78,50 @@ test('a photo taken offline is uploaded after a restart', async () => {
   );
 });
 
+describe('after the app was terminated with the camera open', () => {
+  const image = { fileName: 'recovered.jpg', mimeType: 'image/jpeg' } as const;
+
+  async function interruptCamera() {
+    const pickPhoto = jest.fn(() => new Promise<never>(() => {}));
+    const app = await launchApp(TASK_PATH, { photos: { pickPhoto } });
+    await takePhoto();
+    await waitFor(() => expect(pickPhoto).toHaveBeenCalled());
+    return app;
+  }
+
+  function restartApp(app: TestApp, photos: Partial<PhotoService>): Promise<void> {
+    return app.launchFromStorage({ platform: { photos: { ...testPlatform.photos, ...photos } } });
+  }
+
+  test('the recovered photo is uploaded to its record', async () => {
+    const app = await interruptCamera();
+
+    await restartApp(app, { takeInterruptedPhoto: async () => image });
+
+    await waitFor(() =>
+      expect(listUploads(app)).toMatchObject([{ targetType: 'task', targetId: 'task-1' }]),
+    );
+  });
+
+  test('a photo that cannot be recovered is reported', async () => {
+    const app = await interruptCamera();
+
+    await restartApp(app, { takeInterruptedPhoto: async () => null });
+
+    expect(await screen.findByText(/closed before your photo was saved/)).toBeOnTheScreen();
+  });
+
+  test('the recovered photo is deleted when its user has signed out', async () => {
+    const deleteImage = jest.fn();
+    const app = await interruptCamera();
+    await act(() => endSession());
+
+    await restartApp(app, { takeInterruptedPhoto: async () => image, deleteImage });
+
+    await waitFor(() => expect(deleteImage).toHaveBeenCalledWith(image));
+  });
+});
+
 test('the local file is deleted once its upload is acknowledged', async () => {
   const deleteImage = jest.fn();
   await launchApp(TASK_PATH, { photos: { deleteImage } });

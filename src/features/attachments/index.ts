@@ -5,6 +5,7 @@ import { StopProofs, StopReportProofs, TripProofs } from './components/DeliveryP
 import { PhenologyPhotos, TaskPhotos } from './components/RecordPhotos';
 import { clearImagesOnAccessLoss } from './image-cache';
 import { translations } from './locales';
+import { startPhotoRecovery } from './photo-recovery';
 import { StopSignatureScreen } from './screens/StopSignatureScreen';
 
 export { photoMutations, UPLOAD_TIMEOUT_MS } from './attachments.api';
@@ -14,6 +15,7 @@ export { PhotoViewer } from './components/PhotoViewer';
 export { useAuthenticatedSource } from './hooks/use-image-source';
 export { usePhotoPicker } from './hooks/use-photo-picker';
 export { useCanDelete, useEmbeddedPhotos, useIsUnsent } from './hooks/use-photos';
+export { definePhotoDestination } from './photo-recovery';
 
 declare module '@/core/features/registry' {
   interface Translations {
@@ -46,6 +48,7 @@ export const attachmentsFeature: FeatureManifest = {
   entities: { attachment: { icon: 'image-outline', color: 'sensor' } },
   start({ photos }) {
     setPhotoService(photos);
-    return clearImagesOnAccessLoss();
+    const stopFunctions = [clearImagesOnAccessLoss(), startPhotoRecovery(photos)];
+    return () => stopFunctions.forEach((stop) => stop());
   },
 };

@@ -14,6 +14,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: () => mockContext },
@@ -85,6 +86,26 @@ test('a dismissed picker reports a cancellation', async () => {
 
   expect(await photos.pickPhoto('library')).toBe('cancelled');
 });
+
+test('the pending result of a destroyed activity is stored in the document directory', async () => {
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///cache/original.jpg', width: 800, height: 600 }],
+  });
+
+  const image = await photos.takeInterruptedPhoto?.();
+
+  expect([...mockFileUris]).toEqual([`file:///documents/${image?.fileName}`]);
+});
+
+test.each([null, { code: 'ERR_FAILED', message: 'no file' }])(
+  'the pending result %j yields no photo',
+  async (result) => {
+    jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(result);
+
+    expect(await photos.takeInterruptedPhoto?.()).toBeNull();
+  },
+);
 
 test('a deleted image yields no form part', async () => {
   const image = await photos.storePng('iVBORw0KGgo=');

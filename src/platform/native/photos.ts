@@ -53,6 +53,13 @@ export const photos: PhotoService = {
     return asset ? storeResizedPhoto(asset) : 'cancelled';
   },
 
+  // Expo saves the picker's state in `onDestroy`, so a process that is killed outright has no result.
+  async takeInterruptedPhoto() {
+    const result = await ImagePicker.getPendingResultAsync();
+    const asset = result && 'assets' in result && result.assets?.[0];
+    return asset ? storeResizedPhoto(asset) : null;
+  },
+
   async storePng(base64) {
     const image: LocalImage = { fileName: `${randomUUID()}.png`, mimeType: 'image/png' };
     getFile(image).write(base64, { encoding: 'base64' });

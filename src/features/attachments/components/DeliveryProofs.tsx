@@ -8,8 +8,9 @@ import { useCompany } from '@/core/session';
 import { spacing } from '@/theme';
 
 import { PhotoStrip, ReadOnlyPhotoStrip } from './PhotoStrip';
-import type { Photo } from '../attachments.api';
-import { useAddPhoto, usePhotos } from '../hooks/use-photos';
+import { type Photo, uploadDestination } from '../attachments.api';
+import { usePhotoPicker } from '../hooks/use-photo-picker';
+import { usePhotos } from '../hooks/use-photos';
 import { listCurrentProofs } from '../proofs';
 
 function useTripProofs(tripId: string): Photo[] {
@@ -21,10 +22,8 @@ export function StopProofs({ trip, stop }: { trip: Trip; stop: Stop }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const proofs = useTripProofs(trip.id).filter(({ targetId }) => targetId === stop.id);
-  const { addPhoto, sheet } = useAddPhoto(
-    { targetType: 'stop', targetId: stop.id, tripId: trip.id },
-    stop.address,
-  );
+  const { addPhoto, sheet } = usePhotoPicker();
+  const target = { targetType: 'stop', targetId: stop.id, tripId: trip.id } as const;
   const isDriver = useCompany().membershipId === trip.driverMembershipId;
   const isSigned = proofs.some(({ kind }) => kind === 'signature');
 
@@ -37,7 +36,7 @@ export function StopProofs({ trip, stop }: { trip: Trip; stop: Stop }) {
             variant="secondary"
             icon="camera-outline"
             label={t('values.attachment.kind.photo')}
-            onPress={addPhoto}
+            onPress={() => addPhoto(uploadDestination, { ...target, label: stop.address })}
             style={styles.action}
           />
           {trip.status === 'in_progress' && stop.status !== 'failed' && (

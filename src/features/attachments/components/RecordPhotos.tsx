@@ -4,8 +4,9 @@ import { useTranslate } from '@/core/i18n';
 import { formatStage } from '@/features/vineyard';
 
 import { PhotoStrip } from './PhotoStrip';
-import type { PhotoTarget } from '../attachments.api';
-import { useAddPhoto, usePhotos } from '../hooks/use-photos';
+import { type PhotoTarget, uploadDestination } from '../attachments.api';
+import { usePhotoPicker } from '../hooks/use-photo-picker';
+import { usePhotos } from '../hooks/use-photos';
 
 interface RecordPhotosProps {
   target: PhotoTarget;
@@ -16,7 +17,8 @@ interface RecordPhotosProps {
 function RecordPhotos({ target, label, emptyHint }: RecordPhotosProps) {
   const t = useTranslate();
   const { data: photos, error } = usePhotos(target);
-  const { addPhoto, sheet } = useAddPhoto({ ...target, tripId: null }, label);
+  const picker = usePhotoPicker();
+  const addPhoto = () => picker.addPhoto(uploadDestination, { ...target, tripId: null, label });
   return (
     <>
       <SectionTitle title={t('photos.title')} />
@@ -32,7 +34,7 @@ function RecordPhotos({ target, label, emptyHint }: RecordPhotosProps) {
           />
         </RowGroup>
       )}
-      {sheet}
+      {picker.sheet}
     </>
   );
 }

@@ -2,9 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { Row, RowGroup, Sheet } from '@/components';
-import { translate, useTranslate } from '@/core/i18n';
+import { describeError, translate, useTranslate } from '@/core/i18n';
 import { type LocalImage, type PhotoService, type PhotoSource, usePlatform } from '@/platform';
-import { showSnackbar } from '@/store';
+import { announceSuccess, showSnackbar } from '@/store';
+
+import { type PhotoDestination, type PhotoRequest, pickRecoverablePhoto } from '../photo-recovery';
 
 const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },
@@ -17,6 +19,8 @@ export interface PhotoPicker {
    * user, on failure. The caller owns the image and must eventually call `photos.deleteImage`.
    */
   pickPhoto(): Promise<LocalImage | null>;
+  /** Picks a photo and stores it in `destination`, also when the app is restarted in between. */
+  addPhoto<Params>(destination: PhotoDestination<Params>, params: Params): Promise<void>;
   /** Must be rendered by the caller. */
   sheet: ReactNode;
 }
@@ -24,9 +28,10 @@ export interface PhotoPicker {
 async function pickFromSource(
   photos: PhotoService,
   source: PhotoSource,
+  request: PhotoRequest | null,
 ): Promise<LocalImage | null> {
   try {
-    const result = await photos.pickPhoto(source);
+    const result = await pickRecoverablePhoto(photos, source, request);
     if (result === 'denied') {
       showSnackbar(translate('photos.cameraDenied'), {
         label: translate('photos.openSettings'),
@@ -43,18 +48,33 @@ async function pickFromSource(
 export function usePhotoPicker(): PhotoPicker {
   const t = useTranslate();
   const { photos } = usePlatform();
-  const [request, setRequest] = useState<{ resolve(source: PhotoSource | null): void }>();
+  const [prompt, setPrompt] = useState<{ resolve(source: PhotoSource | null): void }>();
+
+  async function pickPhoto(request: PhotoRequest | null): Promise<LocalImage | null> {
+    const source = await new Promise<PhotoSource | null>((resolve) => setPrompt({ resolve }));
+    setPrompt(undefined);
+    return source && pickFromSource(photos, source, request);
+  }
 
   return {
-    async pickPhoto() {
-      const source = await new Promise<PhotoSource | null>((resolve) => setRequest({ resolve }));
-      setRequest(undefined);
-      return source && pickFromSource(photos, source);
+    pickPhoto: () => pickPhoto(null),
+    async addPhoto(destination, params) {
+      const image = await pickPhoto({ destinationName: destination.name, params });
+      if (!image) {
+        return;
+      }
+      try {
+        await destination.storePhoto(image, params);
+        announceSuccess();
+      } catch (error) {
+        photos.deleteImage(image);
+        showSnackbar(describeError(error));
+      }
     },
     sheet: (
       <Sheet
-        isOpen={request !== undefined}
-        onClose={() => request?.resolve(null)}
+        isOpen={prompt !== undefined}
+        onClose={() => prompt?.resolve(null)}
         title={t('photos.add')}
       >
         <RowGroup>
@@ -64,7 +84,7 @@ export function usePhotoPicker(): PhotoPicker {
               icon={icon}
               title={t(`photos.sources.${source}`)}
               trailing={null}
-              onPress={() => request?.resolve(source)}
+              onPress={() => prompt?.resolve(source)}
             />
           ))}
         </RowGroup>

@@ -1,16 +1,8 @@
-import { applyWrites, generateId, useEntityWrites, useOwnWrites, useWrite } from '@/core/offline';
+import { applyWrites, useEntityWrites, useOwnWrites } from '@/core/offline';
 import { type QueryResult, useCollection } from '@/core/queries';
 import { useCompany } from '@/core/session';
-import { usePlatform } from '@/platform';
 
-import { usePhotoPicker } from './use-photo-picker';
-import {
-  type Photo,
-  type PhotoFilter,
-  photoMutations,
-  photosQuery,
-  type PhotoUpload,
-} from '../attachments.api';
+import { type Photo, type PhotoFilter, photosQuery } from '../attachments.api';
 
 /** True while the create of `recordId` is queued, so that the server would answer 404 for it. */
 export function useIsUnsent(recordId: string | undefined): boolean {
@@ -37,24 +29,4 @@ export function useEmbeddedPhotos(targetId: string, storedPhotos: Photo[]): Phot
   return applyWrites(storedPhotos, useEntityWrites('attachment'))
     .filter((photo) => photo.targetId === targetId && !photo.deleted)
     .sort(photosQuery.compareRecords);
-}
-
-/** Picks a photo and queues it for `target`. `label` names the target under Pending changes. */
-export function useAddPhoto(target: Omit<PhotoUpload, 'kind' | 'localImage'>, label: string) {
-  const { photos } = usePlatform();
-  const { pickPhoto, sheet } = usePhotoPicker();
-  const upload = useWrite(photoMutations.upload);
-
-  async function addPhoto(): Promise<void> {
-    const localImage = await pickPhoto();
-    if (!localImage) {
-      return;
-    }
-    const input: PhotoUpload = { ...target, kind: 'photo', localImage };
-    if (!(await upload.enqueue({ recordId: generateId(), input, label }))) {
-      photos.deleteImage(localImage);
-    }
-  }
-
-  return { addPhoto, sheet };
 }
