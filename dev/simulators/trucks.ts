@@ -32,7 +32,7 @@ interface Dispatch {
 }
 
 /** Does not keep the process alive. */
-function waitFor(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return sleep(durationMs, undefined, { ref: false });
 }
 
@@ -62,10 +62,10 @@ async function visitStop(
         return;
       }
     }
-    await waitFor(POSITION_INTERVAL_MS);
+    await waitForDuration(POSITION_INTERVAL_MS);
   }
   await updateStop(stop.id, { status: 'arrived' }, api);
-  await waitFor(STOP_DURATION_MS);
+  await waitForDuration(STOP_DURATION_MS);
   await updateStop(stop.id, { status: 'delivered' }, api);
 }
 
@@ -95,17 +95,16 @@ async function advanceDriver(
 }
 
 async function runDriver(
-  basePort: number,
   dispatch: Dispatch,
   driver: SimulatedDriver,
+  member: Member,
 ): Promise<never> {
-  const { member } = await signInToCompany(basePort, driver);
   for (;;) {
     await advanceDriver(dispatch, driver, member).catch((error) => {
       reportFailure(error);
-      return waitFor(RETRY_DELAY_MS);
+      return waitForDuration(RETRY_DELAY_MS);
     });
-    await waitFor(POSITION_INTERVAL_MS);
+    await waitForDuration(POSITION_INTERVAL_MS);
   }
 }
 
@@ -122,7 +121,12 @@ async function startDrivers(basePort: number): Promise<void> {
   if (!items.some(({ driverName }) => driverName === TEST_LOGIN_PLAN.driverName)) {
     await dispatch.planTrip({ ...TEST_LOGIN_PLAN, plannedDate }).catch(reportFailure);
   }
-  SIMULATED_DRIVERS.forEach((driver) => runDriver(basePort, dispatch, driver).catch(reportFailure));
+  for (const driver of SIMULATED_DRIVERS) {
+    await signInToCompany(basePort, driver).then(
+      (account) => void runDriver(dispatch, driver, account.member),
+      reportFailure,
+    );
+  }
 }
 
 /** The depot is where the earliest seeded track begins. */
