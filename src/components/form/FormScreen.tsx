@@ -10,6 +10,7 @@ import { requestConfirmation, useIsOffline } from '@/store';
 import { spacing } from '@/theme';
 
 import { Button } from '../base/Button';
+import { Text } from '../base/Text';
 import { Notice, OfflineNotice } from '../feedback/Notice';
 import { Skeleton } from '../feedback/Skeleton';
 import {
@@ -91,6 +92,12 @@ export function FormScreen({
         <ScreenFooter>
           {requiresConnection && <OfflineNotice />}
           {form.errorMessage !== undefined && <Notice message={form.errorMessage} />}
+          {/* An invalid picker takes no focus, so it can be outside the visible area. */}
+          {form.hasInvalidFields && (
+            <Text variant="caption" color="error" align="center">
+              {t('forms.checkFields')}
+            </Text>
+          )}
           <Button
             label={submitLabel ?? t('actions.save')}
             isBusy={form.isSubmitting}

@@ -30,6 +30,7 @@ export interface FormSubmission {
   submit(): Promise<boolean>;
   isDirty: boolean;
   isSubmitting: boolean;
+  hasInvalidFields: boolean;
   /** A failure that belongs to no field. */
   errorMessage: string | undefined;
 }
@@ -90,5 +91,13 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
     return isSaved;
   }
 
-  return { ...form, submit, isDirty, isSubmitting, errorMessage: errors.root?.message };
+  const hasInvalidFields = Object.keys(errors).some((name) => name !== 'root');
+  return {
+    ...form,
+    submit,
+    isDirty,
+    isSubmitting,
+    hasInvalidFields,
+    errorMessage: errors.root?.message,
+  };
 }
