@@ -1,3 +1,4 @@
+import type { Role } from '@/core/api';
 import type { FeatureManifest } from '@/core/features';
 
 import { translations } from './locales';
@@ -14,7 +15,7 @@ declare module '@/core/features/registry' {
   }
   interface AppRoutes {
     Members: undefined;
-    InviteMember: undefined;
+    InviteMember: { role?: Role } | undefined;
     MemberDetail: { membershipId: string };
   }
 }

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 
 import { FormScreen, SectionTitle, TextField } from '@/components';
 import { inviteMember } from '@/core/api';
+import { useRouteParams } from '@/core/features';
 import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { useOnlineAction } from '@/core/offline';
@@ -14,10 +15,14 @@ import { invitationSchema } from '../members.schema';
 export function InviteMemberScreen() {
   const t = useTranslate();
   const company = useCompany();
+  const sectorRole = company.sector === 'logistics' ? 'driver' : 'field';
+  const role = invitationSchema.shape.role
+    .catch(sectorRole)
+    .parse(useRouteParams<'InviteMember'>().role);
   const invitation = useOnlineAction(inviteMember, { topics: ['membership'] });
   const form = useAppForm({
     schema: invitationSchema,
-    defaultValues: { email: '', role: company.sector === 'logistics' ? 'driver' : 'field' },
+    defaultValues: { email: '', role },
     async onSubmit(values) {
       await invitation.submit(values);
       showSnackbar(t('members.invitationSent', { email: values.email }));
