@@ -6,7 +6,11 @@ import { captureScreen } from '../support/capture-screen';
 import { BASE_PORT } from '../support/environment';
 import { generatePerson, getButton } from '../support/fixtures';
 
-captureScreen('members', { path: '/users', getMember: createAdminWithHistory });
+captureScreen('members', {
+  path: '/users',
+  getMember: createAdminWithHistory,
+  states: ['loading', 'error', 'offline'],
+});
 
 captureScreen('members-first-use', { path: '/users', getMember: createAdmin });
 
@@ -17,6 +21,7 @@ captureScreen('member-last-admin', {
     await getButton(page, 'Change role').click();
     await page.getByText(/at least one active administrator/).waitFor();
   },
+  states: ['loading', 'error'],
 });
 
 captureScreen('member-invitation', {
@@ -26,7 +31,7 @@ captureScreen('member-invitation', {
   states: ['offline'],
 });
 
-captureScreen('invite-member', { path: '/users/invite' });
+captureScreen('invite-member', { path: '/users/invite', states: ['offline'] });
 
 captureScreen('modules', {
   path: '/modules',
@@ -34,7 +39,7 @@ captureScreen('modules', {
   states: ['offline'],
 });
 
-captureScreen('company-profile', { path: '/settings/company' });
+captureScreen('company-profile', { path: '/settings/company', states: ['offline'] });
 
 captureScreen('signed-in-devices', {
   path: '/settings/devices',
@@ -45,6 +50,7 @@ captureScreen('signed-in-devices', {
     await signIn(BASE_PORT, person);
     return admin;
   },
+  states: ['loading', 'error', 'offline'],
 });
 
 captureScreen('settings-module-off', {

@@ -23,6 +23,8 @@ captureScreen('dashboard-end', {
   prepare: (page) => getVisibleText(page, 'More of your business').scrollIntoViewIfNeeded(),
 });
 
+captureScreen('dashboard-field-worker', { role: 'field', path: '/dashboard', states: ['empty'] });
+
 captureScreen('dashboard-transport-only', {
   getMember: () => createSingleModuleAdmin('Douro Freight', 'transport'),
   path: '/dashboard',

@@ -1,17 +1,60 @@
-import { signIn } from '@dev/services/accounts';
+import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
+import { inviteMember } from '@/core/api';
+import { signIn, takeSignInCode } from '@dev/services/accounts';
+
+import { createAdmin } from '../support/administration';
 import { captureScreen } from '../support/capture-screen';
 import { API_URL, BASE_PORT } from '../support/environment';
 import { generatePerson, getButton, getField, respondAsServer } from '../support/fixtures';
 
+async function openSignedOut(page: Page, path: string): Promise<void> {
+  await page.evaluate(() => localStorage.clear());
+  await page.goto(path);
+}
+
+/** Returns the e-mail address. */
+async function requestCode(page: Page): Promise<string> {
+  const { email } = generatePerson('admin');
+  await openSignedOut(page, '/');
+  await getField(page, 'E-mail').fill(email);
+  await getButton(page, 'Send code').click();
+  return email;
+}
+
+captureScreen('sign-in-unreachable', {
+  path: '/',
+  async prepare(page) {
+    await page.route(`${API_URL}/auth/request`, (route) => route.abort());
+    await requestCode(page);
+    await getButton(page, 'Retry').waitFor();
+  },
+});
+
 captureScreen('sign-in', {
   path: '/',
   async prepare(page) {
-    await page.evaluate(() => localStorage.clear());
-    await page.goto('/');
-    await getField(page, 'E-mail').fill(generatePerson('admin').email);
-    await getButton(page, 'Send code').click();
+    await requestCode(page);
     await getField(page, '6-digit code').fill('4817');
+  },
+});
+
+captureScreen('sign-in-expired-link', {
+  path: '/',
+  async prepare(page) {
+    await openSignedOut(page, '/sign-in?token=expired');
+    await page.getByRole('alert').waitFor();
+  },
+});
+
+captureScreen('sign-in-name', {
+  path: '/',
+  async prepare(page) {
+    const email = await requestCode(page);
+    await getField(page, '6-digit code').fill(await takeSignInCode(BASE_PORT, email));
+    await getField(page, 'Your name').waitFor();
   },
 });
 
@@ -24,7 +67,20 @@ captureScreen('first-company', {
   }),
 });
 
-captureScreen('company-picker', { path: '/companies' });
+captureScreen('company-picker', {
+  path: '/companies',
+  async getMember() {
+    const [invitee, inviter] = await Promise.all([createAdmin(), createAdmin()]);
+    await inviteMember({ email: invitee.user.email, role: 'manager' }, inviter.api);
+    return invitee;
+  },
+  states: ['offline'],
+});
+
+captureScreen('invitation-revoked', {
+  path: `/invitation?id=${randomUUID()}`,
+  states: ['loading', 'error'],
+});
 
 captureScreen('new-company', { path: '/companies/new', states: ['offline'] });
 
@@ -40,10 +96,19 @@ captureScreen('drawer', {
 
 captureScreen('settings', { path: '/settings' });
 
+captureScreen('profile', { path: '/settings/profile', states: ['offline'] });
+
+captureScreen('sign-out', {
+  path: '/settings',
+  prepare: (page) => getButton(page, 'Sign out').click(),
+});
+
 captureScreen('language-sheet', {
   path: '/settings',
   prepare: (page) => getButton(page, /^Language/).click(),
 });
+
+captureScreen('pending-changes-empty', { path: '/pending-changes' });
 
 captureScreen('pending-changes', {
   path: '/tasks',

@@ -104,7 +104,8 @@ function CompanyChoices({
                 iconColor="transport"
                 title={companyName}
                 subtitle={t(`roles.${role}`)}
-                trailing={<Badge label={t('companies.join')} />}
+                badge={<Badge label={t('companies.join')} />}
+                trailing={null}
                 isDisabled={join.isRunning}
                 onPress={() => join.run(id)}
               />

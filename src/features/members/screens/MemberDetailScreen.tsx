@@ -6,9 +6,9 @@ import {
   CacheAge,
   Card,
   Inline,
+  LoadingScreen,
   Notice,
   OfflineNotice,
-  QueryView,
   Screen,
   ScreenFooter,
   ScrollContent,
@@ -35,13 +35,11 @@ export function MemberDetailScreen() {
   return result.data ? (
     <MemberDetail member={result.data} result={result} />
   ) : (
-    <Screen title={t('entities.membership')}>
-      <ScrollContent>
-        <QueryView result={result} skeleton={<Skeleton blockHeights={[110]} />}>
-          {() => null}
-        </QueryView>
-      </ScrollContent>
-    </Screen>
+    <LoadingScreen
+      title={t('entities.membership')}
+      result={result}
+      skeleton={<Skeleton blockHeights={[110]} />}
+    />
   );
 }
 

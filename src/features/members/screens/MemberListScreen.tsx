@@ -162,7 +162,8 @@ function MemberRow({ member }: { member: Membership }) {
       title={getMemberName(member)}
       subtitle={t(`roles.${member.role}`)}
       leading={<MemberAvatar member={member} />}
-      trailing={
+      trailing={null}
+      badge={
         isSelf ? (
           <Badge color="transport" label={t('members.you')} />
         ) : (

@@ -78,7 +78,7 @@ function SessionList({ sessions, refetch }: { sessions: Session[]; refetch(): Pr
             icon="phone-portrait-outline"
             title={getName(currentSession)}
             subtitle={t('sessions.signedInOn', { day: formatDay(currentSession.createdAt) })}
-            trailing={<Badge hasDot color="success" label={t('sessions.inUse')} />}
+            badge={<Badge hasDot color="success" label={t('sessions.inUse')} />}
           />
         </RowGroup>
       )}
