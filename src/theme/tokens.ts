@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 const sharedColors = {
   brand: '#1B6B47',
   brandDark: '#12291F',
@@ -84,6 +86,7 @@ export const fontFamilies = {
   semibold: 'Inter_600SemiBold',
   headingBold: 'PlusJakartaSans_700Bold',
   headingExtraBold: 'PlusJakartaSans_800ExtraBold',
+  monospace: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 } as const;
 
 /** Limits the system's text size, which reaches 350% on iOS. */
@@ -121,6 +124,7 @@ export const typography = {
   caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
+  code: { fontFamily: fontFamilies.monospace, fontSize: 13, lineHeight: 19 },
   overline: {
     fontFamily: fontFamilies.semibold,
     fontSize: 12,
