@@ -6,7 +6,11 @@
   <title>{{ content.subject }}</title>
 </head>
 <body style="margin:0;padding:24px 12px;background:#F6F7F3;color:#13201A;font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif">
-  <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:480px">
+  {#- Mail apps show the first text of the body beside the subject. #}
+  {%- if let Some(preheader) = content.paragraphs.first() %}
+  <div style="display:none;max-height:0;overflow:hidden">{{ preheader }}</div>
+  {%- endif %}
+  <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width:480px;word-break:break-word">
     <tr>
       <td style="padding:24px 28px;border-radius:24px 24px 0 0;background:#12291F;color:#FFFFFF;font-size:22px;font-weight:800">
         <span style="display:inline-block;padding:8px 8px 7px;margin-right:8px;border-radius:10px;background:#1B6B47;vertical-align:middle"><span style="display:block;width:6px;height:14px;border:7px double #FFFFFF;border-bottom:0;border-radius:12px 12px 0 0"></span></span>

@@ -2,8 +2,10 @@
 {%- if !facts.is_empty() %}
 <dl>
   {%- for (label, value) in facts %}
-  <dt>{{ label }}</dt>
-  <dd>{{ value }}</dd>
+  <div>
+    <dt>{{ label }}</dt>
+    <dd>{{ value }}</dd>
+  </div>
   {%- endfor %}
 </dl>
 {%- endif %}

@@ -3,6 +3,7 @@
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="theme-color" content="{{ site.accent_color }}">
   {%- if mode == RenderMode::Preview %}
   <meta http-equiv="Content-Security-Policy" content="{{ security_policy }}">
   {%- else if let Some(logo) = logo %}

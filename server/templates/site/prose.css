@@ -124,10 +124,19 @@
 .prose th:not([align]) {
   text-align: start;
 }
+.prose dl {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.75rem;
+}
+.prose dl > div {
+  flex: 1 1 max(10rem, 40%);
+  padding: clamp(1rem, 2.5vw, 1.5rem);
+  border: 1px solid var(--border);
+  border-radius: var(--radius);
+}
 .prose dd {
-  margin-bottom: 0.9rem;
-  padding-bottom: 0.9rem;
-  border-bottom: 1px solid var(--border);
+  font: var(--heading-weight) clamp(1.25rem, 1rem + 1vw, 1.75rem) / 1.25 var(--heading-font);
 }
 
 .prose .gallery {
