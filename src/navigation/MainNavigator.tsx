@@ -4,12 +4,11 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { ErrorBoundary } from '@/components';
 import { TABS_ROUTE } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
+import { sizes } from '@/theme';
 
 import { DrawerContent } from './DrawerContent';
 import { FloatingTabBar } from './FloatingTabBar';
 import { useMenu } from './use-menu';
-
-const DRAWER_WIDTH = 296;
 
 const Drawer = createDrawerNavigator();
 const Tabs = createBottomTabNavigator();
@@ -23,7 +22,7 @@ export function MainNavigator() {
       screenOptions={{
         headerShown: false,
         drawerType: isDrawerPermanent ? 'permanent' : 'front',
-        drawerStyle: { width: DRAWER_WIDTH },
+        drawerStyle: { width: sizes.drawerWidth },
         swipeEnabled: hasDrawerOnlyItems,
         overlayAccessibilityLabel: t('navigation.closeMenu'),
       }}

@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ErrorBoundary, FeedbackHost, ModalUnderlay } from '@/components';
@@ -14,9 +14,15 @@ import { useTheme } from '@/theme';
 
 import { buildLinkingOptions } from './linking';
 import { MainNavigator } from './MainNavigator';
+import { MenuScreenLayout } from './MenuScreenLayout';
 import { useDeferredLink } from './use-deferred-link';
+import { useMenu } from './use-menu';
 
 const Stack = createNativeStackNavigator();
+
+function renderMenuScreen({ children }: { children: ReactNode }) {
+  return <MenuScreenLayout>{children}</MenuScreenLayout>;
+}
 
 export function RootNavigator() {
   const features = useFeatures();
@@ -26,6 +32,7 @@ export function RootNavigator() {
   const stage = useAppStage();
   const companyId = useSelectedCompany()?.id;
   const stackScreens = useAvailableScreens().filter((screen) => !screen.tab);
+  const { isDrawerPermanent } = useMenu();
 
   return (
     <NavigationContainer
@@ -47,8 +54,14 @@ export function RootNavigator() {
               {stage === 'inCompany' && (
                 <Stack.Screen name={DRAWER_ROUTE} component={MainNavigator} />
               )}
-              {stackScreens.map(({ name, component }) => (
-                <Stack.Screen key={name} name={name} component={component} />
+              {stackScreens.map(({ name, component, menu }) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={component}
+                  layout={menu && renderMenuScreen}
+                  options={{ animation: menu && isDrawerPermanent ? 'none' : 'default' }}
+                />
               ))}
             </Stack.Group>
           </Stack.Navigator>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildCompany } from '@dev/fake-api/records/accounts';
 import { buildTask } from '@dev/fake-api/records/tasks';
@@ -47,4 +48,18 @@ test('a link to a screen that the role lacks opens the first permitted screen', 
   await new TestApp({ role: 'field' }).launch({ path: 'audit' });
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+describe('on a tablet', () => {
+  const window = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...window, width: 1024 } }));
+  afterAll(() => Dimensions.set({ window }));
+
+  test('the menu stays beside a screen that it opened', async () => {
+    await new TestApp().launch({ path: 'modules' });
+
+    await pressControl('Settings', 'link');
+
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
 });

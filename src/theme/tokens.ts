@@ -75,6 +75,7 @@ export const sizes = {
   largeTouchTarget: 60,
   /** Below this window width, divided by the font scale, rows stack their parts. */
   narrowWidth: 350,
+  drawerWidth: 296,
   maxContentWidth: 720,
   maxWideContentWidth: 1120,
   /** From this window width on, the drawer is permanent. */
