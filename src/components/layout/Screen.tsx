@@ -3,29 +3,18 @@ import { type ReactNode, use, useState } from 'react';
 import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAppNavigation } from '@/core/features';
-import { useTranslate } from '@/core/i18n';
 import type { QueryResult } from '@/core/queries';
 import { createStyles, sizes, spacing, useTheme } from '@/theme';
 
 import { WideScreenContext } from './Columns';
-import { Inline, Stack } from './Stack';
-import { IconButton } from '../base/Button';
-import { Text } from '../base/Text';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { Stack } from './Stack';
 import { QueryView } from '../feedback/QueryView';
 import { SyncBanner } from '../feedback/SyncBanner';
 
-export interface ScreenProps {
-  title: string;
-  subtitle?: string;
-  /** A line above the title. */
-  greeting?: string;
-  /** Round buttons at the end of the header. */
-  actions?: ReactNode;
+export interface ScreenProps extends ScreenHeaderProps {
   /** Controls that stay below the header, such as a search field or filters. */
   toolbar?: ReactNode;
-  /** Defaults to true on stack screens and to false on top-level screens. */
-  hasBackButton?: boolean;
   /** Uses a tablet's full width, for a stack screen with `Columns`. */
   isWide?: boolean;
   children: ReactNode;
@@ -33,21 +22,15 @@ export interface ScreenProps {
 
 /** The frame of a screen: safe areas, the sync banner and the header. */
 export function Screen({
-  title,
-  subtitle,
-  greeting,
-  actions,
   toolbar,
   hasBackButton,
   isWide = false,
   children,
+  ...header
 }: ScreenProps) {
-  const t = useTranslate();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isTopLevel = use(BottomTabBarHeightContext) !== undefined;
-  const showsBackButton = hasBackButton ?? !isTopLevel;
   const usesFullWidth = useWindowDimensions().width >= sizes.tabletWidth && isWide;
 
   return (
@@ -59,28 +42,7 @@ export function Screen({
     >
       <Stack style={[contentWidthStyle, styles.header, usesFullWidth && styles.wide]}>
         <SyncBanner />
-        <Inline>
-          {showsBackButton && (
-            <IconButton icon="chevron-back" label={t('actions.back')} onPress={navigation.goBack} />
-          )}
-          <Stack gap="none" fills>
-            {greeting !== undefined && <Text color="textSubtle">{greeting}</Text>}
-            <Text
-              role="heading"
-              variant={showsBackButton ? 'heading' : 'title'}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
-            >
-              {title}
-            </Text>
-            {Boolean(subtitle) && (
-              <Text variant="caption" color="textSubtle" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            )}
-          </Stack>
-          <Inline gap="sm">{actions}</Inline>
-        </Inline>
+        <ScreenHeader {...header} hasBackButton={hasBackButton ?? !isTopLevel} />
         {toolbar}
       </Stack>
       <WideScreenContext value={usesFullWidth}>{children}</WideScreenContext>
