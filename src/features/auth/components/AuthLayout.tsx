@@ -16,7 +16,7 @@ const BUTTON_CLEARANCE = 150;
 
 interface AuthLayoutProps {
   title: string;
-  message: ReactNode;
+  message?: ReactNode;
   children: ReactNode;
 }
 
@@ -71,7 +71,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps) {
             <Text role="heading" variant="headline">
               {title}
             </Text>
-            <Text color="textMuted">{message}</Text>
+            {message !== undefined && <Text color="textMuted">{message}</Text>}
           </Stack>
           {children}
         </Stack>

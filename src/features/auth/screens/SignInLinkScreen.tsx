@@ -18,23 +18,25 @@ export function SignInLinkScreen() {
   const { mutate: verify, error } = useMutation({ mutationFn: completeSignIn });
   useEffect(() => verify({ token, deviceName }), [verify, token, deviceName]);
 
-  return (
-    <AuthLayout title={t('auth.linkTitle')} message={t('auth.linkMessage')}>
-      {error ? (
-        <>
-          <Notice message={describeError(error)} />
-          {toApiError(error).status !== 401 && (
-            <Button label={t('actions.retry')} onPress={() => verify({ token, deviceName })} />
-          )}
-          <Button
-            variant="secondary"
-            label={t('auth.requestNewCode')}
-            onPress={() => navigation.replace('SignIn')}
-          />
-        </>
-      ) : (
+  if (!error) {
+    return (
+      <AuthLayout title={t('auth.linkTitle')} message={t('auth.linkMessage')}>
         <Spinner />
+      </AuthLayout>
+    );
+  }
+  const canRetry = toApiError(error).status !== 401;
+  return (
+    <AuthLayout title={t('auth.linkFailedTitle')}>
+      <Notice message={describeError(error)} />
+      {canRetry && (
+        <Button label={t('actions.retry')} onPress={() => verify({ token, deviceName })} />
       )}
+      <Button
+        variant={canRetry ? 'secondary' : 'primary'}
+        label={t('auth.requestNewCode')}
+        onPress={() => navigation.replace('SignIn')}
+      />
     </AuthLayout>
   );
 }

@@ -24,7 +24,7 @@ export function DashboardHero({ dashboard }: { dashboard: Dashboard }) {
           onPress={() => navigation.navigate('CompanyPicker')}
           style={styles.company}
         >
-          <Text variant="heading" color="onHero" numberOfLines={1} style={styles.companyName}>
+          <Text variant="heading" color="onHero" numberOfLines={2} style={styles.companyName}>
             {useCompany().name}
           </Text>
           <Icon name="chevron-down" size={16} color="onHero" />

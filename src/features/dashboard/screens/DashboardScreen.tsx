@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { Inline, QueryView, Screen, ScrollContent, SectionTitle, Skeleton } from '@/components';
 import type { Dashboard } from '@/core/api';
 import { Extensions, useExtensions } from '@/core/features';
@@ -8,7 +6,6 @@ import { useTranslate } from '@/core/i18n';
 import { useValueQuery } from '@/core/queries';
 import { useCompany } from '@/core/session';
 import { useUser } from '@/store';
-import { spacing } from '@/theme';
 
 import { DashboardHero } from '../components/DashboardHero';
 import { MAIN_TILE_COUNT, MainTiles, RemainingTiles } from '../components/DashboardTiles';
@@ -65,12 +62,10 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
       {showsAttention && <Extensions point="dashboardAttention" props={{ dashboard }} />}
       {showsSteps && <FirstSteps steps={dashboard.firstSteps} />}
       {hasActions && <SectionTitle title={t('dashboard.quickActions')} />}
-      <Inline wraps gap="none" style={styles.actions}>
+      <Inline wraps gap="sm" style={{ rowGap: 0 }}>
         <Extensions point="dashboardAction" props={{}} />
       </Inline>
       <RemainingTiles dashboard={dashboard} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { columnGap: spacing.sm } });
