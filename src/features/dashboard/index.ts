@@ -4,6 +4,7 @@ import type { FeatureManifest } from '@/core/features';
 import { translations } from './locales';
 import { DashboardScreen } from './screens/DashboardScreen';
 
+export { ActionTile } from './components/ActionTile';
 export { HeroFigure } from './components/DashboardHero';
 
 export interface DashboardProps {
@@ -26,7 +27,7 @@ declare module '@/core/features/registry' {
     dashboardAttention: DashboardProps;
     /** An `IconButton` in the header. */
     dashboardHeaderAction: object;
-    /** A `Chip` that starts an action. */
+    /** An `ActionTile`. */
     dashboardAction: object;
   }
 }

@@ -1,4 +1,4 @@
-import { Inline, QueryView, Screen, ScrollContent, SectionTitle, Skeleton } from '@/components';
+import { QueryView, Screen, ScrollContent, SectionTitle, Skeleton, TileGrid } from '@/components';
 import type { Dashboard } from '@/core/api';
 import { Extensions, useExtensions } from '@/core/features';
 import { useNow } from '@/core/format';
@@ -62,9 +62,9 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
       {showsAttention && <Extensions point="dashboardAttention" props={{ dashboard }} />}
       {showsSteps && <FirstSteps steps={dashboard.firstSteps} />}
       {hasActions && <SectionTitle title={t('dashboard.quickActions')} />}
-      <Inline wraps gap="sm" style={{ rowGap: 0 }}>
+      <TileGrid>
         <Extensions point="dashboardAction" props={{}} />
-      </Inline>
+      </TileGrid>
       <RemainingTiles dashboard={dashboard} />
     </>
   );
