@@ -5,12 +5,13 @@ use serde_json::{Value, json};
 use super::files::{
     WGS84_PRJ, build_feature, build_shp, build_square, build_unit_square, build_zip,
 };
-use super::{get_values, import_file, preview_file, upload_to_new_company};
+use super::{get_errors, get_values, import_file, preview_file, upload_to_new_company};
 use crate::support::{TestApp, merge_fields};
 
 const MAX_OFFSET_METRES: f64 = 10.0;
 
-/// A point in WGS 84 and in another system, with that system's Esri WKT. Computed with PROJ.
+/// A point in WGS 84 and in another system, with that system's Esri WKT. Computed with PROJ,
+/// which used the national grid files for New Zealand and Oregon.
 #[derive(Deserialize)]
 #[serde(rename_all = "camelCase")]
 struct ReferencePoint {
@@ -33,10 +34,24 @@ impl ReferencePoint {
 
     fn expect_plot_here(&self, result: &Value) {
         assert_eq!(result["questions"], json!([]), "EPSG:{}", self.epsg_code);
-        let [lon, lat] = ["lon", "lat"].map(|field| get_values(result, field)[0].as_f64().unwrap());
-        let offset = Geodesic.distance(Point::new(lon, lat), Point::new(self.lon, self.lat));
+        let offset = measure_offset(result, 0, Point::new(self.lon, self.lat));
         assert!(offset < MAX_OFFSET_METRES, "EPSG:{} is {offset} m off", self.epsg_code);
     }
+}
+
+/// Previews one small plot at each `[lon, lat]` of a geographic system.
+async fn preview_locations(epsg_code: u32, locations: &[[f64; 2]]) -> Value {
+    let build_plot =
+        |&[lon, lat]: &[f64; 2]| build_feature(build_square(lon, lat, 0.001), json!({}));
+    let features: Vec<_> = locations.iter().map(build_plot).collect();
+    let file = json!({"type": "FeatureCollection", "features": features});
+    preview_file(&format!("plots?epsgCode={epsg_code}"), file.to_string()).await
+}
+
+/// Returns the distance in metres from the previewed plot at `index` to `expected`.
+fn measure_offset(result: &Value, index: usize, expected: Point) -> f64 {
+    let [lon, lat] = ["lon", "lat"].map(|field| get_values(result, field)[index].as_f64().unwrap());
+    Geodesic.distance(Point::new(lon, lat), expected)
 }
 
 async fn preview_with_prj(prj: &str) -> Value {
@@ -119,4 +134,24 @@ async fn unknown_epsg_code_is_refused() {
     upload_to_new_company("plots?epsgCode=1", file)
         .await
         .expect_field_error("epsgCode", "unsupported");
+}
+
+#[tokio::test]
+async fn outline_is_refused_where_its_datum_has_no_accurate_shift() {
+    // PSAD56 in Peru, and NAD27 in the state of New York
+    for (epsg_code, location) in [(4248, [-75.7, -14.1]), (4267, [-76.9, 42.6])] {
+        let result = preview_locations(epsg_code, &[location]).await;
+
+        assert_eq!(get_errors(&result), json!([[1, "geometry", "inexact_datum"]]));
+    }
+}
+
+#[tokio::test]
+async fn each_outline_gets_the_shift_of_its_own_region() {
+    // PSAD56 has another shift south of 36° S.
+    let result =
+        preview_locations(4248, &[[-70.997826, -34.596136], [-72.397612, -36.596075]]).await;
+
+    assert!(measure_offset(&result, 0, Point::new(-71.0, -34.6)) < 1.0);
+    assert!(measure_offset(&result, 1, Point::new(-72.4, -36.6)) < 1.0);
 }
