@@ -1,8 +1,6 @@
 use axum::Json;
 use axum::extract::State;
 use chrono::NaiveDate;
-use sea_orm::sea_query::Expr;
-use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
@@ -11,10 +9,10 @@ use validator::Validate;
 
 use super::StageForecast;
 use super::harvest::forecast_harvest;
+use super::picking_dates::load_picking_dates;
 use super::stages::StageModel;
 use super::thermal::NORMAL_YEAR_COUNT;
-use crate::access::{Access, Member, can};
-use crate::entities::task::{self, TaskType};
+use crate::access::{Access, can};
 use crate::entities::vineyard::plot::Entity as Plots;
 use crate::http::{ApiResult, ApiRouter, Path, Query, validate_date};
 use crate::records::find_record;
@@ -24,9 +22,6 @@ use crate::vineyard::phenology::load_plot_records;
 use crate::vineyard::season::{DateRange, add_days};
 use crate::vineyard::vintage::Vintage;
 use crate::vineyard::weather::{FORECAST_DAY_COUNT, WeatherStatus, load_current_weather};
-
-/// A harvest task that is completed further from its due date was closed after the fact.
-const MAX_PICKING_DELAY_DAYS: i64 = 30;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(get_plot_forecast))
@@ -87,25 +82,4 @@ async fn get_plot_forecast(
         stages: model.forecast_stages().into(),
         harvest: forecast_harvest(&model, &picking_dates),
     }))
-}
-
-/// Returns the days up to `as_of` on which a harvest task of the plot was completed.
-async fn load_picking_dates(
-    state: &AppState,
-    member: &Member,
-    plot_id: Uuid,
-    as_of: NaiveDate,
-) -> ApiResult<Vec<NaiveDate>> {
-    let tasks = task::Entity::find()
-        .filter(task::Column::PlotId.eq(plot_id))
-        .filter(task::Column::Type.eq(TaskType::Harvest))
-        .filter(Expr::cust("NOT deleted"))
-        .all(&state.database)
-        .await?;
-    let dates = tasks.iter().filter_map(|task| {
-        let date = task.done_at?.to_date(member.time_zone);
-        let delay_days = (date - task.due_date).num_days().abs();
-        (date <= as_of && delay_days <= MAX_PICKING_DELAY_DAYS).then_some(date)
-    });
-    Ok(dates.collect())
 }

@@ -4,6 +4,7 @@ mod budburst;
 mod handlers;
 mod harvest;
 pub mod history;
+mod picking_dates;
 pub mod stages;
 mod thermal;
 mod varieties;

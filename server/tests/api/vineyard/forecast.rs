@@ -8,7 +8,9 @@ use serde_json::{Value, json};
 
 use super::provider::{Day, WeatherApp, list_dates};
 use super::record_stage;
+use crate::support::get_id;
 use crate::tasks::create_task;
+use crate::traceability::build_lot_body;
 
 const EARLIER_SEASONS: [(u8, [&str; 4]); 3] = [
     (9, ["2020-04-20", "2021-04-28", "2022-04-14", "2023-04-25"]),
@@ -49,6 +51,10 @@ async fn create_plot_with_history(weather: &WeatherApp) -> Value {
         }
     }
     plot
+}
+
+async fn record_lot(weather: &WeatherApp, plot: &Value, date: &str) -> Value {
+    weather.admin.create_record("/lots", build_lot_body(plot, json!({"date": date}))).await
 }
 
 fn list_stage_values(forecast: &Value, field: &str) -> Value {
@@ -231,4 +237,38 @@ async fn harvest_is_the_mean_of_earlier_ripeness_records_and_harvest_tasks() {
         .await;
 
     assert_eq!(weather.read_plot(&plot, "/forecast").await["harvest"]["date"], "2026-09-15");
+}
+
+#[tokio::test]
+async fn first_lot_of_an_earlier_season_outranks_its_ripeness_record() {
+    let weather = start_with_constant_weather("2026-06-15T12:00:00Z").await;
+    let plot = weather.create_plot(json!({})).await;
+    record_stage(&weather.admin, &plot, 89, "2025-09-05").await;
+    record_lot(&weather, &plot, "2025-09-19").await;
+    record_lot(&weather, &plot, "2025-09-12").await;
+
+    assert_eq!(weather.read_plot(&plot, "/forecast").await["harvest"]["date"], "2026-09-12");
+}
+
+#[tokio::test]
+async fn lot_of_this_season_is_the_observed_harvest_from_its_date_on() {
+    let weather = start_with_constant_weather("2026-10-01T12:00:00Z").await;
+    let plot = weather.create_plot(json!({})).await;
+    record_lot(&weather, &plot, "2026-09-12").await;
+
+    for (as_of, expected) in [("2026-09-11", "variety"), ("2026-09-12", "observed")] {
+        let forecast = weather.read_plot(&plot, &format!("/forecast?asOf={as_of}")).await;
+        assert_eq!(forecast["harvest"]["basis"], expected);
+    }
+}
+
+#[tokio::test]
+async fn deleted_lot_is_no_harvest() {
+    let weather = start_with_constant_weather("2026-10-01T12:00:00Z").await;
+    let plot = weather.create_plot(json!({})).await;
+    let lot = record_lot(&weather, &plot, "2026-09-12").await;
+
+    weather.admin.delete(&format!("/lots/{}", get_id(&lot))).await.expect_status(204);
+
+    assert_eq!(weather.read_plot(&plot, "/forecast").await["harvest"]["basis"], "variety");
 }
