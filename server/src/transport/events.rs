@@ -77,13 +77,18 @@ pub fn publish_trip_change(write: &mut Write, trip: &trip::Model) {
     write.publish(Signal::from_event(trip.get_audience(), &event));
 }
 
-/// A driver reads a customer's name and phone only from their trips.
-pub async fn announce_customer_change(write: &mut Write, customer_id: Uuid) -> ApiResult<()> {
+/// Announces a change to each planned or in-progress trip that meets `condition`.
+pub async fn publish_open_trip_changes(write: &mut Write, condition: Expr) -> ApiResult<()> {
     let select = select_in_company::<trip::Entity>(write.company_id)
         .filter(Expr::cust(IS_OPEN_SQL))
-        .filter(has_customer(write.company_id, customer_id));
+        .filter(condition);
     for trip in select.all(&write.transaction).await? {
         publish_trip_change(write, &trip);
     }
     Ok(())
+}
+
+/// A driver reads a customer's name and phone only from their trips.
+pub async fn announce_customer_change(write: &mut Write, customer_id: Uuid) -> ApiResult<()> {
+    publish_open_trip_changes(write, has_customer(write.company_id, customer_id)).await
 }

@@ -2,25 +2,23 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use sea_orm::sea_query::LockType;
-use sea_orm::{
-    ColumnTrait, ConnectionTrait, Order, QueryFilter, QueryOrder, QuerySelect, QueryTrait,
-};
+use sea_orm::{ColumnTrait, Order, QueryFilter, QueryOrder, QuerySelect, QueryTrait};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use super::FleetFilter;
 use super::requests::{DriverChanges, NewDriver};
-use super::{FleetFilter, find_current_trip_id, load_current_trip_ids};
-use crate::access::{Access, Permission, can};
+use super::view::{FleetView, build_views, find_view, require_not_on_trip};
+use crate::access::{Access, Member, Permission, can};
 use crate::companies::require_assignable_member;
 use crate::entities::transport::driver::{self, Entity as Drivers};
 use crate::entities::transport::trip::{self, Column::DriverId};
 use crate::http::{
-    ApiError, ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery,
-    SortKey,
+    ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
 };
-use crate::records::{find_record, lock_record, select_in_company};
+use crate::records::{lock_record, select_in_company};
 use crate::state::AppState;
 use crate::transport::events::publish_resync;
 use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
@@ -43,22 +41,22 @@ struct Driver {
     current_trip_id: Option<Uuid>,
 }
 
+impl FleetView for Driver {
+    type Entity = Drivers;
+
+    const TRIP_COLUMN: trip::Column = DriverId;
+    const ON_TRIP_CODE: &'static str = "driver_on_trip";
+
+    fn new(fields: driver::Model, current_trip_id: Option<Uuid>) -> Self {
+        Self { fields, current_trip_id }
+    }
+}
+
 const BY_NAME: SortKey<Drivers, String> = SortKey {
     column: driver::Column::Name,
     order: Order::Asc,
     get_position: |driver| (driver.name.clone(), driver.id),
 };
-
-async fn find_driver(
-    database: &impl ConnectionTrait,
-    company_id: Uuid,
-    id: Uuid,
-) -> ApiResult<Driver> {
-    Ok(Driver {
-        fields: find_record::<Drivers>(database, company_id, id).await?,
-        current_trip_id: find_current_trip_id(database, company_id, DriverId, id).await?,
-    })
-}
 
 /// A change of `membership_id` cascades to the driver's trips, which precede it in the lock order.
 async fn lock_driver_trips(write: &Write, driver_id: Uuid) -> ApiResult<()> {
@@ -74,31 +72,37 @@ async fn lock_driver_trips(write: &Write, driver_id: Uuid) -> ApiResult<()> {
     Ok(())
 }
 
-async fn change_driver(write: &mut Write, id: Uuid, changes: DriverChanges) -> ApiResult<Driver> {
+async fn require_trip_access(write: &Write, membership_id: Uuid) -> ApiResult<()> {
+    require_assignable_member(write, "membershipId", membership_id, Permission::UseTrips).await?;
+    Ok(())
+}
+
+async fn change_driver(
+    state: &AppState,
+    member: &Member,
+    metadata: WriteMetadata,
+    id: Uuid,
+    changes: DriverChanges,
+) -> ApiResult<()> {
+    let BeginOutcome::New(mut write) = Write::begin(state, member, metadata, id).await? else {
+        return Ok(());
+    };
     if changes.membership_id.is_some() {
-        lock_driver_trips(write, id).await?;
+        lock_driver_trips(&write, id).await?;
     }
-    let old = lock_record::<Drivers>(write, id).await?;
+    let old = lock_record::<Drivers>(&write, id).await?;
     let driver = changes.apply_to(old.clone());
-    let current_trip_id =
-        find_current_trip_id(&write.transaction, write.company_id, DriverId, id).await?;
     let is_relinked = driver.membership_id != old.membership_id;
-    if (driver.archived || is_relinked) && current_trip_id.is_some() {
-        let detail = format!("driver {id} has a trip in progress");
-        return Err(ApiError::conflict("driver_on_trip", detail));
+    if driver.archived || is_relinked {
+        require_not_on_trip::<Driver>(&write, id).await?;
     }
     if is_relinked {
-        require_assignable_member(
-            write,
-            "membershipId",
-            driver.membership_id,
-            Permission::UseTrips,
-        )
-        .await?;
-        publish_resync(write, old.membership_id);
-        publish_resync(write, driver.membership_id);
+        require_trip_access(&write, driver.membership_id).await?;
+        publish_resync(&mut write, old.membership_id);
+        publish_resync(&mut write, driver.membership_id);
     }
-    Ok(Driver { fields: write.update(&old, driver).await?, current_trip_id })
+    write.update(&old, driver).await?;
+    write.commit().await
 }
 
 #[derive(Deserialize, IntoParams)]
@@ -130,12 +134,7 @@ async fn list_drivers(
             select.filter(driver::Column::LicenceNo.eq(value))
         });
     let page = search.paginate(&state.database, select, BY_NAME, &list).await?;
-    let ids = page.items.iter().map(|driver| driver.id).collect();
-    let mut trip_ids =
-        load_current_trip_ids(&state.database, access.company_id, DriverId, ids).await?;
-    Ok(Json(
-        page.map_items(|fields| Driver { current_trip_id: trip_ids.remove(&fields.id), fields }),
-    ))
+    build_views(&state, &access, page).await.map(Json)
 }
 
 /// Returns a driver, also an archived one.
@@ -145,7 +144,7 @@ async fn get_driver(
     access: Access<can::ManageTransport>,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Driver>> {
-    find_driver(&state.database, access.company_id, id).await.map(Json)
+    find_view(&state, &access, id).await.map(Json)
 }
 
 #[utoipa::path(post, path = "/drivers", tag = "drivers", request_body = NewDriver, responses((status = 201, body = Driver)))]
@@ -158,11 +157,10 @@ async fn create_driver(
     let mut write = match Write::begin(&state, &access, metadata, driver.id).await? {
         BeginOutcome::New(write) => write,
         BeginOutcome::Replay(id) => {
-            return find_driver(&state.database, access.company_id, id).await.map(Created);
+            return find_view(&state, &access, id).await.map(Created);
         }
     };
-    require_assignable_member(&write, "membershipId", driver.membership_id, Permission::UseTrips)
-        .await?;
+    require_trip_access(&write, driver.membership_id).await?;
     let fields = write.insert(driver).await?;
     write.commit().await?;
     Ok(Created(Driver { fields, current_trip_id: None }))
@@ -175,12 +173,8 @@ async fn update_driver(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<DriverChanges>,
 ) -> ApiResult<Json<Driver>> {
-    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
-        return find_driver(&state.database, access.company_id, id).await.map(Json);
-    };
-    let driver = change_driver(&mut write, id, changes).await?;
-    write.commit().await?;
-    Ok(Json(driver))
+    change_driver(&state, &access, metadata, id, changes).await?;
+    find_view(&state, &access, id).await.map(Json)
 }
 
 /// Archives a driver who has no trip in progress. Their trips and membership are kept.
@@ -191,10 +185,7 @@ async fn archive_driver(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
-        let changes = DriverChanges { archived: Some(true), ..Default::default() };
-        change_driver(&mut write, id, changes).await?;
-        write.commit().await?;
-    }
+    let changes = DriverChanges { archived: Some(true), ..Default::default() };
+    change_driver(&state, &access, metadata, id, changes).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -3,20 +3,17 @@
 mod drivers;
 pub mod requests;
 mod vehicles;
-
-use std::collections::HashMap;
+mod view;
 
 use sea_orm::sea_query::{Expr, ExprTrait};
-use sea_orm::{
-    ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QuerySelect, QueryTrait, Select,
-};
+use sea_orm::{EntityTrait, QueryFilter, QuerySelect, QueryTrait, Select};
 use serde::Deserialize;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
 use super::trips::select_trips_in_progress;
 use crate::entities::transport::trip;
-use crate::http::{ApiResult, ApiRouter};
+use crate::http::ApiRouter;
 use crate::records::select_in_company;
 
 pub fn build_routes() -> ApiRouter {
@@ -51,30 +48,4 @@ impl FleetFilter {
                 select.filter(if on_trip { is_on_trip } else { is_on_trip.not() })
             })
     }
-}
-
-/// Maps each of `ids` that `trip_column` of a trip in progress holds to the id of that trip.
-async fn load_current_trip_ids(
-    database: &impl ConnectionTrait,
-    company_id: Uuid,
-    trip_column: trip::Column,
-    ids: Vec<Uuid>,
-) -> ApiResult<HashMap<Uuid, Uuid>> {
-    let rows: Vec<(Uuid, Uuid)> = select_trips_in_progress(company_id)
-        .filter(trip_column.eq_any(ids))
-        .select_only()
-        .columns([trip_column, trip::Column::Id])
-        .into_tuple()
-        .all(database)
-        .await?;
-    Ok(rows.into_iter().collect())
-}
-
-async fn find_current_trip_id(
-    database: &impl ConnectionTrait,
-    company_id: Uuid,
-    trip_column: trip::Column,
-    id: Uuid,
-) -> ApiResult<Option<Uuid>> {
-    Ok(load_current_trip_ids(database, company_id, trip_column, vec![id]).await?.remove(&id))
 }

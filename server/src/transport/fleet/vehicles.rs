@@ -2,25 +2,24 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use sea_orm::sea_query::Expr;
-use sea_orm::{ColumnTrait, ConnectionTrait, Order, QueryFilter, QueryTrait};
+use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
+use super::FleetFilter;
 use super::requests::{NewVehicle, VehicleChanges};
-use super::{FleetFilter, find_current_trip_id, load_current_trip_ids};
-use crate::access::{Access, can};
+use super::view::{FleetView, build_views, find_view, require_not_on_trip};
+use crate::access::{Access, Member, can};
 use crate::entities::transport::trip::{self, Column::VehicleId};
 use crate::entities::transport::vehicle::{self, Entity as Vehicles};
 use crate::http::{
-    ApiError, ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery,
-    SortKey,
+    ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
 };
-use crate::records::{find_record, lock_record, select_in_company};
+use crate::records::lock_record;
 use crate::state::AppState;
-use crate::transport::events::publish_trip_change;
-use crate::transport::state_machine::OPEN_STATUSES;
+use crate::transport::events::publish_open_trip_changes;
 use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
@@ -41,53 +40,44 @@ struct Vehicle {
     current_trip_id: Option<Uuid>,
 }
 
+impl FleetView for Vehicle {
+    type Entity = Vehicles;
+
+    const TRIP_COLUMN: trip::Column = VehicleId;
+    const ON_TRIP_CODE: &'static str = "vehicle_on_trip";
+
+    fn new(fields: vehicle::Model, current_trip_id: Option<Uuid>) -> Self {
+        Self { fields, current_trip_id }
+    }
+}
+
 const BY_PLATE: SortKey<Vehicles, String> = SortKey {
     column: vehicle::Column::Plate,
     order: Order::Asc,
     get_position: |vehicle| (vehicle.plate.clone(), vehicle.id),
 };
 
-async fn find_vehicle(
-    database: &impl ConnectionTrait,
-    company_id: Uuid,
-    id: Uuid,
-) -> ApiResult<Vehicle> {
-    Ok(Vehicle {
-        fields: find_record::<Vehicles>(database, company_id, id).await?,
-        current_trip_id: find_current_trip_id(database, company_id, VehicleId, id).await?,
-    })
-}
-
 async fn change_vehicle(
-    write: &mut Write,
+    state: &AppState,
+    member: &Member,
+    metadata: WriteMetadata,
     id: Uuid,
     changes: VehicleChanges,
-) -> ApiResult<Vehicle> {
-    let old = lock_record::<Vehicles>(write, id).await?;
+) -> ApiResult<()> {
+    let BeginOutcome::New(mut write) = Write::begin(state, member, metadata, id).await? else {
+        return Ok(());
+    };
+    let old = lock_record::<Vehicles>(&write, id).await?;
     let vehicle = changes.apply_to(old.clone());
-    let current_trip_id =
-        find_current_trip_id(&write.transaction, write.company_id, VehicleId, id).await?;
-    if vehicle.archived && current_trip_id.is_some() {
-        let detail = format!("vehicle {id} has a trip in progress");
-        return Err(ApiError::conflict("vehicle_on_trip", detail));
+    if vehicle.archived {
+        require_not_on_trip::<Vehicle>(&write, id).await?;
     }
+    // Drivers receive no vehicle events, and read the plate from their trips.
     if vehicle.plate != old.plate {
-        announce_plate_change(write, id).await?;
+        publish_open_trip_changes(&mut write, VehicleId.eq(id)).await?;
     }
-    Ok(Vehicle { fields: write.update(&old, vehicle).await?, current_trip_id })
-}
-
-/// Drivers receive no vehicle events, and read the plate from their trips.
-async fn announce_plate_change(write: &mut Write, vehicle_id: Uuid) -> ApiResult<()> {
-    let open_trips = select_in_company::<trip::Entity>(write.company_id)
-        .filter(VehicleId.eq(vehicle_id))
-        .filter(trip::Column::Status.is_in(OPEN_STATUSES.iter().copied()))
-        .all(&write.transaction)
-        .await?;
-    for trip in &open_trips {
-        publish_trip_change(write, trip);
-    }
-    Ok(())
+    write.update(&old, vehicle).await?;
+    write.commit().await
 }
 
 #[derive(Deserialize, IntoParams)]
@@ -117,12 +107,7 @@ async fn list_vehicles(
             select.filter(Expr::cust_with_values(sql, [plate]))
         });
     let page = search.paginate(&state.database, select, BY_PLATE, &list).await?;
-    let ids = page.items.iter().map(|vehicle| vehicle.id).collect();
-    let mut trip_ids =
-        load_current_trip_ids(&state.database, access.company_id, VehicleId, ids).await?;
-    Ok(Json(
-        page.map_items(|fields| Vehicle { current_trip_id: trip_ids.remove(&fields.id), fields }),
-    ))
+    build_views(&state, &access, page).await.map(Json)
 }
 
 /// Returns a vehicle, also an archived one.
@@ -132,7 +117,7 @@ async fn get_vehicle(
     access: Access<can::ManageTransport>,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Vehicle>> {
-    find_vehicle(&state.database, access.company_id, id).await.map(Json)
+    find_view(&state, &access, id).await.map(Json)
 }
 
 #[utoipa::path(post, path = "/vehicles", tag = "vehicles", request_body = NewVehicle, responses((status = 201, body = Vehicle)))]
@@ -145,7 +130,7 @@ async fn create_vehicle(
     let mut write = match Write::begin(&state, &access, metadata, vehicle.id).await? {
         BeginOutcome::New(write) => write,
         BeginOutcome::Replay(id) => {
-            return find_vehicle(&state.database, access.company_id, id).await.map(Created);
+            return find_view(&state, &access, id).await.map(Created);
         }
     };
     let fields = write.insert(vehicle).await?;
@@ -160,12 +145,8 @@ async fn update_vehicle(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<VehicleChanges>,
 ) -> ApiResult<Json<Vehicle>> {
-    let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
-        return find_vehicle(&state.database, access.company_id, id).await.map(Json);
-    };
-    let vehicle = change_vehicle(&mut write, id, changes).await?;
-    write.commit().await?;
-    Ok(Json(vehicle))
+    change_vehicle(&state, &access, metadata, id, changes).await?;
+    find_view(&state, &access, id).await.map(Json)
 }
 
 /// Archives a vehicle that has no trip in progress. Its trips are kept, and its plate becomes free.
@@ -176,10 +157,7 @@ async fn archive_vehicle(
     Path(id): Path<Uuid>,
     metadata: WriteMetadata,
 ) -> ApiResult<StatusCode> {
-    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
-        let changes = VehicleChanges { archived: Some(true), ..Default::default() };
-        change_vehicle(&mut write, id, changes).await?;
-        write.commit().await?;
-    }
+    let changes = VehicleChanges { archived: Some(true), ..Default::default() };
+    change_vehicle(&state, &access, metadata, id, changes).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -88,3 +88,14 @@ async fn member_has_at_most_one_driver_record() {
     let body = json!({"membershipId": driver.client.membership_id, "name": "Rui"});
     company.admin.post("/drivers", body).await.expect_problem(409, "already_driver");
 }
+
+#[tokio::test]
+async fn driver_on_a_trip_cannot_be_linked_to_another_member() {
+    let (_app, company, driver) = TestDriver::set_up().await;
+    driver.start_new_trip().await;
+
+    let changes = json!({"membershipId": company.admin.membership_id});
+    let response = company.admin.patch(&format!("/drivers/{}", driver.id), changes).await;
+
+    response.expect_problem(409, "driver_on_trip");
+}
