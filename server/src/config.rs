@@ -32,17 +32,24 @@ pub struct Config {
     pub weather_archive_url: Option<Url>,
     pub weather_api_key: Option<String>,
     pub upload_directory: PathBuf,
+    /// Applies to each company.
+    pub storage_quota_bytes: i64,
     pub cors_origins: Vec<HeaderValue>,
     /// Number of reverse proxies that append to `X-Forwarded-For`.
     pub trusted_proxy_count: usize,
     pub log_filter: String,
 }
 
+const DEFAULT_STORAGE_QUOTA_MB: u32 = 10_000;
+const BYTES_PER_MB: i64 = 1_000_000;
 const HTTP_URL: &str = "an http:// or https:// URL";
 
 impl Config {
     pub fn from_variables(variables: &HashMap<String, String>) -> Result<Self, ConfigError> {
         let variables = Variables(variables);
+        let storage_quota_mb = variables
+            .read_optional("STORAGE_QUOTA_MB", "a positive integer", parse_value)?
+            .map_or(DEFAULT_STORAGE_QUOTA_MB, NonZeroU32::get);
         Ok(Self {
             database_url: variables.read_required(
                 "DATABASE_URL",
@@ -91,6 +98,7 @@ impl Config {
                 "a directory path",
                 parse_value,
             )?,
+            storage_quota_bytes: i64::from(storage_quota_mb) * BYTES_PER_MB,
             cors_origins: variables
                 .read_optional("CORS_ORIGINS", "comma-separated origins", parse_origins)?
                 .unwrap_or_default(),

@@ -7,7 +7,7 @@ use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
 use crate::http::ApiResult;
 use crate::state::AppState;
-use crate::{auth, iot, notifications, vineyard, website};
+use crate::{attachments, auth, iot, notifications, vineyard, website};
 
 type JobFuture = Pin<Box<dyn Future<Output = ApiResult<()>> + Send>>;
 
@@ -19,7 +19,7 @@ pub struct ScheduledJob {
 }
 
 fn list_jobs() -> impl Iterator<Item = &'static ScheduledJob> {
-    [auth::JOBS, iot::JOBS, notifications::JOBS, vineyard::JOBS, website::JOBS]
+    [attachments::JOBS, auth::JOBS, iot::JOBS, notifications::JOBS, vineyard::JOBS, website::JOBS]
         .into_iter()
         .flatten()
 }

@@ -1,6 +1,7 @@
 //! Photos on comments, phenology records, tasks and stops, and signatures on stops. An attachment
 //! has the permissions, the module and the live audience of its target.
 
+mod purge;
 mod reads;
 mod target;
 mod writes;
@@ -9,8 +10,9 @@ use sea_orm::ActiveEnum;
 use uuid::Uuid;
 
 use crate::entities::audit_entry::EntityKind;
-use crate::entities::messaging::attachment::Model as Attachment;
+use crate::entities::messaging::attachment::{AttachmentTargetType, Model as Attachment};
 use crate::http::ApiRouter;
+use crate::jobs::ScheduledJob;
 use crate::live::Audience;
 use crate::write::Audited;
 
@@ -21,6 +23,12 @@ pub const IS_LISTED_SQL: &str = "NOT attachments.deleted AND (NOT requires_repor
     WHERE stop_reports.trip_id = attachments.trip_id
       AND stop_reports.membership_id = attachments.membership_id
       AND stop_reports.status = 'applied'))";
+
+pub const JOBS: &[ScheduledJob] = &[ScheduledJob {
+    name: "purge_attachments",
+    schedule: "0 50 3 * * *",
+    run: |state| Box::pin(purge::purge_deleted_attachments(state)),
+}];
 
 pub fn build_routes() -> ApiRouter {
     reads::build_routes().merge(writes::build_routes())
@@ -35,6 +43,16 @@ impl Audited for Attachment {
 
     fn get_label(&self) -> String {
         self.kind.to_value()
+    }
+
+    fn get_parent(&self) -> Option<(EntityKind, Uuid)> {
+        let entity = match self.target_type {
+            AttachmentTargetType::Comment => EntityKind::Comment,
+            AttachmentTargetType::Phenology => EntityKind::Phenology,
+            AttachmentTargetType::Task => EntityKind::Task,
+            AttachmentTargetType::Stop => EntityKind::Stop,
+        };
+        Some((entity, self.target_id))
     }
 
     /// The narrowest audience. `Parent` replaces it, and the label, with those of the target.

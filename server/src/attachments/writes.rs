@@ -96,7 +96,7 @@ async fn upload_attachment(
     };
     require_capacity(&write, &attachment).await?;
     target.parent.insert_child(&mut write, &attachment).await?;
-    store_image(&state.config, &image).await?;
+    store_image(&write, &image).await?;
     write.commit().await?;
     Ok(Created(attachment))
 }
@@ -119,7 +119,7 @@ async fn require_capacity(write: &Write, attachment: &Attachment) -> ApiResult<(
 
 #[derive(Deserialize, Validate, ToSchema)]
 struct AttachmentChanges {
-    /// `false` restores a deleted attachment.
+    /// `false` restores an attachment that was deleted within the last 30 days.
     deleted: bool,
 }
 

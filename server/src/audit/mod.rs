@@ -6,7 +6,7 @@ use std::collections::BTreeMap;
 
 use axum::Json;
 use axum::extract::State;
-use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait, Select};
+use sea_orm::{ColumnTrait, Condition, Order, QueryFilter, QueryTrait, Select};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
@@ -32,7 +32,7 @@ const NEWEST_FIRST: SortKey<audit_entry::Entity, Timestamp> =
 struct AuditEntry {
     #[serde(flatten)]
     fields: audit_entry::Model,
-    /// The current names of `userId` and of the records that `diff` refers to, by id.
+    /// The current names of `userId`, `parentId` and the records that `diff` refers to, by id.
     names: BTreeMap<Uuid, String>,
 }
 
@@ -42,6 +42,9 @@ struct AuditEntry {
 pub struct AuditFilter {
     entity: Option<EntityKind>,
     entity_id: Option<Uuid>,
+    /// `true` also selects the entries whose `parentId` is `entityId`.
+    #[serde(default)]
+    include_children: bool,
     user_id: Option<Uuid>,
     action: Option<AuditAction>,
     /// Inclusive lower bound of `at`: Unix milliseconds, or a date in the company's time zone.
@@ -58,7 +61,10 @@ impl AuditFilter {
         let to = self.to.map(|bound| bound.to_last_instant(member.time_zone));
         select_in_company(member.company_id)
             .apply_if(self.entity, |select, entity| select.filter(Column::Entity.eq(entity)))
-            .apply_if(self.entity_id, |select, id| select.filter(Column::EntityId.eq(id)))
+            .apply_if(self.entity_id, |select, id| {
+                let is_child = self.include_children.then(|| Column::ParentId.eq(id));
+                select.filter(Condition::any().add(Column::EntityId.eq(id)).add_option(is_child))
+            })
             .apply_if(self.user_id, |select, id| select.filter(Column::UserId.eq(id)))
             .apply_if(self.action, |select, action| select.filter(Column::Action.eq(action)))
             .apply_if(from, |select, from| select.filter(Column::At.gte(from)))

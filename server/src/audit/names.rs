@@ -38,6 +38,7 @@ pub fn list_referenced_ids(entry: &audit_entry::Model) -> impl Iterator<Item = U
         .flat_map(|change| [&change.old, &change.new])
         .flat_map(collect_ids)
         .chain(entry.user_id)
+        .chain(entry.parent_id)
 }
 
 fn collect_ids(value: &Value) -> Vec<Uuid> {

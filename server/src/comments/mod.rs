@@ -16,7 +16,7 @@ pub use target::{find_comment, find_target};
 use uuid::Uuid;
 
 use crate::entities::audit_entry::EntityKind;
-use crate::entities::messaging::comment;
+use crate::entities::messaging::comment::{self, CommentTargetType};
 use crate::http::ApiRouter;
 use crate::live::Audience;
 use crate::write::Audited;
@@ -37,6 +37,15 @@ impl Audited for comment::Model {
 
     fn get_label(&self) -> String {
         self.text.clone()
+    }
+
+    fn get_parent(&self) -> Option<(EntityKind, Uuid)> {
+        let entity = match self.target_type {
+            CommentTargetType::Task => EntityKind::Task,
+            CommentTargetType::Trip => EntityKind::Trip,
+            CommentTargetType::Device => EntityKind::Device,
+        };
+        Some((entity, self.target_id))
     }
 
     /// The narrowest audience. `Parent` replaces it, and the label, with those of the target.

@@ -3,7 +3,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::time::Timestamp;
-use crate::write::Diff;
+use crate::write::{Diff, Units};
 
 #[derive(Clone, Debug, PartialEq, DeriveEntityModel, Serialize, ToSchema)]
 #[sea_orm(table_name = "audit_entries")]
@@ -20,8 +20,14 @@ pub struct Model {
     pub entity_id: Uuid,
     /// The record's name after the change.
     pub label: String,
+    /// With `parentId`, the record that contains this one, such as a stop's trip.
+    #[schema(required)]
+    pub parent_entity: Option<EntityKind>,
+    #[schema(required)]
+    pub parent_id: Option<Uuid>,
     pub action: AuditAction,
     pub diff: Diff,
+    pub units: Units,
     /// When the write was stored.
     pub at: Timestamp,
     /// When the user acted; never later than `at`.

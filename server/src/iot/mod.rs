@@ -10,6 +10,7 @@ mod ingest;
 mod integration;
 pub mod limits;
 pub mod metrics;
+mod reading_purge;
 pub mod readings;
 pub mod series;
 mod summary;
@@ -34,6 +35,11 @@ pub const JOBS: &[ScheduledJob] = &[
         name: "report_offline_devices",
         schedule: "*/30 * * * * *",
         run: |state| Box::pin(devices::report_offline_devices(state)),
+    },
+    ScheduledJob {
+        name: "purge_deleted_series",
+        schedule: "45 */5 * * * *",
+        run: |state| Box::pin(reading_purge::purge_deleted_series(state)),
     },
     ScheduledJob {
         name: "prune_ingest_limiters",

@@ -2,7 +2,8 @@
 
 use axum::Json;
 use axum::extract::State;
-use sea_orm::{ColumnTrait, ConnectionTrait, QueryFilter, QueryOrder};
+use axum::http::StatusCode;
+use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QueryOrder};
 use serde::Deserialize;
 use serde_with::rust::unwrap_or_skip;
 use utoipa::ToSchema;
@@ -11,20 +12,22 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::DEVICE_READERS;
+use super::alerts::close_series_alert;
 use super::metrics::{find_metric_index, is_diagnostic_metric};
+use super::reading_purge::queue_reading_purge;
 use super::units::{MAX_UNIT_LENGTH, normalize_unit};
 use crate::access::{Access, can};
 use crate::entities::audit_entry::EntityKind;
-use crate::entities::iot::device;
+use crate::entities::iot::device::{Entity as Devices, Model as Device};
 use crate::entities::iot::series::{Column, Entity, Model as Series, SeriesKind};
 use crate::http::{ApiError, ApiResult, ApiRouter, Path, Text, apply_change};
 use crate::live::Audience;
 use crate::records::{lock_record, select_in_company};
 use crate::state::AppState;
-use crate::write::{Audited, BeginOutcome, Write, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Change, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
-    ApiRouter::new().routes(routes!(update_series))
+    ApiRouter::new().routes(routes!(update_series, delete_series))
 }
 
 impl Audited for Series {
@@ -36,6 +39,10 @@ impl Audited for Series {
 
     fn get_label(&self) -> String {
         self.metric.clone()
+    }
+
+    fn get_parent(&self) -> Option<(EntityKind, Uuid)> {
+        Some((EntityKind::Device, self.device_id))
     }
 
     fn get_audience(&self) -> Audience {
@@ -69,6 +76,13 @@ async fn find_series(
     select.one(database).await?.ok_or_else(|| ApiError::not_found("series", public_id))
 }
 
+/// Locks the series through its device, and returns both.
+async fn lock_series(write: &Write, public_id: Uuid) -> ApiResult<(Device, Series)> {
+    let unlocked = find_series(&write.transaction, write.company_id, public_id).await?;
+    let device = lock_record::<Devices>(write, unlocked.device_id).await?;
+    Ok((device, find_series(&write.transaction, write.company_id, public_id).await?))
+}
+
 #[derive(Deserialize, Validate, ToSchema)]
 struct SeriesChanges {
     #[serde(default, with = "unwrap_or_skip")]
@@ -89,16 +103,34 @@ async fn update_series(
     Path(id): Path<Uuid>,
     WriteRequest(metadata, changes): WriteRequest<SeriesChanges>,
 ) -> ApiResult<Json<Series>> {
-    let unlocked = find_series(&state.database, access.company_id, id).await?;
     let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? else {
         return find_series(&state.database, access.company_id, id).await.map(Json);
     };
-    lock_record::<device::Entity>(&write, unlocked.device_id).await?;
-    let old = find_series(&write.transaction, access.company_id, id).await?;
+    let (_, old) = lock_series(&write, id).await?;
     let mut series = old.clone();
     apply_change(&mut series.kind, changes.kind);
     apply_change(&mut series.unit, changes.unit.as_deref().map(normalize_unit));
     let series = write.update(&old, series).await?;
     write.commit().await?;
     Ok(Json(series))
+}
+
+/// Erases a series with its readings, and closes its unresolved alert. This cannot be undone. The
+/// metric's next reading starts a new series.
+#[utoipa::path(delete, path = "/series/{id}", tag = "devices", responses((status = 204)))]
+async fn delete_series(
+    State(state): State<AppState>,
+    access: Access<can::ManageDevices>,
+    Path(id): Path<Uuid>,
+    metadata: WriteMetadata,
+) -> ApiResult<StatusCode> {
+    if let BeginOutcome::New(mut write) = Write::begin(&state, &access, metadata, id).await? {
+        let (device, series) = lock_series(&write, id).await?;
+        close_series_alert(&mut write, &device, &series.metric).await?;
+        Entity::delete_by_id(series.id).exec(&write.transaction).await?;
+        queue_reading_purge(&write, series.id).await?;
+        write.record_change(Change::from_delete(&series));
+        write.commit().await?;
+    }
+    Ok(StatusCode::NO_CONTENT)
 }

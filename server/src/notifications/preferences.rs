@@ -21,7 +21,7 @@ use crate::entities::messaging::notification_settings::{self as settings, Channe
 use crate::http::{ApiError, ApiResult, ApiRouter, Paginated, Path};
 use crate::live::Audience;
 use crate::state::AppState;
-use crate::write::{BeginOutcome, Change, Diff, FieldChange, Write, WriteRequest};
+use crate::write::{BeginOutcome, Change, Diff, FieldChange, Units, Write, WriteRequest};
 
 const LOCK_SETTINGS_SQL: &str = "
     INSERT INTO notification_settings AS stored (membership_id) VALUES ($1)
@@ -132,8 +132,10 @@ fn build_change(member: &Member, kind: NotificationKind, old: Channels, new: Cha
         entity: EntityKind::Membership,
         entity_id: member.membership_id,
         label: member.user.email.clone(),
+        parent: None,
         action: AuditAction::Update,
         diff: Diff(fields.collect()),
+        units: Units::default(),
         audience: Audience::Member(member.membership_id),
     }
 }

@@ -62,6 +62,10 @@ impl Audited for sample::Model {
         self.date.to_string()
     }
 
+    fn get_parent(&self) -> Option<(EntityKind, Uuid)> {
+        Some((EntityKind::Plot, self.plot_id))
+    }
+
     fn get_audience(&self) -> Audience {
         VINEYARD_USERS
     }
@@ -100,6 +104,10 @@ impl Audited for lot_allocation::Model {
 
     fn get_label(&self) -> String {
         format!("{} kg", self.weight_kg)
+    }
+
+    fn get_parent(&self) -> Option<(EntityKind, Uuid)> {
+        Some((EntityKind::Lot, self.lot_id))
     }
 
     fn get_audience(&self) -> Audience {

@@ -85,6 +85,10 @@ impl Audited for stop::Model {
         self.address.clone()
     }
 
+    fn get_parent(&self) -> Option<(EntityKind, Uuid)> {
+        Some((EntityKind::Trip, self.trip_id))
+    }
+
     /// The driver receives a change event for the stop's trip instead; see `emit_trip_event`.
     fn get_audience(&self) -> Audience {
         MANAGERS
@@ -104,6 +108,10 @@ impl Audited for stop_report::Model {
 
     fn get_label(&self) -> String {
         self.trip_label.clone()
+    }
+
+    fn get_parent(&self) -> Option<(EntityKind, Uuid)> {
+        Some((EntityKind::Trip, self.trip_id))
     }
 
     fn get_audience(&self) -> Audience {

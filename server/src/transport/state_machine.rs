@@ -157,16 +157,16 @@ pub fn apply_reported_result(stop: &Stop, result: &StopResult) -> Stop {
 }
 
 /// Completes a trip that never started on the server, in the name of the reporting driver, once
-/// every stop has a result. Any other trip is returned unchanged.
-pub fn complete_reported_trip(trip: &Trip, stops: &[Stop], report: &StopReport) -> Trip {
+/// every stop has a result. Returns `None` for any other trip.
+pub fn complete_reported_trip(trip: &Trip, stops: &[Stop], report: &StopReport) -> Option<Trip> {
     if trip.started_at.is_some() || !stops.iter().all(|stop| stop.status.is_completed()) {
-        return trip.clone();
+        return None;
     }
-    Trip {
+    Some(Trip {
         status: TripStatus::Completed,
         driver_id: report.driver_id,
         started_at: Some(report.started_at),
         ended_at: Some(report.ended_at),
         ..trip.clone()
-    }
+    })
 }

@@ -14,9 +14,11 @@ use tokio::io::AsyncWriteExt;
 use tokio_util::io::ReaderStream;
 
 use super::processing::ProcessedImage;
+use super::quota::require_storage_quota;
 use super::{CacheScope, Revalidation};
 use crate::config::Config;
 use crate::http::{ApiError, ApiResult};
+use crate::write::Write;
 
 const READ_BUFFER_BYTES: usize = 64 * 1024;
 
@@ -48,7 +50,10 @@ fn get_content_type(storage_key: &str) -> &'static str {
 }
 
 /// Returns once both variants are on disk. Fails with 503, and leaves no file, when they are not.
-pub async fn store_image(config: &Config, image: &ProcessedImage) -> ApiResult<()> {
+/// `write` must have inserted the image's row.
+pub async fn store_image(write: &Write, image: &ProcessedImage) -> ApiResult<()> {
+    require_storage_quota(write).await?;
+    let config = &write.state.config;
     if let Err(error) = write_variants(config, image).await {
         delete_image(config, &image.storage_key).await;
         return Err(map_storage_error(error));

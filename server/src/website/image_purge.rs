@@ -1,13 +1,9 @@
-use chrono::TimeDelta;
 use sea_orm::ConnectionTrait;
 
 use crate::database::build_statement;
 use crate::http::ApiResult;
 use crate::state::AppState;
-use crate::uploads::delete_image;
-
-/// Leaves time for an edit that was queued offline to refer to the image.
-const RETENTION_PERIOD: TimeDelta = TimeDelta::days(30);
+use crate::uploads::{DELETED_IMAGE_RETENTION, delete_image};
 
 const PURGE_SQL: &str = "
     DELETE FROM site_images AS images
@@ -23,7 +19,7 @@ const PURGE_SQL: &str = "
 
 /// Erases the deleted images that no restorable page or version shows.
 pub async fn purge_deleted_images(state: AppState) -> ApiResult<()> {
-    let statement = build_statement(PURGE_SQL, [(state.now() - RETENTION_PERIOD).into()]);
+    let statement = build_statement(PURGE_SQL, [(state.now() - DELETED_IMAGE_RETENTION).into()]);
     for row in state.database.query_all_raw(statement).await? {
         let storage_key: String = row.try_get_by_index(0)?;
         delete_image(&state.config, &storage_key).await;

@@ -144,7 +144,7 @@ async fn upload_site_image(
         created_at: state.now(),
     };
     let image = write.insert(image).await?;
-    store_image(&state.config, &processed).await?;
+    store_image(&write, &processed).await?;
     write.commit().await?;
     Ok(Created(image.into()))
 }

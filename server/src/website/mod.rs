@@ -3,7 +3,7 @@
 //! Another module publishes its own content by calling `settings::reserve_site` in its write, and
 //! serves it from a route under `/sites/{siteSlug}/` with the `public::PublicSite` extractor.
 
-mod image_cleanup;
+mod image_purge;
 mod images;
 mod markdown;
 mod page_requests;
@@ -28,7 +28,7 @@ const AUDIENCE: Audience = Audience::Permission(Permission::ManageWebsite);
 pub const JOBS: &[ScheduledJob] = &[ScheduledJob {
     name: "purge_site_images",
     schedule: "0 40 3 * * *",
-    run: |state| Box::pin(image_cleanup::purge_deleted_images(state)),
+    run: |state| Box::pin(image_purge::purge_deleted_images(state)),
 }];
 
 pub fn build_routes() -> ApiRouter {

@@ -5,6 +5,6 @@ mod audited;
 mod request;
 mod transaction;
 
-pub use audited::{Audited, Change, Diff, FieldChange};
+pub use audited::{Audited, Change, Diff, FieldChange, Units};
 pub use request::{WriteMetadata, WriteRequest};
 pub use transaction::{BeginOutcome, Write};

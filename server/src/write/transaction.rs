@@ -240,6 +240,7 @@ impl Write {
         let at = self.state.now();
         let mut entries = Vec::with_capacity(changes.len());
         for (company_id, change) in changes {
+            let (parent_entity, parent_id) = change.parent.unzip();
             entries.push(audit_entry::ActiveModel::from(audit_entry::Model {
                 id: Uuid::now_v7(),
                 company_id,
@@ -247,8 +248,11 @@ impl Write {
                 entity: change.entity,
                 entity_id: change.entity_id,
                 label: change.label,
+                parent_entity,
+                parent_id,
                 action: change.action,
                 diff: change.diff,
+                units: change.units,
                 at,
                 occurred_at: self.occurred_at.min(at),
                 made_offline: self.made_offline,

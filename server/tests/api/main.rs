@@ -2,6 +2,7 @@
 
 mod attachments;
 mod audit;
+mod audit_parents;
 mod comments;
 mod companies;
 mod customers;
@@ -16,11 +17,13 @@ mod list_filters;
 mod live;
 mod malformed_input;
 mod memberships;
+mod migrations;
 mod notifications;
 mod permissions;
 mod reports;
 mod sessions;
 mod sign_in;
+mod storage;
 mod support;
 mod tasks;
 mod traceability;

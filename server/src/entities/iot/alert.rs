@@ -66,6 +66,7 @@ pub enum AlertCloseReason {
     Recovered,
     ThresholdRemoved,
     DeviceArchived,
+    SeriesDeleted,
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

@@ -7,7 +7,7 @@ mod store;
 pub use handlers::{AlertView, build_alert_views, build_routes};
 use sea_orm::sea_query::Expr;
 use sea_orm::{QueryFilter, Select};
-pub use store::{close_obsolete_alerts, update_alerts};
+pub use store::{close_obsolete_alerts, close_series_alert, update_alerts};
 use uuid::Uuid;
 
 use super::DEVICE_READERS;
@@ -40,6 +40,10 @@ impl Audited for Alert {
 
     fn get_label(&self) -> String {
         self.metric.clone()
+    }
+
+    fn get_parent(&self) -> Option<(EntityKind, Uuid)> {
+        Some((EntityKind::Device, self.device_id))
     }
 
     fn get_audience(&self) -> Audience {

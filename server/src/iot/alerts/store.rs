@@ -72,19 +72,37 @@ async fn load_newest_alerts(
 
 /// Closes the unresolved alerts that no longer apply after a change to `device`.
 pub async fn close_obsolete_alerts(write: &mut Write, device: &Device) -> ApiResult<()> {
+    let find_reason = |alert: &Alert| {
+        if device.archived {
+            return Some(AlertCloseReason::DeviceArchived);
+        }
+        let threshold = device.thresholds.find_by_metric(&alert.metric);
+        threshold.is_none().then_some(AlertCloseReason::ThresholdRemoved)
+    };
+    close_device_alerts(write, device, find_reason).await
+}
+
+/// Closes the unresolved alert of a series that is being deleted.
+pub async fn close_series_alert(write: &mut Write, device: &Device, metric: &str) -> ApiResult<()> {
+    let find_reason =
+        |alert: &Alert| (alert.metric == metric).then_some(AlertCloseReason::SeriesDeleted);
+    close_device_alerts(write, device, find_reason).await
+}
+
+/// Closes each unresolved alert of `device` for which `find_reason` returns a reason.
+async fn close_device_alerts(
+    write: &mut Write,
+    device: &Device,
+    find_reason: impl Fn(&Alert) -> Option<AlertCloseReason>,
+) -> ApiResult<()> {
     let select = select_unresolved_alerts(device.company_id).filter(Column::DeviceId.eq(device.id));
     let mut transitions = Vec::new();
     for old in select.all(&write.transaction).await? {
-        let reason = if device.archived {
-            AlertCloseReason::DeviceArchived
-        } else if device.thresholds.find_by_metric(&old.metric).is_none() {
-            AlertCloseReason::ThresholdRemoved
-        } else {
-            continue;
-        };
-        let mut new = old.clone();
-        close_alert(&mut new, reason, write.occurred_at);
-        transitions.push(AlertTransition { device_name: &device.name, old: Some(old), new });
+        if let Some(reason) = find_reason(&old) {
+            let mut new = old.clone();
+            close_alert(&mut new, reason, write.occurred_at);
+            transitions.push(AlertTransition { device_name: &device.name, old: Some(old), new });
+        }
     }
     store_transitions(write, &transitions).await
 }

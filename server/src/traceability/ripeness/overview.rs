@@ -141,6 +141,6 @@ async fn store_target(
         )
         .exec_without_returning(&write.transaction)
         .await?;
-    record_setting_change(write, &plot, "targetSugar", old_target, target_sugar);
+    record_setting_change(write, &plot, "targetSugar", old_target, target_sugar, sugar_unit);
     Ok(())
 }

@@ -16,7 +16,7 @@ use crate::entities::traceability::sugar_settings::{self, Column, SugarUnit};
 use crate::http::{ApiResult, ApiRouter};
 use crate::state::AppState;
 use crate::traceability::audited::VINEYARD_USERS;
-use crate::write::{Audited, BeginOutcome, Change, Diff, FieldChange, Write, WriteRequest};
+use crate::write::{Audited, BeginOutcome, Change, Diff, FieldChange, Units, Write, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(get_sugar_settings, update_sugar_settings))
@@ -55,6 +55,7 @@ pub fn record_setting_change<M: Audited, T: PartialEq + Serialize>(
     field: &str,
     old: T,
     new: T,
+    sugar_unit: SugarUnit,
 ) {
     if old != new {
         let change = FieldChange { old: json!(old), new: json!(new) };
@@ -62,8 +63,10 @@ pub fn record_setting_change<M: Audited, T: PartialEq + Serialize>(
             entity: M::ENTITY,
             entity_id: owner.get_id(),
             label: owner.get_label(),
+            parent: None,
             action: AuditAction::Update,
             diff: Diff([(field.to_owned(), change)].into()),
+            units: Units::from_fields(&json!({"sugarUnit": sugar_unit})),
             audience: VINEYARD_USERS,
         });
     }
@@ -101,7 +104,7 @@ async fn update_sugar_settings(
             )
             .exec_without_returning(&write.transaction)
             .await?;
-        record_setting_change(&mut write, &company, "sugarUnit", old_unit, sugar_unit);
+        record_setting_change(&mut write, &company, "sugarUnit", old_unit, sugar_unit, sugar_unit);
         write.commit().await?;
     }
     load_settings(&state, company_id).await.map(Json)

@@ -6,5 +6,5 @@ mod track;
 mod validation;
 
 pub use handlers::{TripTrack, build_routes, load_track};
-pub use storage::{PositionEvent, record_vehicle_positions, trim_track};
+pub use storage::{PositionEvent, record_positions, record_vehicle_positions, trim_track};
 pub use validation::NewPosition;

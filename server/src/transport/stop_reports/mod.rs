@@ -3,6 +3,7 @@
 
 mod requests;
 mod resolution;
+mod track;
 
 use axum::Json;
 use axum::extract::State;
@@ -13,6 +14,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use self::requests::NewStopReport;
+use self::track::store_track;
 use super::events::{TripEvent, emit_trip_event};
 use super::visibility::{build_not_assigned_error, get_owner_restriction, require_visible};
 use crate::access::{Access, Member, can};
@@ -103,7 +105,7 @@ async fn get_stop_report(
 async fn create_stop_report(
     State(state): State<AppState>,
     access: Access<can::UseTrips>,
-    WriteRequest(metadata, body): WriteRequest<NewStopReport>,
+    WriteRequest(metadata, mut body): WriteRequest<NewStopReport>,
 ) -> ApiResult<Created<StopReport>> {
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut write = match Write::begin(&state, &access, metadata, id).await? {
@@ -119,7 +121,9 @@ async fn create_stop_report(
         .filter(stop::Column::TripId.eq(trip.id))
         .all(&write.transaction)
         .await?;
+    let positions = std::mem::take(&mut body.positions);
     let report = write.insert(body.into_report(id, &trip, &stops, driver, state.now())?).await?;
+    store_track(&write, id, &positions).await?;
     emit_trip_event(&mut write, &trip, TripEvent::StopsReported(&report)).await?;
     write.commit().await?;
     Ok(Created(report))

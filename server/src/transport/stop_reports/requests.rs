@@ -10,6 +10,7 @@ use crate::entities::transport::stop_report::{
 use crate::entities::transport::{driver, trip};
 use crate::http::{ApiError, ApiResult, Text, convert_optional_text};
 use crate::time::Timestamp;
+use crate::transport::NewPosition;
 use crate::transport::stops::MAX_STOP_COUNT;
 
 /// Instants are capped at the arrival time.
@@ -29,6 +30,11 @@ pub struct NewStopReport {
     ended_at: Option<Timestamp>,
     #[validate(length(min = 1, max = MAX_STOP_COUNT), nested)]
     results: Vec<NewStopResult>,
+    /// Up to 5,000. They become the trip's track if applying the report completes the trip, and
+    /// are otherwise discarded when the report is applied or dismissed.
+    #[serde(default)]
+    #[validate(length(max = 5000))]
+    pub positions: Vec<NewPosition>,
 }
 
 impl NewStopReport {

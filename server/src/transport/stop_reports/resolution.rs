@@ -6,6 +6,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::find_stop_report;
+use super::track::take_track;
 use crate::access::{Access, Member, can};
 use crate::entities::transport::stop::{self, StopStatus};
 use crate::entities::transport::stop_report::{
@@ -16,6 +17,7 @@ use crate::http::{ApiError, ApiResult, ApiRouter, Path};
 use crate::records::{find_record, find_reference, lock_record};
 use crate::state::AppState;
 use crate::transport::events::{TripEvent, emit_trip_event};
+use crate::transport::positions::{NewPosition, record_positions};
 use crate::transport::state_machine::{apply_reported_result, complete_reported_trip};
 use crate::transport::stops::{load_trip_stops, store_stop};
 use crate::transport::trips::assign_driver;
@@ -69,9 +71,10 @@ async fn resolve_report(
         let detail = format!("stop report {id} is already applied");
         return Err(ApiError::conflict("stop_report_applied", detail));
     }
+    let positions = take_track(&write, id).await?;
     if status == StopReportStatus::Applied {
         store_results(&mut write, &trip, &old).await?;
-        store_completion(&mut write, &trip, &old).await?;
+        store_completion(&mut write, &trip, &old, &positions).await?;
     }
     let resolved_at = Some(write.occurred_at);
     let report = write.update(&old, StopReport { status, resolved_at, ..old.clone() }).await?;
@@ -98,13 +101,18 @@ async fn store_completion(
     write: &mut Write,
     old: &trip::Model,
     report: &StopReport,
+    positions: &[NewPosition],
 ) -> ApiResult<()> {
-    let mut trip = complete_reported_trip(old, &load_trip_stops(write, old.id).await?, report);
+    let stops = load_trip_stops(write, old.id).await?;
+    let Some(mut trip) = complete_reported_trip(old, &stops, report) else {
+        return Ok(());
+    };
     if trip.driver_id != old.driver_id {
         let driver = find_reference::<driver::Entity>(write, "driverId", trip.driver_id).await?;
         assign_driver(&mut trip, old.driver_id, &driver);
         emit_trip_event(write, &trip, TripEvent::Unassigned(old)).await?;
     }
-    write.update(old, trip).await?;
+    let trip = write.update(old, trip).await?;
+    record_positions(write, &trip, positions).await?;
     Ok(())
 }

@@ -25,6 +25,10 @@ impl Audited for PhenologyRecord {
         format!("BBCH {:02} · {}", self.bbch, self.date)
     }
 
+    fn get_parent(&self) -> Option<(EntityKind, Uuid)> {
+        Some((EntityKind::Plot, self.plot_id))
+    }
+
     fn get_audience(&self) -> Audience {
         Audience::Permission(Permission::UseVineyard)
     }

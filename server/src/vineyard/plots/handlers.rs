@@ -3,6 +3,8 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait, Select};
 use serde::Deserialize;
+use serde_with::formats::CommaSeparator;
+use serde_with::{StringWithSeparator, serde_as};
 use utoipa::IntoParams;
 use utoipa_axum::routes;
 use uuid::Uuid;
@@ -34,9 +36,14 @@ const BY_NAME: SortKey<Plots, String> = SortKey {
     get_position: |plot| (plot.name.clone(), plot.id),
 };
 
+#[serde_as]
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct PlotFilter {
+    /// Plot ids, separated by commas.
+    #[serde_as(as = "Option<StringWithSeparator<CommaSeparator, Uuid>>")]
+    #[param(value_type = Option<String>)]
+    ids: Option<Vec<Uuid>>,
     name: Option<String>,
     variety: Option<String>,
     /// `true` lists the archived plots instead of the current ones.
@@ -48,6 +55,7 @@ impl PlotFilter {
     pub fn build_select(self, company_id: Uuid) -> Select<Plots> {
         select_in_company(company_id)
             .filter(Column::Archived.eq(self.archived))
+            .apply_if(self.ids, |select, ids| select.filter(Column::Id.is_in(ids)))
             .apply_if(self.name, |select, value| select.filter(Column::Name.eq(value)))
             .apply_if(self.variety, |select, variety| select.filter(Column::Variety.eq(variety)))
     }

@@ -13,6 +13,7 @@ use crate::website::fixtures::create_image;
 /// Tables that are deliberately not in the archive.
 const EXCLUDED_TABLES: &[&str] = &[
     // Credentials and server state
+    "deleted_series",
     "idempotency_records",
     "queued_mails",
     "seaql_migrations",

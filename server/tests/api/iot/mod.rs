@@ -5,6 +5,7 @@ mod formats;
 mod ingest;
 mod lorawan;
 mod rollup;
+mod series;
 mod status;
 mod trackers;
 

@@ -28,6 +28,16 @@ impl Client {
 }
 
 impl TestSocket {
+    /// Skips the events of other types.
+    pub async fn receive_event_of_type(&mut self, event_type: &str) -> Value {
+        loop {
+            let event = self.receive_event().await;
+            if event["type"] == event_type {
+                return event;
+            }
+        }
+    }
+
     /// Returns the next event other than a heartbeat; a close frame is `{type: "close", code}`.
     pub async fn receive_event(&mut self) -> Value {
         loop {

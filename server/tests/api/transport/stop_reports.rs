@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
 use super::{TestDriver, TestTrip};
-use crate::support::{TestResponse, get_id};
+use crate::support::{TestResponse, get_id, merge_fields};
 
 const COMPLETED_AT: i64 = 1_700_000_000_000;
 
@@ -21,6 +21,15 @@ fn build_report(trip: &TestTrip, statuses: &[&str]) -> Value {
 
 async fn send_report(trip: &TestTrip, statuses: &[&str]) -> Value {
     trip.driver.create_record("/stop-reports", build_report(trip, statuses)).await
+}
+
+/// Reports both stops as delivered, after a track of 500 m and one position after the trip's end.
+async fn send_report_with_track(trip: &TestTrip) -> Value {
+    let positions = [(-60_000, 41.0), (0, 41.0045), (60_000, 41.009)]
+        .map(|(offset_ms, lat)| json!({"ts": COMPLETED_AT + offset_ms, "lat": lat, "lon": -7.5}));
+    let track = json!({"startedAt": COMPLETED_AT - 60_000, "positions": positions});
+    let body = merge_fields(build_report(trip, &["delivered", "delivered"]), track);
+    trip.driver.create_record("/stop-reports", body).await
 }
 
 async fn resolve_report(trip: &TestTrip, report: &Value, action: &str) -> TestResponse {
@@ -149,4 +158,41 @@ async fn report_is_hidden_from_other_drivers() {
 
     other.get(&format!("/stop-reports/{}", get_id(&report))).await.expect_status(404);
     assert!(other.list_items("/stop-reports").await.is_empty());
+}
+
+#[tokio::test]
+async fn report_that_completes_a_trip_gives_it_its_track() {
+    let (_app, _, driver) = TestDriver::set_up().await;
+    let trip = driver.plan_trip(json!({})).await;
+    let report = send_report_with_track(&trip).await;
+
+    resolve_report(&trip, &report, "apply").await.expect_status(200);
+
+    assert_eq!(trip.fetch_record().await["distanceM"], 500.0);
+}
+
+#[tokio::test]
+async fn report_adds_no_positions_to_a_trip_that_was_started() {
+    let (_app, _, driver) = TestDriver::set_up().await;
+    let trip = driver.plan_trip(json!({})).await;
+    let earlier_driver = trip.driver.with_header("x-occurred-at", COMPLETED_AT - 120_000);
+    trip.send_action(&earlier_driver, "start", Value::Null).await.expect_status(200);
+    let report = send_report_with_track(&trip).await;
+
+    resolve_report(&trip, &report, "apply").await.expect_status(200);
+
+    assert_eq!(trip.fetch_record().await["lastPosition"], Value::Null);
+}
+
+#[tokio::test]
+async fn dismissal_discards_the_reported_positions() {
+    let (_app, _, driver) = TestDriver::set_up().await;
+    let trip = driver.plan_trip(json!({})).await;
+    let report = send_report_with_track(&trip).await;
+
+    for action in ["dismiss", "apply"] {
+        resolve_report(&trip, &report, action).await.expect_status(200);
+    }
+
+    assert_eq!(trip.fetch_record().await["lastPosition"], Value::Null);
 }

@@ -38,3 +38,16 @@ async fn archived_plot_leaves_the_list_and_stays_readable() {
     assert!(company.admin.list_items("/plots").await.is_empty());
     assert_eq!(company.admin.get(&path).await.expect_status(200)["archived"], true);
 }
+
+#[tokio::test]
+async fn ids_filter_selects_the_named_plots() {
+    let (_app, company) = TestApp::start_with_company().await;
+    let mut ids = Vec::new();
+    for name in ["East", "North", "West"] {
+        ids.push(get_id(&create_plot(&company.admin, json!({"name": name})).await));
+    }
+
+    let path = format!("/plots?ids={},{}", ids[0], ids[2]);
+
+    assert_eq!(company.admin.list_field(&path, "name").await, ["East", "West"]);
+}

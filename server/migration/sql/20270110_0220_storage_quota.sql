@@ -1,0 +1,2 @@
+-- Serves the sum of a company's stored bytes.
+CREATE INDEX ON attachments (company_id) INCLUDE (byte_count);
