@@ -26,6 +26,7 @@ export function NavigationMenu({ activeName, isHidden = false, onSelect }: Navig
   const company = useCompany();
   const user = useUser();
   const { drawerItems } = useMenu();
+  const fieldGroup = company.modules.includes('vineyard') ? 'field' : 'operations';
 
   return (
     <ScrollView
@@ -61,7 +62,7 @@ export function NavigationMenu({ activeName, isHidden = false, onSelect }: Navig
           <Fragment key={name}>
             {startsGroup && group !== 'overview' && (
               <Text variant="overline" color="textSubtle" style={styles.groupTitle}>
-                {t(`navigation.groups.${group}`)}
+                {t(`navigation.groups.${group === 'field' ? fieldGroup : group}`)}
               </Text>
             )}
             <Touchable
