@@ -95,6 +95,12 @@ test('Portuguese uses the plural for a count of 0', () => {
   expect(pluralKeys.filter((key) => texts[`${key}_zero`] !== texts[`${key}_other`])).toEqual([]);
 });
 
+test('no server text has an unparsed line break escape', () => {
+  const entries = serverFiles.flatMap(readServerCatalog);
+
+  expect(entries.filter(([, texts]) => Object.values(texts).join().includes('\\n'))).toEqual([]);
+});
+
 test('no key is defined twice', () => {
   expect(englishKeys.filter((key, index) => englishKeys.indexOf(key) !== index)).toEqual([]);
 });
