@@ -1,6 +1,7 @@
 import type { FeatureManifest } from '@/core/features';
 
 import { NewPageAction, WebsiteHero, WebsiteTile } from './components/WebsiteDashboard';
+import { loadFailedUploads } from './failed-uploads.store';
 import { translations } from './locales';
 import { DeletedPagesScreen } from './screens/DeletedPagesScreen';
 import { NewPageScreen, PageEditorScreen } from './screens/PageEditorScreen';
@@ -64,5 +65,8 @@ export const websiteFeature: FeatureManifest = {
     site: { icon: 'globe-outline', color: 'ripening', getRoute: () => ['SiteSettings'] },
     site_image: { icon: 'image-outline', color: 'ripening', getRoute: () => ['SiteImages'] },
   },
-  start: loadUnsavedEdits,
+  start() {
+    loadFailedUploads();
+    return loadUnsavedEdits();
+  },
 };

@@ -1,16 +1,15 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform, Share } from 'react-native';
 
+import { copyText } from '@/core/copy-text';
 import { translate } from '@/core/i18n';
-import { announceSuccess, showSnackbar } from '@/store';
+import { showSnackbar } from '@/store';
 
 export async function openLink(url: string): Promise<void> {
   await Linking.openURL(url).catch(() => showSnackbar(translate('website.openFailed')));
 }
 
-export async function copyLink(url: string): Promise<void> {
-  await setStringAsync(url);
-  announceSuccess(translate('website.linkCopied'));
+export function copyLink(url: string): Promise<void> {
+  return copyText(url, translate('website.linkCopied'));
 }
 
 /** Opens the system's share sheet, and copies `url` when that fails. */

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import { refetchTopics } from '@/core/queries';
-import { buildSite } from '@dev/fake-api/records/website';
+import { useSettingsStore } from '@/store';
+import { buildSite, buildSiteImage } from '@dev/fake-api/records/website';
 import {
   DUPLICATE_SLUG,
   DUPLICATE_SLUG_TEXT,
@@ -217,7 +218,58 @@ describe('toolbar', () => {
   });
 });
 
+describe('a failed image upload', () => {
+  async function failUpload() {
+    const { app } = await launchEditor({ bodyMd: '' });
+    app.api.refuse('POST /site-images', { status: 409, code: 'storage_quota_exceeded' });
+    await pressControl('Add an image');
+    await pressControl('Upload an image');
+    await pressControl(/Take a photo/);
+    await screen.findByText('Not uploaded, but kept on this phone');
+    return app;
+  }
+
+  test('Retry continues with the same photo', async () => {
+    const app = await failUpload();
+    app.api.respond('POST /site-images', () => buildSiteImage());
+
+    await pressControl('Retry');
+
+    expect(await screen.findByLabelText('What does it show?')).toBeOnTheScreen();
+  });
+
+  test('the library offers it again after a restart', async () => {
+    const app = await failUpload();
+
+    await app.launchFromStorage({ path: 'site/images' });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  test('Discard removes it', async () => {
+    await failUpload();
+    await pressControl('Discard');
+    await screen.findByText('Discard this image?');
+
+    await pressControl('Discard');
+
+    await waitFor(() => expect(screen.queryByText(/^Not uploaded/)).toBeNull());
+  });
+});
+
 describe('preview', () => {
+  test('it follows the text size setting', async () => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 390, height: 844, scale: 2, fontScale: 1 });
+    await launchEditor();
+    await act(() => useSettingsStore.setState({ textSize: 'extraLarge' }));
+
+    await pressControl('Preview', 'radio');
+
+    expect(screen.getByText('A family estate.')).toHaveStyle({ fontSize: 24 });
+  });
+
   test.each([
     ['/visit', `${buildSite().url}/visit`],
     ['www.wine.example', 'https://www.wine.example'],

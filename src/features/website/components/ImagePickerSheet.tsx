@@ -3,6 +3,7 @@ import type { SiteImage } from '@/core/api';
 import { useTranslate } from '@/core/i18n';
 import { usePagedList } from '@/core/queries';
 
+import { FailedUploadList } from './FailedUploadList';
 import { ImageGrid } from './ImageGrid';
 import { useImageUpload } from '../hooks/use-image-upload';
 import { siteImagesQuery } from '../website.api';
@@ -15,14 +16,11 @@ interface ImagePickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 
 export function ImagePickerSheet({ onSelect, ...sheet }: ImagePickerSheetProps) {
   const t = useTranslate();
   const result = usePagedList(siteImagesQuery, undefined, { isEnabled: sheet.isOpen });
-  const upload = useImageUpload();
-
-  const selectImage = (image: SiteImage | null) => {
-    if (image) {
-      sheet.onClose();
-      onSelect(image);
-    }
+  const selectImage = (image: SiteImage) => {
+    sheet.onClose();
+    onSelect(image);
   };
+  const upload = useImageUpload(selectImage);
 
   return (
     <>
@@ -34,8 +32,9 @@ export function ImagePickerSheet({ onSelect, ...sheet }: ImagePickerSheetProps) 
           label={t('siteImages.upload')}
           isBusy={upload.isRunning}
           isDisabled={upload.isOffline}
-          onPress={async () => selectImage(await upload.uploadImage())}
+          onPress={upload.pickAndUpload}
         />
+        <FailedUploadList upload={upload} />
         <ImageGrid
           result={result}
           onSelect={selectImage}

@@ -81,7 +81,7 @@ export function MarkdownToolbar({ editor, isKeyboardVisible }: MarkdownToolbarPr
         >
           <ScrollView
             horizontal
-            showsHorizontalScrollIndicator={false}
+            persistentScrollbar
             keyboardShouldPersistTaps="always"
             contentContainerStyle={styles.tools}
           >

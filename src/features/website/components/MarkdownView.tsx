@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { memo, type ReactNode, useState } from 'react';
+import { Text as NativeText, ScrollView, StyleSheet, type TextStyle } from 'react-native';
 import Markdown, {
   type ASTNode,
   MarkdownIt,
@@ -8,7 +8,14 @@ import Markdown, {
 
 import { Button, Inline, Touchable } from '@/components';
 import { useValueQuery } from '@/core/queries';
-import { createStyles, radius, spacing, typography } from '@/theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  typography,
+  useFontScale,
+  useScaledTextStyle,
+} from '@/theme';
 
 import { SiteImageView } from './SiteImageView';
 import { openLink } from '../link-actions';
@@ -17,6 +24,8 @@ import { siteQuery } from '../website.api';
 
 /** Raw HTML stays text and quotes stay as typed, as on the public site. */
 const parser = MarkdownIt({ html: false, typographer: false });
+
+const MIN_COLUMN_WIDTH = 84;
 
 function useLinkOpener(): (target: string) => void {
   const siteUrl = useValueQuery(siteQuery, undefined).data?.url;
@@ -91,7 +100,30 @@ function MarkdownImage({ source, altText }: { source: string; altText: string })
   );
 }
 
+/** Scrolls sideways when its columns would be too narrow, as on the public site. */
+function Table({ columnCount, children }: { columnCount: number; children: ReactNode }) {
+  const [visibleWidth, setVisibleWidth] = useState(0);
+  const width = Math.max(visibleWidth, columnCount * MIN_COLUMN_WIDTH * useFontScale());
+  return (
+    <ScrollView
+      horizontal
+      onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
+      contentContainerStyle={{ flexDirection: 'column', width }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const rules: RenderRules = {
+  table({ key, children: [header] }, children) {
+    const columnCount = header?.children[0]?.children.length ?? 1;
+    return (
+      <Table key={key} columnCount={columnCount}>
+        {children}
+      </Table>
+    );
+  },
   paragraph(node, children) {
     const links = listButtonLinks(node);
     return (
@@ -115,13 +147,36 @@ const rules: RenderRules = {
   ),
 };
 
-export function MarkdownView({ markdown }: { markdown: string }) {
+function useScaledElementStyle(style: TextStyle): TextStyle {
+  return StyleSheet.flatten(useScaledTextStyle(style));
+}
+
+/** The renderer draws its own text elements, so the text size setting reaches them as styles. */
+function useScaledMarkdownStyles() {
+  const baseStyles = useMarkdownStyles();
+  const majorHeading = useScaledElementStyle({ ...typography.headline, marginTop: spacing.sm });
+  const minorHeading = useScaledElementStyle(typography.rowTitle);
+  return {
+    ...baseStyles,
+    body: useScaledElementStyle(baseStyles.body),
+    table: useScaledElementStyle(baseStyles.table),
+    th: useScaledElementStyle(baseStyles.th),
+    heading1: majorHeading,
+    heading2: majorHeading,
+    heading3: useScaledElementStyle(typography.heading),
+    heading4: minorHeading,
+    heading5: minorHeading,
+    heading6: minorHeading,
+  };
+}
+
+export const MarkdownView = memo(function MarkdownView({ markdown }: { markdown: string }) {
   return (
-    <Markdown markdownit={parser} rules={rules} style={useMarkdownStyles()}>
+    <Markdown markdownit={parser} rules={rules} style={useScaledMarkdownStyles()}>
       {markdown}
     </Markdown>
   );
-}
+});
 
 const styles = StyleSheet.create({
   block: { width: '100%' },
@@ -130,7 +185,6 @@ const styles = StyleSheet.create({
 });
 
 const useMarkdownStyles = createStyles((colors) => {
-  const heading = { ...typography.headline, marginTop: spacing.sm };
   const code = { borderWidth: 0, backgroundColor: colors.surfaceVariant };
   return {
     // The system font, because the bundled one has no italic face and iOS does not synthesize it.
@@ -141,12 +195,6 @@ const useMarkdownStyles = createStyles((colors) => {
       color: colors.text,
     },
     textgroup: { flexShrink: 1 },
-    heading1: heading,
-    heading2: heading,
-    heading3: typography.heading,
-    heading4: typography.rowTitle,
-    heading5: typography.rowTitle,
-    heading6: typography.rowTitle,
     link: { color: colors.primary, textDecorationLine: 'underline' },
     blockquote: {
       gap: spacing.sm,
@@ -164,7 +212,7 @@ const useMarkdownStyles = createStyles((colors) => {
     code_inline: code,
     code_block: code,
     fence: code,
-    table: { borderWidth: 0, fontSize: typography.caption.fontSize, lineHeight: 18 },
+    table: { fontSize: typography.caption.fontSize, lineHeight: 18 },
     tr: { paddingVertical: spacing.xs, borderColor: colors.border },
     th: { ...typography.captionStrong, color: colors.textSubtle },
   };

@@ -5,6 +5,7 @@ import { Button, Inline, Text } from '@/components';
 import type { Page } from '@/core/api';
 import { useTranslate } from '@/core/i18n';
 import { showSnackbar, useIsOffline } from '@/store';
+import { useIsNarrowLayout } from '@/theme';
 
 import { usePublishPage, useUnpublishPage } from '../hooks/use-page-actions';
 import type { PageFormState } from '../hooks/use-page-form';
@@ -45,6 +46,7 @@ export function PageActions({ state, onInvalid }: PageActionsProps) {
 function PublishedPageButtons({ page, url }: { page: Page; url: string }) {
   const t = useTranslate();
   const { confirmUnpublish, isRunning, isOffline } = useUnpublishPage();
+  const isNarrow = useIsNarrowLayout();
   return (
     <>
       <Button
@@ -56,7 +58,7 @@ function PublishedPageButtons({ page, url }: { page: Page; url: string }) {
         style={styles.button}
       />
       <Button
-        icon="share-outline"
+        icon={isNarrow ? undefined : 'share-outline'}
         label={t('website.shareLink')}
         onPress={() => shareLink(url)}
         style={styles.button}
@@ -68,6 +70,7 @@ function PublishedPageButtons({ page, url }: { page: Page; url: string }) {
 function EditedPageButtons({ state: { page, saveEdits }, onInvalid }: PageActionsProps) {
   const t = useTranslate();
   const publishPage = usePublishPage();
+  const isNarrow = useIsNarrowLayout();
   const [runningAction, setRunningAction] = useState<'save' | 'publish'>();
 
   async function runAction(action: 'save' | 'publish'): Promise<void> {
@@ -95,7 +98,7 @@ function EditedPageButtons({ state: { page, saveEdits }, onInvalid }: PageAction
         style={styles.button}
       />
       <Button
-        icon="globe-outline"
+        icon={isNarrow ? undefined : 'globe-outline'}
         label={t('pages.publish')}
         isBusy={runningAction === 'publish'}
         isDisabled={publishPage.isOffline || page?.deleted || runningAction === 'save'}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useDeferredValue, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import {
@@ -10,6 +10,7 @@ import {
 import {
   confirmDiscard,
   contentWidthStyle,
+  Inline,
   Notice,
   Screen,
   ScreenFooter,
@@ -17,17 +18,17 @@ import {
   SegmentedControl,
   Stack,
   useKeyboardOverlap,
+  WideScreenContext,
 } from '@/components';
 import type { Page } from '@/core/api';
 import { joinDetails } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useSyncStatus } from '@/core/offline';
 import { useValueQuery } from '@/core/queries';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { ExactPreview } from './ExactPreview';
 import { InstantPreview } from './InstantPreview';
-import { MarkdownField } from './MarkdownField';
 import { MarkdownToolbar } from './MarkdownToolbar';
 import { PageActions } from './PageActions';
 import { PageFields } from './PageFields';
@@ -42,6 +43,8 @@ import type { PageValues } from '../website.schema';
 const MODES = ['write', 'instant', 'exact'] as const;
 /** Keeps the caret above the footer, which is attached to the keyboard. */
 const CARET_OFFSET = 110;
+/** A long body pushes the errors of these fields off screen, so the footer repeats them. */
+const OFF_SCREEN_FIELDS = ['bodyMd', 'description', 'coverImageId'] as const;
 
 type EditorMode = (typeof MODES)[number];
 
@@ -58,8 +61,11 @@ export function PageEditor({ loadedPage }: { loadedPage?: Page }) {
   if (hasRecoveredEdits && !hasUnsavedEdits) {
     setHasRecoveredEdits(false);
   }
-  // The end of a long body is off screen, so its error appears in the footer.
-  const errorMessage = form.errorMessage ?? form.formState.errors.bodyMd?.message;
+  const { errors } = form.formState;
+  const invalidField = OFF_SCREEN_FIELDS.find((field) => errors[field]);
+  const errorMessage =
+    form.errorMessage ??
+    (invalidField && joinDetails(t(`fields.page.${invalidField}`), errors[invalidField]?.message));
 
   const changeMode = (nextMode: EditorMode) => {
     Keyboard.dismiss();
@@ -73,6 +79,7 @@ export function PageEditor({ loadedPage }: { loadedPage?: Page }) {
 
   return (
     <Screen
+      isWide
       title={t(page ? 'pages.editPage' : 'pages.newPage')}
       subtitle={joinDetails(
         page && t(`pages.states.${getPublicationState(page)}`),
@@ -90,19 +97,23 @@ export function PageEditor({ loadedPage }: { loadedPage?: Page }) {
       }
     >
       {mode === 'write' ? (
-        <KeyboardAwareScrollView
-          bottomOffset={CARET_OFFSET}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[contentWidthStyle, styles.fields]}
-        >
-          <PageNotices
-            state={state}
-            hasRecoveredEdits={hasRecoveredEdits}
-            onDiscardEdits={discardEdits}
-          />
-          <PageFields form={form} />
-          <MarkdownField form={form} editor={editor} />
-        </KeyboardAwareScrollView>
+        <Inline gap="none" align="stretch" fills style={styles.panes}>
+          <Stack fills>
+            <KeyboardAwareScrollView
+              bottomOffset={CARET_OFFSET}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[contentWidthStyle, styles.fields]}
+            >
+              <PageNotices
+                state={state}
+                hasRecoveredEdits={hasRecoveredEdits}
+                onDiscardEdits={discardEdits}
+              />
+              <PageFields form={form} editor={editor} />
+            </KeyboardAwareScrollView>
+          </Stack>
+          <PreviewPane state={state} />
+        </Inline>
       ) : (
         <EditorPreview state={state} isExact={mode === 'exact'} />
       )}
@@ -121,6 +132,17 @@ export function PageEditor({ loadedPage }: { loadedPage?: Page }) {
   );
 }
 
+/** Follows the text as it is typed, on a screen that is wide enough for both. */
+function PreviewPane({ state }: { state: PageFormState }) {
+  return (
+    use(WideScreenContext) && (
+      <Stack fills>
+        <EditorPreview state={state} isExact={false} />
+      </Stack>
+    )
+  );
+}
+
 function EditorPreview({
   state: { form, page },
   isExact,
@@ -130,7 +152,9 @@ function EditorPreview({
 }) {
   const t = useTranslate();
   const site = useValueQuery(siteQuery, undefined).data;
-  const values = useWatch({ control: form.control, compute: (current: PageValues) => current });
+  const values = useDeferredValue(
+    useWatch({ control: form.control, compute: (current: PageValues) => current }),
+  );
   const { title, slug, description, ...content } = values;
 
   return isExact ? (
@@ -145,12 +169,16 @@ function EditorPreview({
     />
   ) : (
     <ScrollContent>
-      <InstantPreview content={values} />
+      <Stack style={styles.preview}>
+        <InstantPreview content={values} />
+      </Stack>
     </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
+  panes: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxWideContentWidth },
+  preview: { ...contentWidthStyle, paddingHorizontal: 0 },
   fields: { gap: spacing.md, paddingBottom: spacing.xl },
   hidden: { display: 'none' },
 });

@@ -5,14 +5,16 @@ import { useTranslate } from '@/core/i18n';
 import { useValueQuery } from '@/core/queries';
 
 import { ImageField } from './ImageField';
+import { MarkdownField } from './MarkdownField';
+import type { MarkdownEditor } from '../hooks/use-markdown-editor';
 import type { PageForm } from '../hooks/use-page-form';
 import { formatUrl } from '../link-targets';
 import { normalizeSlug } from '../slug';
 import { siteQuery } from '../website.api';
 
-/** Every field of a page except its body. */
-export function PageFields({ form: { control } }: { form: PageForm }) {
+export function PageFields({ form, editor }: { form: PageForm; editor: MarkdownEditor }) {
   const t = useTranslate();
+  const { control } = form;
   const site = useValueQuery(siteQuery, undefined).data;
   const [title, slug, description, coverImageId] = useWatch({
     control,
@@ -36,6 +38,7 @@ export function PageFields({ form: { control } }: { form: PageForm }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      <MarkdownField form={form} editor={editor} />
       <MoreDetails isExpanded={description !== '' || coverImageId !== null}>
         <TextField
           control={control}

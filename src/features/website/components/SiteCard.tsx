@@ -2,7 +2,7 @@ import { Badge, Card, Icon, Inline, Stack, Text, Touchable } from '@/components'
 import type { Site } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
-import { createStyles, type IconName, radius, sizes, spacing } from '@/theme';
+import { createStyles, type IconName, radius, spacing } from '@/theme';
 
 import { SiteImageView } from './SiteImageView';
 import { openLink, shareLink } from '../link-actions';
@@ -75,12 +75,10 @@ const useStyles = createStyles((colors) => ({
   actions: { marginTop: spacing.xs },
   action: {
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    gap: 2,
+    minWidth: '27%',
+    padding: spacing.sm,
     borderRadius: radius.input,
     backgroundColor: colors.heroTrack,
   },

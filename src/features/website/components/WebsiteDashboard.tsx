@@ -1,8 +1,8 @@
-import { Chip, StatTile } from '@/components';
+import { StatTile } from '@/components';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { type DashboardProps, HeroFigure } from '@/features/dashboard';
+import { ActionTile, type DashboardProps, HeroFigure } from '@/features/dashboard';
 
 export function WebsiteHero({ dashboard: { website } }: DashboardProps) {
   const t = useTranslate();
@@ -43,8 +43,9 @@ export function NewPageAction() {
   const t = useTranslate();
   const navigation = useAppNavigation();
   return (
-    <Chip
+    <ActionTile
       icon="globe-outline"
+      color="ripening"
       label={t('pages.newPage')}
       onPress={() => navigation.navigate('NewPage')}
     />

@@ -1,33 +1,63 @@
-import { type SiteImage, uploadSiteImage } from '@/core/api';
-import { describeError } from '@/core/i18n';
+import type { ReactNode } from 'react';
+
+import { type SiteImage, toApiError, uploadSiteImage } from '@/core/api';
 import { useOnlineAction } from '@/core/offline';
+import { useCompany } from '@/core/session';
 import { UPLOAD_TIMEOUT_MS, usePhotoPicker } from '@/features/attachments';
 import { type LocalImage, usePlatform } from '@/platform';
-import { showSnackbar } from '@/store';
 
-/** Picks a photo and adds it to the image library. The caller renders `sheet`. */
-export function useImageUpload() {
+import {
+  type FailedUpload,
+  removeFailedUpload,
+  storeFailedUpload,
+  useFailedUploads,
+} from '../failed-uploads.store';
+
+export interface ImageUpload {
+  pickAndUpload(): void;
+  /** After a failure, `photo` stays on the device and appears in `failedUploads`. */
+  uploadPhoto(photo: LocalImage): void;
+  discardPhoto(photo: LocalImage): void;
+  failedUploads: FailedUpload[];
+  /** Must be rendered by the caller. */
+  sheet: ReactNode;
+  isRunning: boolean;
+  isOffline: boolean;
+}
+
+/** Adds photos to the image library. */
+export function useImageUpload(onUploaded?: (image: SiteImage) => void): ImageUpload {
   const { photos } = usePlatform();
+  const { membershipId } = useCompany();
   const { pickPhoto, sheet } = usePhotoPicker();
+  const failedUploads = useFailedUploads(membershipId);
   const { submit, isRunning, isOffline } = useOnlineAction(
     async (photo: LocalImage) =>
       uploadSiteImage({ file: await photos.toFormPart(photo) }, { timeout: UPLOAD_TIMEOUT_MS }),
     { topics: ['site_image'] },
   );
 
-  /** Resolves to `null` on cancellation and, after telling the user, on failure. */
-  async function uploadImage(): Promise<SiteImage | null> {
-    const photo = await pickPhoto();
-    if (!photo) {
-      return null;
-    }
-    const image = await submit(photo).catch((error) => {
-      showSnackbar(describeError(error));
-      return null;
-    });
+  function discardPhoto(photo: LocalImage): void {
+    removeFailedUpload(photo);
     photos.deleteImage(photo);
-    return image;
   }
 
-  return { uploadImage, sheet, isRunning, isOffline };
+  async function uploadPhoto(photo: LocalImage): Promise<void> {
+    try {
+      const image = await submit(photo);
+      discardPhoto(photo);
+      onUploaded?.(image);
+    } catch (error) {
+      storeFailedUpload({ membershipId, photo, refusal: toApiError(error) });
+    }
+  }
+
+  async function pickAndUpload(): Promise<void> {
+    const photo = await pickPhoto();
+    if (photo) {
+      await uploadPhoto(photo);
+    }
+  }
+
+  return { pickAndUpload, uploadPhoto, discardPhoto, failedUploads, sheet, isRunning, isOffline };
 }

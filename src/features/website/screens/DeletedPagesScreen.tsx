@@ -21,7 +21,7 @@ export function DeletedPagesScreen() {
             iconColor="textMuted"
             title={page.title}
             subtitle={`/${page.slug}`}
-            trailing={
+            badge={
               <Button variant="text" label={t('pages.restore')} onPress={() => restorePage(page)} />
             }
           />

@@ -45,10 +45,11 @@ export function PageVersionsScreen() {
               formatter.formatDateTime(version.publishedAt),
               version.publisherName,
             )}
-            trailing={
-              page?.status === 'published' && page.publishedVersion === version.number ? (
+            badge={
+              page?.status === 'published' &&
+              page.publishedVersion === version.number && (
                 <Badge hasDot color="success" label={t('pageVersions.current')} />
-              ) : undefined
+              )
             }
             onPress={() => setOpenVersion(version)}
           />

@@ -19,6 +19,7 @@ import { usePagedList } from '@/core/queries';
 import { requestConfirmation } from '@/store';
 import { radius } from '@/theme';
 
+import { FailedUploadList } from '../components/FailedUploadList';
 import { ImageGrid } from '../components/ImageGrid';
 import { SiteImageView } from '../components/SiteImageView';
 import { useImageUpload } from '../hooks/use-image-upload';
@@ -33,7 +34,7 @@ export function SiteImagesScreen() {
     label: t('siteImages.upload'),
     isBusy: upload.isRunning,
     isDisabled: upload.isOffline,
-    onPress: upload.uploadImage,
+    onPress: upload.pickAndUpload,
   };
 
   return (
@@ -44,6 +45,7 @@ export function SiteImagesScreen() {
     >
       <ScrollContent onRefresh={result.refetch}>
         <OfflineNotice message={t('siteImages.needsConnection')} />
+        <FailedUploadList upload={upload} />
         <ImageGrid
           result={result}
           onSelect={setOpenImage}

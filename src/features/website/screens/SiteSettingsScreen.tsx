@@ -107,16 +107,16 @@ function SiteSettingsForm({ site }: { site: Site }) {
           message={t('site.slugRedirects')}
         />
       )}
-      <ImageField control={control} name="logoImageId" label={t('fields.site.logoImageId')} />
-
-      <SectionTitle title={t('site.appearance')} />
-      <AppearanceFields control={control} />
       <SelectField
         control={control}
         name="language"
         label={t('fields.site.language')}
         options={listLanguageOptions(t, site.language)}
       />
+      <ImageField control={control} name="logoImageId" label={t('fields.site.logoImageId')} />
+
+      <SectionTitle title={t('site.appearance')} />
+      <AppearanceFields control={control} />
 
       {pages.length > 0 && (
         <>
