@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Mention } from '@/core/api';
+import { definePhotoDestination } from '@/features/attachments';
 import type { LocalImage, PhotoService } from '@/platform';
 import { useSessionStore } from '@/store';
 
@@ -46,6 +47,15 @@ export function updateDraft(targetId: string, changes: Partial<Draft>): void {
   }
   useDraftStore.setState({ draftsByTargetId });
 }
+
+export function addDraftImage(image: LocalImage, targetId: string): void {
+  updateDraft(targetId, { images: [...getDraft(targetId).images, image] });
+}
+
+export const draftDestination = definePhotoDestination({
+  name: 'commentDraft',
+  storePhoto: addDraftImage,
+});
 
 /** Loads the drafts and deletes them when the session ends. Returns the function that unsubscribes. */
 export function startDraftStorage(photos: PhotoService): () => void {

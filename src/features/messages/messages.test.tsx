@@ -125,6 +125,16 @@ describe('a thread', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  test('it has no composer once its record is deleted', async () => {
+    const { app } = createApp();
+    app.api.refuse('GET /comments', { status: 404, code: 'not_found' });
+
+    await app.launch({ path: THREAD_PATH });
+
+    await screen.findByText(/no longer exists/);
+    expect(screen.queryByLabelText('Write a comment')).toBeNull();
+  });
+
   test('a draft survives a restart', async () => {
     const { app } = await launchApp(THREAD_PATH);
     await fillField('Write a comment', 'Half a thought');
@@ -192,6 +202,14 @@ describe('Messages', () => {
     await launchApp('messages');
 
     expect(await screen.findByText('Start a conversation')).toBeOnTheScreen();
+  });
+
+  test('an empty list leads to the tasks', async () => {
+    await launchApp('messages');
+
+    await pressControl('Go to tasks');
+
+    expect(await screen.findByRole('heading', { name: 'Tasks' })).toBeOnTheScreen();
   });
 
   test('a row states its unread count and opens its thread', async () => {

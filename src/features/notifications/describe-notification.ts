@@ -101,7 +101,7 @@ export function getNotificationRoute({
     case 'device_offline':
       return ['DeviceDetail', { deviceId: targetId }];
     case 'frost':
-      return ['PlotDetail', { plotId: targetId }];
+      return ['PlotAdvice', { plotId: targetId, topic: 'risks' }];
     case 'task_assigned':
       return recordCount > 1 ? ['Tasks'] : ['TaskDetail', { taskId: targetId }];
     case 'trip_assigned':

@@ -6,9 +6,9 @@ import { translations } from './locales';
 import { InboxScreen } from './screens/InboxScreen';
 import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
 
-export { CountBadge, formatUnreadCount, UnreadButton } from './components/CountBadge';
+export { CountBadge, UnreadButton } from './components/CountBadge';
 export { RecentNotifications } from './components/InboxLinks';
-export { formatTimeOrDate } from './components/NotificationRow';
+export * from './inbox-format';
 export { sendReadMarker, useUnreadCounts } from './notifications.api';
 
 declare module '@/core/features/registry' {

@@ -1,13 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import { ActionMenuItem, RowGroup, Sheet, Text } from '@/components';
 import type { Comment } from '@/core/api';
+import { copyText } from '@/core/copy-text';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useWrite } from '@/core/offline';
 import { useCanDelete } from '@/features/attachments';
-import { announceSuccess } from '@/store';
 
 import { summarizeComment } from '../comment-layout';
 import { commentMutations } from '../messages.api';
@@ -27,10 +25,9 @@ export function CommentMenu({ comment, isOwn, onClose }: CommentMenuProps) {
   const update = useWrite(commentMutations.update);
   const summary = summarizeComment(comment, t);
 
-  const copyText = async () => {
+  const copyComment = () => {
     onClose();
-    await setStringAsync(comment.text);
-    announceSuccess(t('comments.copied'));
+    void copyText(comment.text);
   };
   const editComment = () => {
     onClose();
@@ -54,7 +51,7 @@ export function CommentMenu({ comment, isOwn, onClose }: CommentMenuProps) {
       </Text>
       <RowGroup>
         {comment.text !== '' && (
-          <ActionMenuItem icon="copy-outline" label={t('comments.copy')} onPress={copyText} />
+          <ActionMenuItem icon="copy-outline" label={t('comments.copy')} onPress={copyComment} />
         )}
         {isOwn && (
           <ActionMenuItem icon="create-outline" label={t('actions.edit')} onPress={editComment} />

@@ -12,17 +12,19 @@ import type { Mention } from '@/core/api';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { usePhotoPicker } from '@/features/attachments';
-import { createStyles, radius, sizes, spacing } from '@/theme';
+import { createStyles, radius, sizes, spacing, useFontScale } from '@/theme';
 
 import { DraftImages } from './DraftImages';
 import { MentionSuggestions } from './MentionSuggestions';
-import { getDraft, updateDraft, useDraft } from '../drafts';
+import { draftDestination, getDraft, updateDraft, useDraft } from '../drafts';
 import { useMentionableMembers } from '../hooks/use-mentionable-members';
 import { isSendable, useSendDraft } from '../hooks/use-send-draft';
 import { completeMention, listSuggestions } from '../mentions';
 import { MAX_COMMENT_LENGTH, type ThreadTarget } from '../messages.api';
 
 const MAX_PHOTO_COUNT = 10;
+const MAX_INPUT_FONT_SCALE = 1.5;
+const INPUT_LINE_HEIGHT = 20;
 
 interface ComposerProps {
   target: ThreadTarget;
@@ -38,20 +40,16 @@ export function Composer({ target, autoFocus, onSent }: ComposerProps) {
   const draft = useDraft(targetId);
   const members = useMentionableMembers(target);
   const sendDraft = useSendDraft(target, members);
-  const { pickPhoto, sheet } = usePhotoPicker();
+  const { addPhoto, sheet } = usePhotoPicker();
   const inputRef = useRef<TextInputHandle>(null);
   // Counted from the end, which typing leaves unchanged, because selection events lag behind it.
   const [lengthAfterCursor, setLengthAfterCursor] = useState(0);
   const cursor = Math.max(draft.text.length - lengthAfterCursor, 0);
   const suggestions = listSuggestions(draft.text, cursor, members);
   const isTooLong = draft.text.trim().length > MAX_COMMENT_LENGTH;
+  const emptyHeight =
+    sizes.touchTarget + INPUT_LINE_HEIGHT * (useFontScale(MAX_INPUT_FONT_SCALE) - 1);
 
-  const addPhoto = async () => {
-    const image = await pickPhoto();
-    if (image) {
-      updateDraft(targetId, { images: [...getDraft(targetId).images, image] });
-    }
-  };
   const addMention = (member: Mention) => {
     updateDraft(targetId, {
       text: completeMention(draft.text, cursor, member.name),
@@ -79,14 +77,14 @@ export function Composer({ target, autoFocus, onSent }: ComposerProps) {
           icon="camera-outline"
           label={t('comments.attachPhoto')}
           isDisabled={draft.images.length >= MAX_PHOTO_COUNT}
-          onPress={addPhoto}
+          onPress={() => addPhoto(draftDestination, targetId)}
         />
         <TextInput
           ref={inputRef}
           multiline
           aria-label={t('comments.write')}
-          placeholder={t('comments.write')}
-          maxFontSizeMultiplier={1.5}
+          placeholder={t('comments.placeholder')}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           autoFocus={autoFocus}
           value={draft.text}
           onChangeText={(text) => updateDraft(targetId, { text })}
@@ -95,7 +93,7 @@ export function Composer({ target, autoFocus, onSent }: ComposerProps) {
               Math.max(getDraft(targetId).text.length - nativeEvent.selection.end, 0),
             )
           }
-          style={[styles.input, draft.text === '' && styles.emptyInput]}
+          style={[styles.input, draft.text === '' && { height: emptyHeight }]}
         />
         <IconButton
           variant="primary"
@@ -124,5 +122,4 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  emptyInput: { height: sizes.touchTarget },
 }));

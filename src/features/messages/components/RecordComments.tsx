@@ -5,7 +5,7 @@ import type { Device, Task, Trip } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { formatUnreadCount, UnreadButton } from '@/features/notifications';
+import { describeUnreadCount, UnreadButton } from '@/features/notifications';
 import { spacing } from '@/theme';
 
 import { CommentBubble } from './CommentBubble';
@@ -37,10 +37,7 @@ function CommentSection({ target, hasComposer }: CommentSectionProps) {
     return null;
   }
 
-  const seeAllLabel = joinDetails(
-    unreadCount > 0 && t('notifications.unreadCount', { number: formatUnreadCount(unreadCount) }),
-    t('comments.openThread'),
-  );
+  const seeAllLabel = joinDetails(describeUnreadCount(unreadCount, t), t('comments.openThread'));
   const emptyHint = t(!data && error ? 'comments.unavailable' : 'comments.sectionHint');
   return (
     <>

@@ -7,7 +7,7 @@ import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { applyWrites, useEntityWrites } from '@/core/offline';
 import { useCompany } from '@/core/session';
-import { CountBadge, formatTimeOrDate, formatUnreadCount } from '@/features/notifications';
+import { CountBadge, describeUnreadCount, formatTimeOrDate } from '@/features/notifications';
 import { spacing } from '@/theme';
 
 import { getFirstName, summarizeComment } from '../comment-layout';
@@ -42,12 +42,10 @@ export function ThreadRow({ thread, today }: { thread: Thread; today: string }) 
   );
   const time = formatTimeOrDate(formatter, comment.at, today);
   const isUnread = unreadCount > 0;
-  const unreadLabel =
-    isUnread && t('notifications.unreadCount', { number: formatUnreadCount(unreadCount) });
 
   return (
     <Touchable
-      aria-label={joinDetails(title, unreadLabel, details, preview, time)}
+      aria-label={joinDetails(title, describeUnreadCount(unreadCount, t), details, preview, time)}
       onPress={() => navigation.navigate('Thread', { targetType, targetId })}
       style={styles.row}
     >

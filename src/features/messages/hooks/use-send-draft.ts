@@ -4,7 +4,7 @@ import { generateId, useWrite } from '@/core/offline';
 import { photoMutations } from '@/features/attachments';
 
 import { summarizeComment } from '../comment-layout';
-import { type Draft, getDraft, updateDraft } from '../drafts';
+import { addDraftImage, type Draft, getDraft, updateDraft } from '../drafts';
 import { listMentions } from '../mentions';
 import { commentMutations, type ThreadTarget } from '../messages.api';
 
@@ -52,7 +52,7 @@ export function useSendDraft(target: ThreadTarget, members: Mention[]): () => Pr
         label,
       });
       if (!isQueued) {
-        updateDraft(targetId, { images: [...getDraft(targetId).images, localImage] });
+        addDraftImage(localImage, targetId);
       }
     }
     return true;

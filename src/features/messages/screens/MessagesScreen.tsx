@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import {
+  Button,
   Chip,
   ChipBar,
   EmptyState,
@@ -10,28 +11,25 @@ import {
   useDebouncedValue,
   useHeaderSearch,
 } from '@/components';
-import {
-  CommentTargetType,
-  markAllThreadsRead,
-  markNotificationsRead,
-  type Permission,
-} from '@/core/api';
+import { CommentTargetType, markAllThreadsRead, markNotificationsRead } from '@/core/api';
+import { useAppNavigation } from '@/core/features';
 import { useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useOnlineAction } from '@/core/offline';
 import { refetchTopics, usePagedList } from '@/core/queries';
-import { useCompany } from '@/core/session';
-import { formatUnreadCount, RecentNotifications } from '@/features/notifications';
+import { describeUnreadCount, RecentNotifications } from '@/features/notifications';
 
 import { ThreadRow } from '../components/ThreadRow';
 import { useListsNotifications, useUnreadMessageCount } from '../components/UnreadBadges';
 import { type ThreadFilter, threadsQuery } from '../messages.api';
 
-const TARGET_PERMISSIONS: Record<CommentTargetType, Permission> = {
-  task: 'use_tasks',
-  trip: 'use_trips',
-  device: 'read_devices',
-};
+const TARGET_LISTS = { task: 'Tasks', trip: 'Trips', device: 'Devices' } as const;
+
+/** Returns the kinds of record on which the role and the modules allow comments. */
+function useTargetTypes(): CommentTargetType[] {
+  const { canNavigate } = useAppNavigation();
+  return Object.values(CommentTargetType).filter((type) => canNavigate(TARGET_LISTS[type]));
+}
 
 export function MessagesScreen() {
   const t = useTranslate();
@@ -57,11 +55,7 @@ export function MessagesScreen() {
   return (
     <Screen
       title={t('messages.title')}
-      subtitle={
-        unreadCount > 0
-          ? t('notifications.unreadCount', { number: formatUnreadCount(unreadCount) })
-          : undefined
-      }
+      subtitle={describeUnreadCount(unreadCount, t)}
       actions={
         <>
           {unreadCount > 0 && !markAllRead.isOffline && (
@@ -91,17 +85,29 @@ export function MessagesScreen() {
         header={listsNotifications && !isFiltered && <RecentNotifications />}
         getSection={listsNotifications ? () => ({ title: t('comments.title') }) : undefined}
         activeFilter={isFiltered && { search, onClear: clearFilters }}
-        emptyState={
-          <EmptyState
-            icon="chatbubbles-outline"
-            title={t('messages.emptyTitle')}
-            message={t(
-              listsNotifications ? 'messages.driverEmptyMessage' : 'messages.emptyMessage',
-            )}
-          />
-        }
+        emptyState={<NoThreadsState isDriver={listsNotifications} />}
       />
     </Screen>
+  );
+}
+
+function NoThreadsState({ isDriver }: { isDriver: boolean }) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const [targetType] = useTargetTypes();
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('messages.emptyTitle')}
+      message={t(isDriver ? 'messages.driverEmptyMessage' : 'messages.emptyMessage')}
+    >
+      {targetType && (
+        <Button
+          label={t(`messages.openList.${targetType}`)}
+          onPress={() => navigation.navigate(TARGET_LISTS[targetType])}
+        />
+      )}
+    </EmptyState>
   );
 }
 
@@ -112,10 +118,7 @@ interface ThreadFilterBarProps {
 
 function ThreadFilterBar({ filter, onChange }: ThreadFilterBarProps) {
   const t = useTranslate();
-  const { permissions } = useCompany();
-  const targetTypes = Object.values(CommentTargetType).filter((type) =>
-    permissions.includes(TARGET_PERMISSIONS[type]),
-  );
+  const targetTypes = useTargetTypes();
   return (
     <ChipBar>
       <Chip

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import {
+  CacheAge,
   contentWidthStyle,
   EmptyState,
   ErrorState,
@@ -35,6 +36,7 @@ export function ThreadScreen() {
   const { icon, getRoute } = useEntityPresentation(targetType);
   const result = useComments(target);
   const comments = result.data;
+  const isTargetMissing = result.error?.code === 'not_found';
   const listRef = useRef<FlatList<Comment>>(null);
   useReadMarker(target, comments);
 
@@ -47,7 +49,8 @@ export function ThreadScreen() {
       <Screen
         {...useTargetTitle(target)}
         actions={
-          getRoute && (
+          getRoute &&
+          !isTargetMissing && (
             <IconButton
               icon={icon}
               label={t(`comments.openTarget.${targetType}`)}
@@ -71,6 +74,8 @@ export function ThreadScreen() {
             )}
             keyboardShouldPersistTaps="handled"
             onEndReached={result.loadMore}
+            ListHeaderComponent={<CacheAge result={result} />}
+            ListHeaderComponentStyle={styles.cacheAge}
             ListFooterComponent={<OlderCommentsStatus result={result} />}
             contentContainerStyle={[contentWidthStyle, styles.list]}
           />
@@ -87,11 +92,13 @@ export function ThreadScreen() {
             </QueryView>
           </ScrollContent>
         )}
-        <Composer
-          target={target}
-          autoFocus={focus === 'composer'}
-          onSent={() => listRef.current?.scrollToOffset({ offset: 0 })}
-        />
+        {!isTargetMissing && (
+          <Composer
+            target={target}
+            autoFocus={focus === 'composer'}
+            onSent={() => listRef.current?.scrollToOffset({ offset: 0 })}
+          />
+        )}
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -106,4 +113,8 @@ function OlderCommentsStatus({ result }: { result: QueryResult<Comment[]> }) {
   return loadMore && <Spinner />;
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, list: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  list: { paddingVertical: spacing.xs },
+  cacheAge: { paddingVertical: spacing.xs },
+});

@@ -5,10 +5,7 @@ import { joinDetails } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { type IconName, radius, useTheme } from '@/theme';
 
-/** The server stops counting at 100. */
-export function formatUnreadCount(count: number): string {
-  return count > 99 ? '99+' : String(count);
-}
+import { describeUnreadCount, formatUnreadCount } from '../inbox-format';
 
 interface CountBadgeProps {
   count: number;
@@ -43,11 +40,7 @@ export function UnreadButton({ icon, label, unreadCount, onPress }: UnreadButton
     <View>
       <IconButton
         icon={icon}
-        label={joinDetails(
-          label,
-          unreadCount > 0 &&
-            t('notifications.unreadCount', { number: formatUnreadCount(unreadCount) }),
-        )}
+        label={joinDetails(label, describeUnreadCount(unreadCount, t))}
         onPress={onPress}
       />
       <CountBadge count={unreadCount} style={styles.corner} />

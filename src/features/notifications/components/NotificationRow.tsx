@@ -3,19 +3,13 @@ import { View } from 'react-native';
 import { Row, Stack, Text } from '@/components';
 import type { InboxItem } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
-import type { Formatter } from '@/core/format';
 import { createStyles, radius } from '@/theme';
 
 import { describeNotification, getNotificationRoute } from '../describe-notification';
 import { useTextContext } from '../hooks/use-text-context';
+import { formatTimeOrDate } from '../inbox-format';
 import { KIND_APPEARANCE } from '../notification-kinds';
 import { sendReadMarker } from '../notifications.api';
-
-/** Returns the time for an `instant` of `today`, and otherwise its date. */
-export function formatTimeOrDate(formatter: Formatter, instant: number, today: string): string {
-  const date = formatter.toDate(instant);
-  return date === today ? formatter.formatTime(instant) : formatter.formatDate(date);
-}
 
 export function NotificationRow({ item }: { item: InboxItem }) {
   const styles = useStyles();

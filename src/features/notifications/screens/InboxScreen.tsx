@@ -8,8 +8,8 @@ import { useTranslate } from '@/core/i18n';
 import { useOnlineAction } from '@/core/offline';
 import { usePagedList } from '@/core/queries';
 
-import { formatUnreadCount } from '../components/CountBadge';
 import { NotificationRow } from '../components/NotificationRow';
+import { describeUnreadCount } from '../inbox-format';
 import { inboxQuery, useUnreadCounts } from '../notifications.api';
 
 export function InboxScreen() {
@@ -25,11 +25,7 @@ export function InboxScreen() {
   return (
     <Screen
       title={t('notifications.title')}
-      subtitle={
-        notificationCount > 0
-          ? t('notifications.unreadCount', { number: formatUnreadCount(notificationCount) })
-          : undefined
-      }
+      subtitle={describeUnreadCount(notificationCount, t)}
       actions={
         <IconButton
           icon="options-outline"
