@@ -14,12 +14,12 @@ captureScreen('audit-entry', {
   prepare: (page) => getButton(page, /created the company/).click(),
 });
 
-captureScreen('audit-date-range', {
+captureScreen('audit-log-filtered', {
   path: '/audit',
   async prepare(page) {
-    await getButton(page, 'Any time').click();
-    await page.getByRole('radio', { name: 'Choose dates' }).click();
-    await getButton(page, 'Show changes').waitFor();
+    await getButton(page, 'Record type').click();
+    await page.getByRole('searchbox').fill('Stop');
+    await page.getByRole('radio', { name: 'Stop', exact: true }).click();
   },
 });
 

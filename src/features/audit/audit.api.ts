@@ -2,7 +2,7 @@ import { type AuditEntry, listAuditEntries, type ListAuditEntriesParams } from '
 import { definePagedQuery } from '@/core/queries';
 
 export const auditEntriesQuery = definePagedQuery<AuditEntry, ListAuditEntriesParams>({
-  name: 'auditEntries',
+  name: 'auditLog',
   permission: 'read_audit',
   topics: 'all',
   shouldPersist: (filter) => Object.values(filter).every((value) => value === undefined),

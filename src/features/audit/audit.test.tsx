@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { AuditEntry, Company } from '@/core/api';
-import { buildAuditEntry, buildMembership } from '@dev/fake-api/records/administration';
+import { buildMembership } from '@dev/fake-api/records/administration';
+import { buildAuditEntry } from '@dev/fake-api/records/audit';
 import { buildCustomer } from '@dev/fake-api/records/customers';
 import { getRelativeDate } from '@dev/fake-api/records/identity';
 import { pressControl, TestApp } from '@tests/render-app';
@@ -62,21 +63,23 @@ test('a user without changes gives the no-match state', async () => {
 test('the last 7 days include today', async () => {
   const app = await launchWithEntries('audit', [{}]);
 
-  await pressControl('Any time');
+  await pressControl('All dates');
   await pressControl(/Last 7 days/, 'radio');
 
-  await waitFor(() => expect(getLatestParams(app)).toEqual({ from: getRelativeDate(-6) }));
+  await waitFor(() =>
+    expect(getLatestParams(app)).toEqual({ from: getRelativeDate(-6), to: getRelativeDate(0) }),
+  );
 });
 
 test('a chosen date range sends both bounds', async () => {
   const app = await launchWithEntries('audit', [{}]);
 
-  await pressControl('Any time');
+  await pressControl('All dates');
   await pressControl(/Choose dates/, 'radio');
-  await pressControl('Show changes');
+  await pressControl('Use these dates');
 
   await waitFor(() =>
-    expect(getLatestParams(app)).toEqual({ from: getRelativeDate(-6), to: getRelativeDate(0) }),
+    expect(getLatestParams(app)).toEqual({ from: getRelativeDate(-29), to: getRelativeDate(0) }),
   );
 });
 
@@ -87,6 +90,19 @@ test('an entry opens its record', async () => {
   await pressControl(/Adega Central/);
 
   expect(await screen.findByText('PT 509')).toBeOnTheScreen();
+});
+
+test('the update of a stop names its trip', async () => {
+  await launchWithEntries('audit', [
+    {
+      entity: 'stop',
+      parentEntity: 'trip',
+      parentId: 'trip-1',
+      names: { 'trip-1': 'AA-41-BT · 2027-03-01' },
+    },
+  ]);
+
+  expect(await screen.findByText('AA-41-BT · 1 Mar 2027')).toBeOnTheScreen();
 });
 
 test('an entry of a disabled module does not open its record', async () => {

@@ -15,10 +15,9 @@ export * from './document/blocks';
 export * from './document/charts';
 export type { PrintableDocument } from './document/document';
 export * from './document/markup';
+export * from './document/use-share-pdf';
 export { PeriodChip } from './period/PeriodChip';
 export { type Period, resolvePreset } from './period/periods';
-export * from './sharing/use-share-download';
-export * from './sharing/use-share-pdf';
 
 declare module '@/core/features/registry' {
   interface Translations {

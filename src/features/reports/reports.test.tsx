@@ -64,6 +64,14 @@ test('a period without trips has no PDF', async () => {
   expect(screen.queryByText('Share PDF')).toBeNull();
 });
 
+test('an empty report leads to the form that fills it', async () => {
+  await openReport('sensors', () => ({ ...buildSensorReportPage('Probe 1', null), items: [] }));
+
+  await pressControl('Add a device');
+
+  expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+});
+
 test('a custom period of over a year is refused', async () => {
   await openReport('transport', () => buildTransportReport());
   await pressControl('Last 30 days');
@@ -92,7 +100,7 @@ test('the register exports its period as a spreadsheet', async () => {
   const { documents } = await openReport('sprays', buildSprayReport);
   await pressControl('Excel / CSV');
 
-  await pressControl(/For Excel/);
+  await pressControl('Share file');
 
   await waitFor(() =>
     expect(documents.downloadFile.mock.lastCall?.[0]).toMatch(

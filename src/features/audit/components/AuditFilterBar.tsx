@@ -5,8 +5,8 @@ import { compareNames } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useCollection } from '@/core/queries';
 import { membershipsQuery } from '@/features/members';
+import { PeriodChip } from '@/features/reports';
 
-import { PeriodChip } from './PeriodChip';
 import type { AuditFilter } from '../audit-filter';
 import { getEntityLabel } from '../presentation/labels';
 
@@ -33,7 +33,12 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
 
   return (
     <ChipBar>
-      <PeriodChip period={filter.period} onChange={(period) => onChange({ ...filter, period })} />
+      <PeriodChip
+        period={filter.period}
+        presets={['today', 'last7Days', 'last30Days', 'lastMonth']}
+        onChange={(period) => onChange({ ...filter, period })}
+        onClear={() => onChange({ ...filter, period: null })}
+      />
       <FilterChip
         label={t('audit.entity')}
         anyLabel={t('audit.anyEntity')}

@@ -1,19 +1,18 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Icon, Inline, Stack, Text } from '@/components';
 import type { AuditEntry } from '@/core/api';
+import { useEntityPresentation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { spacing, useFontScale } from '@/theme';
+import { spacing, useIsNarrowLayout } from '@/theme';
 
 import { ActorAvatar } from './ActorAvatar';
 import { ChangeList } from './ChangeList';
 import { getRecordLabel } from '../presentation/labels';
+import { findParentRecord, type ParentRecord } from '../presentation/parent-record';
 import { describeEntry } from '../presentation/sentence';
-
-/** In a narrower window, a badge beside the sentence would leave it one word per line. */
-const MIN_WIDTH_FOR_BADGE = 360;
 
 interface EntryCardProps {
   entry: AuditEntry;
@@ -24,8 +23,9 @@ export const EntryCard = memo(function EntryCard({ entry, onPress }: EntryCardPr
   const t = useTranslate();
   const formatter = useFormatter();
   const recordLabel = getRecordLabel(entry, formatter);
+  const parent = findParentRecord(entry, formatter);
   const time = formatter.formatTime(entry.at);
-  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_WIDTH_FOR_BADGE;
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card onPress={() => onPress(entry)} style={styles.card}>
@@ -48,6 +48,7 @@ export const EntryCard = memo(function EntryCard({ entry, onPress }: EntryCardPr
               {recordLabel === '' ? time : `· ${time}`}
             </Text>
           </Inline>
+          {parent && !parent.isInLabel && <ParentLabel {...parent} />}
         </Stack>
         {!isNarrow && <EntryMark entry={entry} />}
       </Inline>
@@ -60,6 +61,18 @@ export const EntryCard = memo(function EntryCard({ entry, onPress }: EntryCardPr
     </Card>
   );
 });
+
+function ParentLabel({ entity, name }: ParentRecord) {
+  const { icon, color } = useEntityPresentation(entity);
+  return (
+    <Inline gap="xs">
+      <Icon name={icon} size={14} color={color} />
+      <Text variant="caption" color="textSubtle" numberOfLines={2} style={styles.recordLabel}>
+        {name}
+      </Text>
+    </Inline>
+  );
+}
 
 function EntryMark({ entry }: { entry: AuditEntry }) {
   const t = useTranslate();

@@ -1,4 +1,4 @@
-import { Button, Row, RowGroup, Sheet } from '@/components';
+import { Button, type RecordReference, Row, RowGroup, Sheet } from '@/components';
 import type { AuditEntry } from '@/core/api';
 import { type RouteTarget, useAppNavigation, useEntityPresentation } from '@/core/features';
 import { useFormatter } from '@/core/format';
@@ -15,18 +15,6 @@ import {
 import { findParentRecord } from '../presentation/parent-record';
 import { describeEntry } from '../presentation/sentence';
 
-/** Returns the screen of the entry's record or of its parent, unless its module is disabled. */
-function useRecordRoute(entry: AuditEntry): RouteTarget | undefined {
-  const { canNavigate } = useAppNavigation();
-  const parent = findParentRecord(entry);
-  const presentation = useEntityPresentation(entry.entity);
-  const parentPresentation = useEntityPresentation(parent?.entity ?? entry.entity);
-  const route =
-    presentation.getRoute?.(entry.entityId) ??
-    (parent && parentPresentation.getRoute?.(parent.recordId));
-  return route && entry.action !== 'delete' && canNavigate(route[0]) ? route : undefined;
-}
-
 interface EntrySheetProps {
   entry: AuditEntry;
   hasHistoryButton: boolean;
@@ -37,9 +25,8 @@ export function EntrySheet({ entry, hasHistoryButton, onClose }: EntrySheetProps
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const { icon, color } = useEntityPresentation(entry.entity);
-  const recordRoute = useRecordRoute(entry);
-  const entityLabel = getEntityLabel(entry.entity);
+  const recordLabel = getRecordLabel(entry, formatter);
+  const parent = findParentRecord(entry, formatter);
 
   const openRoute = (route: RouteTarget) => {
     onClose();
@@ -49,13 +36,15 @@ export function EntrySheet({ entry, hasHistoryButton, onClose }: EntrySheetProps
   return (
     <Sheet isOpen onClose={onClose} title={describeEntry(entry, t)}>
       <RowGroup>
-        <Row
-          icon={icon}
-          iconColor={color}
-          title={getRecordLabel(entry, formatter) || entityLabel}
-          subtitle={entityLabel}
-          onPress={recordRoute && (() => openRoute(recordRoute))}
-        />
+        {recordLabel !== parent?.name && (
+          <RecordRow
+            entity={entry.entity}
+            recordId={entry.entityId}
+            name={recordLabel}
+            onOpen={entry.action === 'delete' ? undefined : openRoute}
+          />
+        )}
+        {parent && <RecordRow {...parent} onOpen={openRoute} />}
         <Row
           leading={<ActorAvatar entry={entry} size={40} />}
           title={getActorName(entry)}
@@ -82,5 +71,27 @@ export function EntrySheet({ entry, hasHistoryButton, onClose }: EntrySheetProps
         />
       )}
     </Sheet>
+  );
+}
+
+interface RecordRowProps extends RecordReference {
+  name: string;
+  onOpen?(route: RouteTarget): void;
+}
+
+/** Opens the record's screen, if it has one and its module is enabled. */
+function RecordRow({ entity, recordId, name, onOpen }: RecordRowProps) {
+  const { canNavigate } = useAppNavigation();
+  const { icon, color, getRoute } = useEntityPresentation(entity);
+  const route = getRoute?.(recordId);
+  const entityLabel = getEntityLabel(entity);
+  return (
+    <Row
+      icon={icon}
+      iconColor={color}
+      title={name || entityLabel}
+      subtitle={entityLabel}
+      onPress={onOpen && route && canNavigate(route[0]) ? () => onOpen(route) : undefined}
+    />
   );
 }

@@ -43,9 +43,12 @@ function trimCommonPrefix(oldText: string, newText: string): ChangeTexts {
   return { oldTexts: [trimText(oldText)], newTexts: [trimText(newText)] };
 }
 
-function describeChange(change: FieldChange, formatItem: (item: unknown) => string): ChangeTexts {
-  const oldTexts = listItems(change.old).map(formatItem);
-  const newTexts = listItems(change.new).map(formatItem);
+function describeChange(
+  change: FieldChange,
+  formatItem: (item: unknown, side: keyof FieldChange) => string,
+): ChangeTexts {
+  const oldTexts = listItems(change.old).map((item) => formatItem(item, 'old'));
+  const newTexts = listItems(change.new).map((item) => formatItem(item, 'new'));
   if (oldTexts.join() === newTexts.join()) {
     // The difference is in a detail that the text omits, such as the position of a corner.
     return { oldTexts: [], newTexts: [translate('audit.values.changed')] };
@@ -77,7 +80,8 @@ export function listChanges(entry: AuditEntry, formatter: Formatter) {
     .sort(([left], [right]) => getFieldRank(left) - getFieldRank(right));
   const changes = fieldChanges.flatMap(([field, change]): LabelledChange[] => {
     const label = findFieldLabel(entry.entity, field);
-    const formatItem = (item: unknown) => formatValue(item, { entry, field, formatter });
+    const formatItem = (item: unknown, side: keyof FieldChange) =>
+      formatValue(item, { entry, field, side, formatter });
     return label ? [{ field, label, ...describeChange(change, formatItem) }] : [];
   });
   return { changes, unlabelledCount: fieldChanges.length - changes.length };

@@ -6,6 +6,8 @@ import { isTranslationKey, translate } from '@/core/i18n';
 
 /** The server ends the labels of dated records, such as trips, with an ISO date. */
 const TRAILING_DATE_PATTERN = /(^| · )(\d{4}-\d{2}-\d{2})$/;
+/** The label of an alert is its device's name, a separator and its metric. */
+const TRAILING_METRIC_PATTERN = /[^· ][^·]*$/;
 
 /** Returns the translation of the first of `keys` that exists. */
 export function findTranslation(...keys: string[]): string | undefined {
@@ -63,15 +65,15 @@ export function formatInstant(instant: number, formatter: Formatter): string {
 }
 
 export function getRecordLabel({ entity, label }: AuditEntry, formatter: Formatter): string {
-  switch (entity) {
-    case 'alert':
-    case 'series':
-      return getMetricLabel(label);
-    case 'attachment':
-      return getEnumLabel(entity, 'kind', label);
-    default:
-      return localizeTrailingDate(label, formatter);
-  }
+  return entity === 'alert' || entity === 'series'
+    ? label.replace(TRAILING_METRIC_PATTERN, getMetricLabel)
+    : localizeTrailingDate(label, formatter);
+}
+
+/** Returns the current name of a record that `entry` refers to. */
+export function getRecordName(recordId: string, entry: AuditEntry, formatter: Formatter): string {
+  const name = entry.names[recordId];
+  return name ? localizeTrailingDate(name, formatter) : translate('audit.values.unknownRecord');
 }
 
 export function getActorName({ userId, names }: AuditEntry): string {

@@ -4,7 +4,7 @@ import { addTranslations, applyLanguage, translate } from '@/core/i18n';
 import { companiesFeature } from '@/features/companies';
 import { membersFeature } from '@/features/members';
 import { USER_ID } from '@dev/fake-api/records/accounts';
-import { buildAuditEntry } from '@dev/fake-api/records/administration';
+import { buildAuditEntry } from '@dev/fake-api/records/audit';
 
 import { listChanges } from './changes';
 import { getRecordLabel } from './labels';
@@ -23,10 +23,14 @@ const SAMPLE_LABELS = {
     device: { thresholds: 'Limits' },
     page: { bodyMd: 'Text' },
     plot: { areaHa: 'Area', geometry: 'Outline' },
+    sample: { sugar: 'Sugar' },
     site: { menuPageIds: 'Menu' },
     task: { status: 'Status', dueDate: 'Due', doneAt: 'Done', note: 'Note', flagged: 'Flagged' },
   },
-  values: { task: { status: { done: 'Finished' } } },
+  values: {
+    alert: { metric: { soil_moisture: 'Soil water' } },
+    task: { status: { done: 'Finished' } },
+  },
   units: { plot: { areaHa: 'ha' } },
 };
 
@@ -134,6 +138,33 @@ describe('values', () => {
     expect(changes).toMatchObject([{ oldTexts: [], newTexts: [expectedText] }]);
   });
 
+  test('a quantity has the unit of its record', () => {
+    const entry = buildAuditEntry({
+      entity: 'sample',
+      diff: { sugar: { old: 19, new: 21 } },
+      units: { sugarUnit: 'brix' },
+    });
+
+    expect(listChanges(entry, formatter).changes).toMatchObject([
+      { oldTexts: ['19 °Bx'], newTexts: ['21 °Bx'] },
+    ]);
+  });
+
+  test('an old quantity keeps its unit when the unit changes', () => {
+    const { changes } = describeDiff('sample', {
+      sugar: { old: 19, new: 11 },
+      sugarUnit: { old: 'brix', new: 'baume' },
+    });
+
+    expect(changes).toMatchObject([{ oldTexts: ['19 °Bx'], newTexts: ['11 °Bé'] }]);
+  });
+
+  test('the metric in the label of an alert is translated', () => {
+    const entry = buildAuditEntry({ entity: 'alert', label: 'probe_1 · soil_moisture' });
+
+    expect(getRecordLabel(entry, formatter)).toBe('probe_1 · Soil water');
+  });
+
   test('the date in a record label is localized', () => {
     const entry = buildAuditEntry({ entity: 'trip', label: 'AA-41-BT · 2027-03-01' });
 
@@ -192,10 +223,10 @@ describe('diffs', () => {
   });
 });
 
-test('the parent of a comment is its target', () => {
+test('an entry without parentId takes its parent from the diff', () => {
   const diff = { targetType: { old: null, new: 'trip' }, targetId: { old: null, new: RECORD_ID } };
 
-  expect(findParentRecord(buildAuditEntry({ entity: 'comment', diff }))).toEqual({
+  expect(findParentRecord(buildAuditEntry({ entity: 'comment', diff }), formatter)).toMatchObject({
     entity: 'trip',
     recordId: RECORD_ID,
   });

@@ -1,9 +1,10 @@
 /** Converts the JSON values of an audit diff to the user's words. */
 
-import type { AuditEntry } from '@/core/api';
+import type { AuditEntry, FieldChange, SugarUnit } from '@/core/api';
 import type { Formatter } from '@/core/format';
 import { isLanguage, LANGUAGES, translate } from '@/core/i18n';
 import { getCountryName, getTimeZoneName } from '@/features/companies';
+import { SUGAR_SYMBOLS } from '@/features/vineyard';
 
 import {
   findTranslation,
@@ -11,6 +12,7 @@ import {
   formatInstant,
   getEnumLabel,
   getMetricLabel,
+  getRecordName,
   humanizeIdentifier,
   localizeTrailingDate,
 } from './labels';
@@ -27,12 +29,8 @@ const ENUM_FIELD_PATTERN =
 interface ValueContext {
   entry: AuditEntry;
   field: string;
+  side: keyof FieldChange;
   formatter: Formatter;
-}
-
-function getRecordName(recordId: string, { entry, formatter }: ValueContext): string {
-  const name = entry.names[recordId];
-  return name ? localizeTrailingDate(name, formatter) : translate('audit.values.unknownRecord');
 }
 
 /** Names the codes whose labels are not under `values.<entity>.<field>`. */
@@ -62,7 +60,7 @@ function findCodeName(code: string, { field, formatter }: ValueContext): string 
 function formatText(text: string, context: ValueContext): string {
   const { entry, field, formatter } = context;
   if (UUID_PATTERN.test(text)) {
-    return getRecordName(text, context);
+    return getRecordName(text, entry, formatter);
   }
   if (field.endsWith('Time') && TIME_OF_DAY_PATTERN.test(text)) {
     return formatter.formatTimeOfDay(text);
@@ -76,7 +74,8 @@ function formatText(text: string, context: ValueContext): string {
   );
 }
 
-function formatQuantity(quantity: number, { entry, field, formatter }: ValueContext): string {
+function formatQuantity(quantity: number, context: ValueContext): string {
+  const { entry, field, formatter } = context;
   if (INSTANT_FIELD_PATTERN.test(field)) {
     return formatInstant(quantity, formatter);
   }
@@ -87,7 +86,7 @@ function formatQuantity(quantity: number, { entry, field, formatter }: ValueCont
   if (field === 'lat' || field === 'lon') {
     return `${number}°`;
   }
-  const unit = findTranslation(`units.${entry.entity}.${field}`) ?? findRecordedUnit(entry, field);
+  const unit = findTranslation(`units.${entry.entity}.${field}`) ?? findRecordedUnit(context);
   return unit ? `${number} ${unit}` : number;
 }
 
@@ -102,14 +101,20 @@ const UNIT_FIELDS: Partial<Record<string, string>> = {
   usualDose: 'doseUnit',
 };
 
-/** Only a create has one unit for the whole entry; an update omits a unit that did not change. */
-function findRecordedUnit({ entity, action, diff }: AuditEntry, field: string): string | undefined {
+function findRecordedUnit({ entry, field, side }: ValueContext): string | undefined {
   const unitField = UNIT_FIELDS[field];
-  const unit = unitField && diff[unitField]?.new;
-  if (action !== 'create' || !unitField || typeof unit !== 'string') {
+  const unit = unitField && (entry.diff[unitField]?.[side] ?? entry.units[unitField]);
+  if (typeof unit !== 'string') {
     return undefined;
   }
-  return unitField === 'unit' ? unit : getEnumLabel(entity, unitField, unit);
+  switch (unitField) {
+    case 'sugarUnit':
+      return SUGAR_SYMBOLS[unit as SugarUnit];
+    case 'doseUnit':
+      return getEnumLabel('product', unitField, unit);
+    default:
+      return unit;
+  }
 }
 
 /** Formats one value, or one item of an array. */
@@ -126,7 +131,7 @@ export function formatValue(value: unknown, context: ValueContext): string {
         translate(value ? 'audit.values.yes' : 'audit.values.no')
       );
     default: {
-      const getName = (recordId: string) => getRecordName(recordId, context);
+      const getName = (recordId: string) => getRecordName(recordId, entry, formatter);
       const describeObject = OBJECT_DESCRIBERS[`${entry.entity}.${field}`];
       return describeObject?.(value, { formatter, getName }) ?? translate('audit.values.recorded');
     }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { Screen } from '@/components';
 import { Extensions } from '@/core/features';
-import { useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { usePagedList } from '@/core/queries';
 import { useCompany } from '@/core/session';
@@ -15,7 +14,7 @@ import { EntryList } from '../components/EntryList';
 export function AuditLogScreen() {
   const t = useTranslate();
   const [filter, setFilter] = useState(NO_FILTER);
-  const params = buildAuditParams(filter, useToday());
+  const params = buildAuditParams(filter);
   const result = usePagedList(auditEntriesQuery, params);
   const isFiltered = Object.values(filter).some((value) => value !== null);
 

@@ -6,21 +6,28 @@ import { usePagedList } from '@/core/queries';
 
 import { auditEntriesQuery } from '../audit.api';
 import { EntryList } from '../components/EntryList';
-import { getEntityLabel, getRecordLabel } from '../presentation/labels';
+import { getEntityLabel, getRecordLabel, getRecordName } from '../presentation/labels';
 
 export function RecordHistoryScreen() {
   const t = useTranslate();
   const formatter = useFormatter();
   const { entity, recordId } = useRouteParams<'RecordHistory'>();
-  const result = usePagedList(auditEntriesQuery, { entity, entityId: recordId });
+  const result = usePagedList(auditEntriesQuery, {
+    entity,
+    entityId: recordId,
+    includeChildren: true,
+  });
   const latestEntry = result.data?.[0];
+  const name =
+    latestEntry &&
+    (latestEntry.entityId === recordId
+      ? getRecordLabel(latestEntry, formatter)
+      : getRecordName(recordId, latestEntry, formatter));
 
   return (
     <Screen
       title={t('audit.history')}
-      subtitle={
-        latestEntry && joinDetails(getEntityLabel(entity), getRecordLabel(latestEntry, formatter))
-      }
+      subtitle={latestEntry && joinDetails(getEntityLabel(entity), name)}
     >
       <EntryList result={result} isRecordHistory />
     </Screen>

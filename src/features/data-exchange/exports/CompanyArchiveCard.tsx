@@ -1,8 +1,9 @@
 import { Button, Card, Text } from '@/components';
 import { exportCompany } from '@/core/api';
 import { useTranslate } from '@/core/i18n';
-import { useShareDownload } from '@/features/reports';
 import { spacing } from '@/theme';
+
+import { useShareDownload } from './use-share-download';
 
 export function CompanyArchiveCard() {
   const t = useTranslate();

@@ -6,7 +6,6 @@ import {
   Chip,
   ChipBar,
   Icon,
-  Inline,
   Notice,
   OptionSheet,
   Row,
@@ -65,16 +64,14 @@ export function ColumnsStep({ flow, draft }: StepProps) {
             title={getHeader(index)}
             titleColor={field ? 'text' : 'textSubtle'}
             subtitle={result.columns[index]?.samples.slice(0, SAMPLE_COUNT).join('\n')}
-            trailing={
-              <Inline gap="xs">
-                <Badge
-                  label={getLabel(field)}
-                  color={field ? 'primary' : 'textMuted'}
-                  icon={field ? 'arrow-forward' : undefined}
-                />
-                <Icon name="chevron-down" size={16} color="textMuted" />
-              </Inline>
+            badge={
+              <Badge
+                label={getLabel(field)}
+                color={field ? 'primary' : 'textMuted'}
+                icon={field ? 'arrow-forward' : undefined}
+              />
             }
+            trailing={<Icon name="chevron-down" size={16} color="textMuted" />}
             onPress={() => setEditedIndex(index)}
           />
         ))}

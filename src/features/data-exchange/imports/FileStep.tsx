@@ -4,12 +4,12 @@ import { Badge, Button, Card, Inline, Row, RowGroup, Spinner, Text } from '@/com
 import { sendRequest } from '@/core/api';
 import { joinDetails } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { useShareDownload } from '@/features/reports';
 
 import { IMPORTS } from './import-resources';
 import { ImportFrame } from './ImportFrame';
 import { ImportIntroduction } from './ImportIntroduction';
 import type { ImportFlow } from './use-import-flow';
+import { useShareDownload } from '../exports/use-share-download';
 
 export function FileStep({ flow }: { flow: ImportFlow }) {
   const t = useTranslate();

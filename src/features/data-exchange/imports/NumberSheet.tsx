@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { Button, NumberField, Sheet, type SheetProps } from '@/components';
 import { createNumberSchema, useAppForm } from '@/core/forms';

@@ -126,7 +126,7 @@ function PreviewRow({
       leading={
         resource === 'plots' && <PlotThumbnail plot={{ geometry, currentStage: null }} size={44} />
       }
-      trailing={
+      badge={
         <Badge
           label={t(`imports.statuses.${status}`)}
           color={status === 'new' ? 'primary' : 'textMuted'}

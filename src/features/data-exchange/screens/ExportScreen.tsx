@@ -3,7 +3,6 @@ import { useState } from 'react';
 import {
   Button,
   Card,
-  Chip,
   ChipBar,
   IconBox,
   Inline,
@@ -23,7 +22,7 @@ import { useRouteParams } from '@/core/features';
 import { useToday } from '@/core/format';
 import { describeError, useTranslate } from '@/core/i18n';
 import { useCompany } from '@/core/session';
-import { type Period, PeriodChip, resolvePreset, useShareDownload } from '@/features/reports';
+import { type Period, PeriodChip, resolvePreset } from '@/features/reports';
 
 import { UnavailableScreen } from './UnavailableScreen';
 import {
@@ -33,6 +32,7 @@ import {
   GROUP_COLORS,
   listPermittedExports,
 } from '../exports/export-lists';
+import { useShareDownload } from '../exports/use-share-download';
 
 export function ExportScreen() {
   const { list: requestedList, hasLocalFilter, ...filter } = useRouteParams<'Export'>();
@@ -100,15 +100,11 @@ function ExportForm({ list, filter, hasLocalFilter }: ExportFormProps) {
           <>
             <SectionTitle title={t('exports.dates')} />
             <ChipBar>
-              <Chip
-                label={t('exports.allDates')}
-                isSelected={period === null}
-                onPress={() => setPeriod(null)}
-              />
               <PeriodChip
                 period={period}
                 presets={['last7Days', 'last30Days', 'lastMonth', 'thisYear', 'lastYear']}
                 onChange={setPeriod}
+                onClear={() => setPeriod(null)}
               />
             </ChipBar>
           </>

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -10,8 +11,8 @@ import {
   ScreenFooter,
   ScrollContent,
   Skeleton,
-  Stack,
 } from '@/components';
+import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useValueQuery, type ValueQuery } from '@/core/queries';
@@ -21,10 +22,10 @@ import { ReportView } from './ReportView';
 import type { ReportContent, ReportContext } from '../content/report-content';
 import { type ReportKind, REPORTS } from '../content/report-kinds';
 import { renderReport } from '../document/report-document';
+import { useSharePdf } from '../document/use-share-pdf';
 import { PeriodChip } from '../period/PeriodChip';
 import { formatPeriod, type Period, resolvePreset } from '../period/periods';
 import type { ReportParams } from '../reports.api';
-import { useSharePdf } from '../sharing/use-share-pdf';
 
 /** Limits a report to one plot or device. */
 export interface ReportScope {
@@ -41,8 +42,6 @@ interface ReportScreenProps<Report> {
   buildContent(report: Report, context: ReportContext): ReportContent | null;
   scope?: ReportScope;
   initialPeriod?: Period;
-  /** A button beside the one that shares the PDF. */
-  renderAction?(params: ReportParams): ReactNode;
 }
 
 export function ReportScreen<Report>({
@@ -51,14 +50,14 @@ export function ReportScreen<Report>({
   buildContent,
   scope,
   initialPeriod,
-  renderAction,
 }: ReportScreenProps<Report>) {
   const t = useTranslate();
   const formatter = useFormatter();
   const sensorFormatter = useSensorFormatter();
   const today = useToday();
+  const navigation = useAppNavigation();
   const { sharePdf, isSharing } = useSharePdf();
-  const { icon, color, presets, maxDayCount, isLandscape } = REPORTS[kind];
+  const { presets, maxDayCount, isLandscape, exportList } = REPORTS[kind];
   const [chosenPeriod, setChosenPeriod] = useState(initialPeriod);
   const period = chosenPeriod ?? resolvePreset(presets[0], today, scope?.seasonStart);
   const params = { ...period, ...scope?.params };
@@ -69,9 +68,11 @@ export function ReportScreen<Report>({
     : null;
   const title = t(`reports.${kind}.title`);
   const subtitle = joinDetails(scope?.name, formatPeriod(period, formatter));
+  const fileName = `${title} ${period.from} ${period.to} ${scope?.name ?? ''}`;
 
   return (
     <Screen
+      isWide
       title={title}
       subtitle={subtitle}
       toolbar={
@@ -89,43 +90,56 @@ export function ReportScreen<Report>({
     >
       <ScrollContent onRefresh={result.refetch}>
         <QueryView result={result} skeleton={<Skeleton blockHeights={[180, 240]} rowCount={2} />}>
-          {() =>
-            content ? (
-              <ReportView {...content} />
-            ) : (
-              <EmptyState
-                icon={icon}
-                color={color}
-                title={t(`reports.${kind}.emptyTitle`)}
-                message={t(`reports.${kind}.emptyMessage`)}
-              />
-            )
-          }
+          {() => (content ? <ReportView {...content} /> : <EmptyReport kind={kind} />)}
         </QueryView>
       </ScrollContent>
       {content && (
         <ScreenFooter>
-          <Inline>
-            {renderAction?.(params)}
-            <Stack fills>
+          <Inline wraps gap="sm">
+            {exportList && (
               <Button
-                icon="share-outline"
-                label={t('reports.sharePdf')}
-                isBusy={isSharing}
-                onPress={() =>
-                  sharePdf({
-                    title,
-                    subtitle,
-                    fileName: `${title} ${period.from} ${period.to}`,
-                    isLandscape,
-                    content: renderReport(content),
-                  })
-                }
+                variant="secondary"
+                label={t('reports.exportRows')}
+                onPress={() => navigation.navigate('Export', { ...params, list: exportList })}
+                style={styles.button}
               />
-            </Stack>
+            )}
+            <Button
+              icon="share-outline"
+              label={t('reports.sharePdf')}
+              isBusy={isSharing}
+              onPress={() =>
+                sharePdf({ title, subtitle, fileName, isLandscape, content: renderReport(content) })
+              }
+              style={styles.button}
+            />
           </Inline>
         </ScreenFooter>
       )}
     </Screen>
   );
 }
+
+function EmptyReport({ kind }: { kind: ReportKind }) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const { icon, color, firstActionRoute } = REPORTS[kind];
+  return (
+    <EmptyState
+      icon={icon}
+      color={color}
+      title={t(`reports.${kind}.emptyTitle`)}
+      message={t(`reports.${kind}.emptyMessage`)}
+    >
+      {navigation.canNavigate(firstActionRoute[0]) && (
+        <Button
+          icon="add"
+          label={t(`reports.${kind}.firstAction`)}
+          onPress={() => navigation.navigate(...firstActionRoute)}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

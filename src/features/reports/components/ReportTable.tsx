@@ -1,23 +1,55 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Inline, SectionTitle, Stack, Text } from '@/components';
-import { spacing } from '@/theme';
+import { Inline, SectionTitle, Stack, Text, type TextProps } from '@/components';
+import { joinDetails } from '@/core/format';
+import { spacing, useFontScale } from '@/theme';
 
 import { ExpandableRows } from './ExpandableRows';
 import { type Cell, splitCell, type TableBlock } from '../content/report-content';
 import { MISSING_VALUE } from '../document/blocks';
 
-function CellText({
-  cell,
-  variant,
-}: {
-  cell: Cell | undefined;
-  variant: 'rowTitle' | 'bodyStrong' | 'body';
-}) {
+/** Widths at a font scale of 1. */
+const MIN_TITLE_WIDTH = 160;
+const MIN_NUMBER_WIDTH = 84;
+const MIN_WIDTH_FOR_THREE_CELLS = 320;
+
+interface TableRowProps {
+  columns: TableBlock['columns'];
+  cells: Cell[];
+}
+
+export function ReportTable({ title, columns, rows }: TableBlock) {
+  const [width, setWidth] = useState(MIN_WIDTH_FOR_THREE_CELLS);
+  const unscaledWidth = width / useFontScale();
+  const valueColumns = columns.slice(1);
+  const hasColumns =
+    valueColumns.every(({ isNumeric }) => isNumeric) &&
+    unscaledWidth >= MIN_TITLE_WIDTH + valueColumns.length * MIN_NUMBER_WIDTH;
+  const isNarrow = unscaledWidth < MIN_WIDTH_FOR_THREE_CELLS;
+
+  return (
+    <Stack onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {hasColumns ? <HeaderRow title={title} columns={columns} /> : <SectionTitle title={title} />}
+      <ExpandableRows
+        items={rows}
+        renderItem={(cells, index) =>
+          hasColumns ? (
+            <ColumnRow key={index} columns={columns} cells={cells} />
+          ) : (
+            <StackedRow key={index} columns={columns} cells={cells} isNarrow={isNarrow} />
+          )
+        }
+      />
+    </Stack>
+  );
+}
+
+function CellText({ cell, ...textProps }: Pick<TextProps, 'variant' | 'align'> & { cell?: Cell }) {
   const { text, details } = splitCell(cell);
   return (
     <>
-      <Text variant={variant}>{text ?? MISSING_VALUE}</Text>
+      <Text {...textProps}>{text ?? MISSING_VALUE}</Text>
       {details.map((detail) => (
         <Text key={detail} variant="caption" color="textSubtle">
           {detail}
@@ -27,10 +59,65 @@ function CellText({
   );
 }
 
-/** A phone is too narrow for columns, so each row lists its cells with their labels. */
-export function ReportTable({ title, columns, rows }: TableBlock) {
-  const renderRow = ([titleCell, ...cells]: Cell[], rowIndex: number) => (
-    <Stack key={rowIndex} accessible gap="sm" style={styles.row}>
+function useColumnStyle() {
+  return { width: MIN_NUMBER_WIDTH * useFontScale(), paddingLeft: spacing.xs };
+}
+
+function HeaderRow({ title, columns }: Pick<TableBlock, 'title' | 'columns'>) {
+  const columnStyle = useColumnStyle();
+  return (
+    <Inline gap="none" align="flex-end" style={styles.header}>
+      <Stack fills>
+        <SectionTitle title={title} />
+      </Stack>
+      {columns.slice(1).map(({ label }) => (
+        <Text
+          key={label}
+          aria-hidden
+          variant="label"
+          color="textSubtle"
+          align="right"
+          style={columnStyle}
+        >
+          {label}
+        </Text>
+      ))}
+    </Inline>
+  );
+}
+
+function ColumnRow({ columns, cells: [titleCell, ...cells] }: TableRowProps) {
+  const columnStyle = useColumnStyle();
+  return (
+    <Inline gap="none" style={styles.row}>
+      <Stack accessible gap="none" fills>
+        <CellText cell={titleCell} variant="bodyStrong" />
+      </Stack>
+      {columns.slice(1).map(({ label }, index) => (
+        <Stack
+          key={label}
+          accessible
+          role="group"
+          aria-label={joinDetails(label, splitCell(cells[index]).text)}
+          style={columnStyle}
+        >
+          <CellText cell={cells[index]} variant="caption" align="right" />
+        </Stack>
+      ))}
+    </Inline>
+  );
+}
+
+/** Lists each cell under its label, where the width is too small for columns. */
+function StackedRow({
+  columns,
+  cells: [titleCell, ...cells],
+  isNarrow,
+}: TableRowProps & { isNarrow: boolean }) {
+  const numberStyle = isNarrow ? styles.halfCell : styles.thirdCell;
+  const textStyle = isNarrow ? styles.fullCell : styles.halfCell;
+  return (
+    <Stack accessible gap="sm" style={styles.row}>
       <Stack gap="none">
         <CellText cell={titleCell} variant="rowTitle" />
       </Stack>
@@ -38,11 +125,7 @@ export function ReportTable({ title, columns, rows }: TableBlock) {
         {columns.slice(1).map(
           ({ label, isNumeric }, index) =>
             cells[index] !== null && (
-              <Stack
-                key={label}
-                gap="none"
-                style={isNumeric ? styles.numericCell : styles.textCell}
-              >
+              <Stack key={label} gap="none" style={isNumeric ? numberStyle : textStyle}>
                 <Text variant="caption" color="textSubtle">
                   {label}
                 </Text>
@@ -53,16 +136,12 @@ export function ReportTable({ title, columns, rows }: TableBlock) {
       </Inline>
     </Stack>
   );
-  return (
-    <>
-      <SectionTitle title={title} />
-      <ExpandableRows items={rows} renderItem={renderRow} />
-    </>
-  );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingRight: spacing.lg },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  numericCell: { width: '31%' },
-  textCell: { flexGrow: 1, width: '47%' },
+  thirdCell: { width: '31%' },
+  halfCell: { flexGrow: 1, width: '47%' },
+  fullCell: { width: '100%' },
 });

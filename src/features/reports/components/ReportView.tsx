@@ -1,3 +1,6 @@
+import { use } from 'react';
+import { StyleSheet } from 'react-native';
+
 import {
   Card,
   ChartCard,
@@ -7,16 +10,12 @@ import {
   Stack,
   Text,
   TimeSeriesChart,
+  WideScreenContext,
 } from '@/components';
 import { joinDetails } from '@/core/format';
 
 import { ReportTable } from './ReportTable';
-import type {
-  ChartBlock,
-  RankingBlock,
-  ReportBlock,
-  ReportContent,
-} from '../content/report-content';
+import type { ChartBlock, RankingBlock, ReportContent } from '../content/report-content';
 import { getBarFraction } from '../document/charts';
 
 function Chart({ title, headline, unit, caption, ...chart }: ChartBlock) {
@@ -59,22 +58,31 @@ function Ranking({ title, bars, color }: RankingBlock) {
   );
 }
 
-function Block({ block }: { block: ReportBlock }) {
-  switch (block.kind) {
-    case 'chart':
-      return <Chart {...block} />;
-    case 'ranking':
-      return <Ranking {...block} />;
-    case 'table':
-      return <ReportTable {...block} />;
-  }
+/** Two cards share a line on a wide screen. */
+function CardGrid({ blocks }: { blocks: (ChartBlock | RankingBlock)[] }) {
+  const isWide = use(WideScreenContext);
+  return (
+    <Inline wraps align="flex-start">
+      {blocks.map((block, index) => (
+        <Stack key={index} style={isWide ? styles.halfCard : styles.fullCard}>
+          {block.kind === 'chart' ? <Chart {...block} /> : <Ranking {...block} />}
+        </Stack>
+      ))}
+    </Inline>
+  );
 }
 
 export function ReportView({ headline, figures, blocks, notes }: ReportContent) {
+  const presentBlocks = blocks.filter((block) => block !== false);
+  const cards = presentBlocks.filter((block) => block.kind !== 'table');
+  const tables = presentBlocks.filter((block) => block.kind === 'table');
   return (
     <>
       <FiguresCard headline={headline} figures={figures} />
-      {blocks.map((block, index) => block && <Block key={index} block={block} />)}
+      {cards.length > 0 && <CardGrid blocks={cards} />}
+      {tables.map((table) => (
+        <ReportTable key={table.title} {...table} />
+      ))}
       {notes.map(
         (note) =>
           note !== false && (
@@ -86,3 +94,8 @@ export function ReportView({ headline, figures, blocks, notes }: ReportContent) 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  halfCard: { flexGrow: 1, width: '45%' },
+  fullCard: { width: '100%' },
+});

@@ -6,6 +6,7 @@ import {
   formatRain,
   formatStage,
   GDD_UNIT,
+  SUGAR_SYMBOLS,
 } from '@/features/vineyard';
 
 import {
@@ -167,7 +168,7 @@ function buildHarvestTable({ plots, sugarUnit }: VineyardReport, { t, formatter 
       getCell: ({ meanSugar }) =>
         meanSugar === null
           ? null
-          : `${formatter.formatNumber(meanSugar)} ${t(`reports.vineyard.sugarUnits.${sugarUnit}`)}`,
+          : `${formatter.formatNumber(meanSugar)} ${SUGAR_SYMBOLS[sugarUnit]}`,
     },
   ]);
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { Button, Chip, DateField, type Option, OptionSheet, Sheet } from '@/components';
 import { countDaysBetween, useFormatter, useToday } from '@/core/format';
@@ -8,13 +8,17 @@ import { useTranslate } from '@/core/i18n';
 
 import { formatPeriod, type Period, type PeriodPreset, resolvePreset } from './periods';
 
+type PeriodChoice = PeriodPreset | 'any' | 'custom';
+
 interface PeriodChipProps {
-  /** `null` shows the chip as unselected. */
+  /** `null` means all dates. */
   period: Period | null;
   presets: PeriodPreset[];
   seasonStart?: string;
   maxDayCount?: number;
   onChange(period: Period): void;
+  /** Adds the option "All dates". */
+  onClear?(): void;
 }
 
 export function PeriodChip({
@@ -23,6 +27,7 @@ export function PeriodChip({
   seasonStart,
   maxDayCount,
   onChange,
+  onClear,
 }: PeriodChipProps) {
   const t = useTranslate();
   const formatter = useFormatter();
@@ -35,8 +40,9 @@ export function PeriodChip({
     const { from, to } = getPeriod(preset);
     return from === period?.from && to === period.to;
   });
-  const customLabel = period ? formatPeriod(period, formatter) : t('reports.period.title');
-  const options: Option<PeriodPreset | 'custom'>[] = [
+  const customLabel = period ? formatPeriod(period, formatter) : t('reports.period.any');
+  const options: Option<PeriodChoice>[] = [
+    ...(onClear ? [{ value: 'any', label: t('reports.period.any') } as const] : []),
     ...presets.map((preset) => ({
       value: preset,
       label: t(`reports.period.presets.${preset}`),
@@ -44,6 +50,16 @@ export function PeriodChip({
     })),
     { value: 'custom', label: t('reports.period.custom') },
   ];
+
+  const selectChoice = (choice: PeriodChoice) => {
+    if (choice === 'any') {
+      onClear?.();
+    } else if (choice === 'custom') {
+      setOpenSheet('custom');
+    } else {
+      onChange(getPeriod(choice));
+    }
+  };
 
   return (
     <>
@@ -54,15 +70,13 @@ export function PeriodChip({
         label={selectedPreset ? t(`reports.period.presets.${selectedPreset}`) : customLabel}
         onPress={() => setOpenSheet('presets')}
       />
-      <OptionSheet<PeriodPreset | 'custom'>
+      <OptionSheet<PeriodChoice>
         isOpen={openSheet === 'presets'}
         onClose={closeSheet}
         title={t('reports.period.title')}
         options={options}
-        selectedValues={period ? [selectedPreset ?? 'custom'] : []}
-        onSelect={(value) =>
-          value === 'custom' ? setOpenSheet(value) : onChange(getPeriod(value))
-        }
+        selectedValues={[period ? (selectedPreset ?? 'custom') : 'any']}
+        onSelect={selectChoice}
       />
       <Sheet
         isOpen={openSheet === 'custom'}

@@ -8,7 +8,14 @@ export interface Period {
 }
 
 export type PeriodPreset =
-  'last7Days' | 'last30Days' | 'lastMonth' | 'thisYear' | 'lastYear' | 'thisSeason' | 'lastSeason';
+  | 'today'
+  | 'last7Days'
+  | 'last30Days'
+  | 'lastMonth'
+  | 'thisYear'
+  | 'lastYear'
+  | 'thisSeason'
+  | 'lastSeason';
 
 export const YEAR_DAY_COUNT = 366;
 const YEAR_START = '2000-01-01';
@@ -25,6 +32,8 @@ export function resolvePreset(
   seasonStart = YEAR_START,
 ): Period {
   switch (preset) {
+    case 'today':
+      return { from: today, to: today };
     case 'last7Days':
       return { from: addDays(today, -6), to: today };
     case 'last30Days':

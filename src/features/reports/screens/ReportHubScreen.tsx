@@ -1,5 +1,6 @@
 import {
   Badge,
+  Button,
   Card,
   EmptyState,
   Icon,
@@ -33,7 +34,14 @@ export function ReportHubScreen() {
             icon="bar-chart-outline"
             title={t('reports.noReportsTitle')}
             message={t('reports.noReportsMessage')}
-          />
+          >
+            {navigation.canNavigate('Modules') && (
+              <Button
+                label={t('reports.openModules')}
+                onPress={() => navigation.navigate('Modules')}
+              />
+            )}
+          </EmptyState>
         )}
       </ScrollContent>
     </Screen>
@@ -43,8 +51,8 @@ export function ReportHubScreen() {
 function ReportCard({ kind }: { kind: ReportKind }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const { route, color } = REPORTS[kind];
-  const formats = kind === 'sprays' ? ['PDF', 'Excel', 'CSV'] : ['PDF'];
+  const { route, color, exportList } = REPORTS[kind];
+  const formats = exportList ? ['PDF', 'Excel', 'CSV'] : ['PDF'];
   return (
     <Card onPress={() => navigation.navigate(route)} style={{ padding: spacing.md }}>
       <Inline>

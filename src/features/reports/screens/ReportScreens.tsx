@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { FilterChip } from '@/components';
 import { useRouteParams } from '@/core/features';
@@ -9,7 +9,6 @@ import { useCollection, useRecord } from '@/core/queries';
 import { devicesQuery } from '@/features/iot';
 import { plotQuery, usePlotOptions, usePlots } from '@/features/vineyard';
 
-import { RegisterExportButton } from '../components/RegisterExportButton';
 import { type ReportScope, ReportScreen } from '../components/ReportScreen';
 import { buildSensorContent } from '../content/sensors';
 import { buildSprayContent } from '../content/sprays';
@@ -31,7 +30,7 @@ function usePlotScope(initialPlotId: string | undefined): ReportScope {
   const [plotId, setPlotId] = useState(initialPlotId ?? null);
   const plot = useRecord(plotQuery, plotId).data;
   return {
-    params: { plotId: plotId ?? undefined },
+    params: plotId ? { plotId } : {},
     name: plot?.name,
     seasonStart: (plot ?? firstPlot)?.seasonStart,
     chip: options.length > 0 && (
@@ -51,7 +50,7 @@ function useDeviceScope(): ReportScope {
   const devices = useCollection(devicesQuery, { archived: false }).data ?? [];
   const [deviceId, setDeviceId] = useState<string | null>(null);
   return {
-    params: { deviceId: deviceId ?? undefined },
+    params: deviceId ? { deviceId } : {},
     name: devices.find(({ id }) => id === deviceId)?.name,
     chip: devices.length > 0 && (
       <FilterChip
@@ -90,7 +89,6 @@ export function SprayReportScreen() {
       query={sprayReportQuery}
       buildContent={buildSprayContent}
       scope={scope}
-      renderAction={(params) => <RegisterExportButton params={params} />}
     />
   );
 }

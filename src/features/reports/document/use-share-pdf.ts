@@ -5,7 +5,7 @@ import { useCompany } from '@/core/session';
 import { usePlatform } from '@/platform';
 import { showSnackbar } from '@/store';
 
-import { buildPdfRequest, type PrintableDocument } from '../document/document';
+import { buildPdfRequest, type PrintableDocument } from './document';
 
 export interface PdfSharing {
   /** Works offline, and shows a failure in a snackbar. */
