@@ -37,8 +37,8 @@ function resolveDevicePath(name: string, suffix = '') {
     `/devices/${(await findDevice(members.admin, name)).id}${suffix}`;
 }
 
-async function selectRange(page: Page, chartIndex: number, label: string): Promise<void> {
-  await page.getByRole('radio', { name: label }).nth(chartIndex).click();
+async function selectRange(page: Page, label: string): Promise<void> {
+  await page.getByRole('radio', { name: label }).click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 
@@ -50,16 +50,13 @@ captureScreen('device-detail', {
 captureScreen('device-detail-field', {
   role: 'field',
   path: resolveDevicePath('Soil probe 1'),
-  async prepare(page) {
-    await selectRange(page, 0, '30 d');
-    await selectRange(page, 1, '7 d');
-  },
+  prepare: (page) => selectRange(page, '30 days'),
 });
 
 captureScreen('device-machine', {
   getMember: getFactoryAdmin,
   path: async (demo) => `/devices/${(await findDevice(await getFactoryAdmin(demo), 'Filler')).id}`,
-  prepare: (page) => selectRange(page, 1, '7 d'),
+  prepare: (page) => selectRange(page, '7 days'),
 });
 
 captureScreen('device-menu', {
@@ -67,7 +64,36 @@ captureScreen('device-menu', {
   prepare: (page) => getButton(page, 'More actions').click(),
 });
 
-captureScreen('device-form', { path: resolveDevicePath('Soil probe 1', '/edit') });
+captureScreen('device-series-list', {
+  path: resolveDevicePath('Soil probe 1'),
+  async prepare(page) {
+    await getButton(page, 'More actions').click();
+    await getButton(page, /^Measurements/).click();
+  },
+});
+
+captureScreen('device-form', {
+  path: resolveDevicePath('Soil probe 1', '/edit'),
+  states: ['loading', 'error', 'offline'],
+});
+
+captureScreen('device-metric-picker', {
+  getMember: getFactoryAdmin,
+  path: '/devices/new',
+  prepare: (page) => getButton(page, 'Add a limit').click(),
+});
+
+captureScreen('device-new', {
+  getMember: getFactoryAdmin,
+  path: '/devices/new',
+  states: ['offline'],
+  async prepare(page) {
+    for (const name of ['Machine state', 'Another measurement']) {
+      await getButton(page, 'Add a limit').click();
+      await page.getByRole('radio', { name }).click();
+    }
+  },
+});
 
 captureScreen('device-token', {
   getMember: createAdminWithProbe,
@@ -85,9 +111,14 @@ captureScreen('device-waiting', {
   prepare: (page) => getButton(page, /^Soil probe 1/).click(),
 });
 
+captureScreen('device-hardware-picker', {
+  path: resolveDevicePath('Soil probe 1', '/setup'),
+  prepare: (page) => getButton(page, /^How it connects/).click(),
+});
+
 captureScreen('device-setup-lorawan', {
   path: resolveDevicePath('Soil probe 1', '/setup'),
-  states: ['offline'],
+  states: ['loading', 'error', 'offline'],
   async prepare(page) {
     await getButton(page, /^How it connects/).click();
     await page.getByRole('radio', { name: /^The Things Stack/ }).click();
@@ -96,6 +127,7 @@ captureScreen('device-setup-lorawan', {
 });
 
 captureScreen('device-series-form', {
+  states: ['loading', 'error', 'offline'],
   async path({ members }) {
     const { id, series } = await findDevice(members.admin, 'Tank 3');
     return `/devices/${id}/series/${series[0]?.id}`;
@@ -109,11 +141,15 @@ captureScreen('plot-sensor-charts', {
     page.getByRole('heading', { name: /^Sensors/ }).evaluate((title) => title.scrollIntoView()),
 });
 
-captureScreen('alerts', { path: '/alerts', states: ['empty'] });
+captureScreen('alerts', { path: '/alerts', states: ['loading', 'empty', 'error', 'offline'] });
 
-captureScreen('alert-history', { path: '/alerts?view=history', states: ['empty'] });
+captureScreen('alert-history', {
+  path: '/alerts?view=history',
+  states: ['loading', 'empty', 'error', 'offline'],
+});
 
 captureScreen('alert-detail', {
+  states: ['loading', 'error', 'offline'],
   path: async ({ members }) => `/alerts/${(await listAlerts({}, members.admin.api)).items[0]?.id}`,
 });
 

@@ -25,6 +25,7 @@ export const METRIC_SUGGESTIONS: MetricSuggestion[] = [
     deviceTypes: ['soil'],
   },
   { metric: 'temperature', label: 'Temperature', unit: '°C', kind: 'gauge', deviceTypes: ['tank'] },
+  { metric: 'running', label: 'Machine state', unit: '', kind: 'state', deviceTypes: ['machine'] },
 ];
 
 export function buildSeries(fields: Partial<Series> = {}): Series {

@@ -11,6 +11,17 @@ const MIN_DAY_MS = 23 * HOUR_MS;
 /** The period of one bar in the chart of a counter or a state. */
 export const TOTAL_PERIODS = { '24h': 'hour', '7d': 'day', '30d': 'day', '1y': 'month' } as const;
 
+const RANGE_HOURS = [
+  ['24h', 24],
+  ['7d', 7 * 24],
+  ['30d', 30 * 24],
+] as const;
+
+/** Returns the shortest range that reaches `ageMs` into the past, or else the longest one. */
+export function findCoveringRange(ageMs: number): ChartRange {
+  return RANGE_HOURS.find(([, hours]) => ageMs < hours * HOUR_MS)?.[0] ?? '1y';
+}
+
 /**
  * Interpolates across runs of at most `maxGapLength` empty buckets, which occur when a device
  * reports less often than once a bucket. Longer gaps are outages and remain.

@@ -1,8 +1,12 @@
 import type { Device, DeviceType } from '@/core/api';
 import { compareNames, matchesSearch } from '@/core/format';
 
+export const DEVICE_VIEWS = ['all', 'alerts', 'offline', 'archived'] as const;
+
+export type DeviceView = (typeof DEVICE_VIEWS)[number];
+
 export interface DeviceFilter {
-  view: 'all' | 'alerts' | 'offline' | 'archived';
+  view: DeviceView;
   type: DeviceType | null;
 }
 

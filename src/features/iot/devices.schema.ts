@@ -1,3 +1,4 @@
+import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 
 import { DeviceType, SeriesKind, SpeedUnit } from '@/core/api';
@@ -48,6 +49,7 @@ export const deviceSchema = z.object({
 
 export type DeviceFormInput = z.input<typeof deviceSchema>;
 export type DeviceFormValues = z.output<typeof deviceSchema>;
+export type DeviceControl = Control<DeviceFormInput, unknown, DeviceFormValues>;
 
 export const seriesSchema = z.object({
   kind: z.enum(SeriesKind),

@@ -3,6 +3,7 @@ import type { FeatureManifest } from '@/core/features';
 
 import { AddDeviceAction, AlertCountBadge, AlertsTile, IotHero } from './components/IotDashboard';
 import { PlotDevices, PlotSensorCharts } from './components/PlotSensors';
+import type { DeviceView } from './device-list';
 import { startLiveReadings } from './live-readings';
 import { translations } from './locales';
 import { AlertDetailScreen } from './screens/AlertDetailScreen';
@@ -16,7 +17,7 @@ import { SeriesFormScreen } from './screens/SeriesFormScreen';
 
 export { TYPE_ICONS } from './device-appearance';
 export { deviceQuery, devicesQuery } from './devices.api';
-export { getMetricLabel } from './metrics';
+export { getMetricLabel, isMachineState } from './metrics';
 export { useSensorFormatter } from './sensor-formatter';
 
 declare module '@/core/features/registry' {
@@ -24,7 +25,7 @@ declare module '@/core/features/registry' {
     iot: typeof translations.en;
   }
   interface AppRoutes {
-    Devices: undefined;
+    Devices: { view?: DeviceView } | undefined;
     /** `linkId` preselects a plot or a vehicle. */
     NewDevice: { linkId?: string } | undefined;
     DeviceDetail: { deviceId: string };

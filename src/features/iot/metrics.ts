@@ -8,6 +8,11 @@ export function normalizeMetric(metric: string): string {
   return metric.toLowerCase().replaceAll(' ', '_');
 }
 
+/** True for the metric whose values are 0 for a stopped machine and 1 for a running one. */
+export function isMachineState(metric: string): boolean {
+  return normalizeMetric(metric) === 'running';
+}
+
 export function findByMetric<Item extends { metric: string }>(
   items: Item[],
   metric: string,

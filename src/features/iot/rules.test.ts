@@ -146,6 +146,12 @@ describe('set-up', () => {
     });
   });
 
+  test('the sample reading of a machine state is 1', () => {
+    const device = buildDevice({ thresholds: [{ metric: 'running', min: 1 }] });
+
+    expect(buildSampleReading(device, []).value).toBe(1);
+  });
+
   test('an apostrophe in a metric stays inside the quoted curl body', () => {
     const command = buildCurlCommand({
       apiUrl: 'https://api.example',

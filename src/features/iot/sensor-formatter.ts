@@ -2,6 +2,8 @@ import type { AlertFields, Device, Series, Threshold } from '@/core/api';
 import { type Formatter, joinDetails, useFormatter } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
 
+import { isMachineState } from './metrics';
+
 const MINUTE_MS = 60_000;
 const UNSPACED_UNITS = ['', '%', '°'];
 
@@ -30,15 +32,29 @@ export class SensorFormatter {
 
   formatLatestValue({ kind, latestValue, unit }: Series): string {
     return kind === 'state'
-      ? this.t(latestValue === 0 ? 'iot.state.stopped' : 'iot.state.running')
+      ? this.formatState(latestValue !== 0)
       : this.formatValue(latestValue, unit);
+  }
+
+  /** For a device that no longer reports, whose machine may have started or stopped since. */
+  formatStaleValue({ kind, latestValue, unit }: Series): string {
+    return kind === 'state'
+      ? this.t(latestValue === 0 ? 'iot.state.wasStopped' : 'iot.state.wasRunning')
+      : this.formatValue(latestValue, unit);
+  }
+
+  formatState(isRunning: boolean): string {
+    return this.t(isRunning ? 'iot.state.running' : 'iot.state.stopped');
   }
 
   formatLimit(limit: 'min' | 'max', value: number, unit: string): string {
     return this.t(`iot.limit.${limit}`, { value: this.formatPreciseValue(value, unit) });
   }
 
-  formatThreshold({ min, max, unit }: Threshold): string {
+  formatThreshold({ metric, min, max, unit }: Threshold): string {
+    if (isMachineState(metric)) {
+      return this.t(max === 0 ? 'iot.limit.running' : 'iot.limit.stopped');
+    }
     return joinDetails(
       typeof min === 'number' && this.formatLimit('min', min, unit ?? ''),
       typeof max === 'number' && this.formatLimit('max', max, unit ?? ''),
@@ -88,18 +104,26 @@ export class SensorFormatter {
         });
   }
 
-  /** Returns "Above 28 °C". */
+  /** Returns "Above 28 °C", or "Stopped" for a machine's state. */
   formatExcursion({
+    metric,
     direction,
     limitValue,
     unit,
-  }: Pick<AlertFields, 'direction' | 'limitValue' | 'unit'>): string {
+  }: Pick<AlertFields, 'metric' | 'direction' | 'limitValue' | 'unit'>): string {
+    if (isMachineState(metric)) {
+      return this.formatState(direction === 'above');
+    }
     return this.t(`iot.alerts.excursion.${direction}`, {
       limit: this.formatPreciseValue(limitValue, unit),
     });
   }
 
-  formatPeak({ direction, peakValue, unit }: AlertFields): string {
+  /** A machine's state has no peak. */
+  formatPeak({ metric, direction, peakValue, unit }: AlertFields): string | undefined {
+    if (isMachineState(metric)) {
+      return undefined;
+    }
     return this.t(`iot.alerts.peak.${direction}`, {
       value: this.formatPreciseValue(peakValue, unit),
     });

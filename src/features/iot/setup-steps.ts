@@ -3,7 +3,7 @@
 import type { Device, MetricSuggestion, NewReading } from '@/core/api';
 import type { TranslationKey } from '@/core/i18n';
 
-import { listLikelyMetrics } from './metrics';
+import { isMachineState, listLikelyMetrics } from './metrics';
 
 export const HARDWARE_KINDS = [
   'http',
@@ -30,7 +30,9 @@ interface SetupContext {
   sampleReading: NewReading;
 }
 
-const SAMPLE_VALUE = 20;
+function getSampleValue(metric: string): number {
+  return isMachineState(metric) ? 1 : 20;
+}
 
 export function usesIntegrationToken(hardware: HardwareKind): boolean {
   return hardware === 'thingsStack' || hardware === 'chirpstack';
@@ -43,7 +45,7 @@ export function buildSampleReading(
 ): NewReading {
   if (threshold) {
     const value = Math.min(
-      Math.max(SAMPLE_VALUE, threshold.min ?? -Infinity),
+      Math.max(getSampleValue(threshold.metric), threshold.min ?? -Infinity),
       threshold.max ?? Infinity,
     );
     return { metric: threshold.metric, value, unit: threshold.unit || undefined };
@@ -53,7 +55,11 @@ export function buildSampleReading(
     series,
     suggestions,
   );
-  return { metric, value: series[0]?.latestValue ?? SAMPLE_VALUE, unit: unit || undefined };
+  return {
+    metric,
+    value: series[0]?.latestValue ?? getSampleValue(metric),
+    unit: unit || undefined,
+  };
 }
 
 function quoteForShell(text: string): string {

@@ -1,4 +1,4 @@
-import { Row, Text } from '@/components';
+import { Row } from '@/components';
 import type { Alert } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
@@ -22,20 +22,20 @@ export function ClosedAlertRow({
     sensorFormatter.formatExcursion(alert),
     sensorFormatter.formatPeak(alert),
   );
+  const period = joinDetails(
+    formatter.formatDateTime(alert.openedAt),
+    alert.closedAt !== null &&
+      t('iot.alerts.lasted', {
+        duration: sensorFormatter.formatElapsedTime(alert.closedAt - alert.openedAt),
+      }),
+  );
 
   return (
     <Row
       icon={alert.direction === 'above' ? 'trending-up-outline' : 'trending-down-outline'}
       iconColor="textMuted"
       title={joinDetails(showsDeviceName && alert.deviceName, getMetricLabel(alert.metric, t))}
-      subtitle={`${excursion}\n${formatter.formatDateTime(alert.openedAt)}`}
-      trailing={
-        alert.closedAt !== null && (
-          <Text variant="captionStrong" color="textMuted">
-            {sensorFormatter.formatElapsedTime(alert.closedAt - alert.openedAt)}
-          </Text>
-        )
-      }
+      subtitle={`${excursion}\n${period}`}
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
     />
   );

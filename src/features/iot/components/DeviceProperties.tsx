@@ -11,18 +11,12 @@ import { useSensorFormatter } from '../sensor-formatter';
 export function DeviceProperties({ device }: { device: Device }) {
   const t = useTranslate();
   const formatter = useFormatter();
-  const sensorFormatter = useSensorFormatter();
-  const navigation = useAppNavigation();
   const { linkId, linkType, linkName } = device;
-
-  const thresholdLines = device.thresholds.map((threshold) => {
-    const unit = threshold.unit ?? findByMetric(device.series, threshold.metric)?.unit;
-    return `${getMetricLabel(threshold.metric, t)}: ${sensorFormatter.formatThreshold({ ...threshold, unit })}`;
-  });
-  const editDevice = () => navigation.navigate('EditDevice', { deviceId: device.id });
 
   return (
     <>
+      <SectionTitle title={t('fields.device.thresholds')} />
+      <ThresholdRows device={device} />
       <SectionTitle title={t('entities.device')} />
       <RowGroup>
         <Row
@@ -36,18 +30,47 @@ export function DeviceProperties({ device }: { device: Device }) {
         {linkId !== null && linkType !== null && linkName !== null && (
           <LinkRow id={linkId} type={linkType} name={linkName} />
         )}
-        <Row
-          icon="notifications-outline"
-          iconColor="warning"
-          title={t('fields.device.thresholds')}
-          subtitle={thresholdLines.join('\n') || t('iot.noThresholds')}
-          onPress={navigation.canNavigate('EditDevice') ? editDevice : undefined}
-        />
         {device.devEui !== null && (
           <DetailRow label={t('fields.device.devEui')} value={device.devEui} />
         )}
       </RowGroup>
     </>
+  );
+}
+
+function ThresholdRows({ device: { id, thresholds, series } }: { device: Device }) {
+  const t = useTranslate();
+  const sensorFormatter = useSensorFormatter();
+  const navigation = useAppNavigation();
+  const editDevice = navigation.canNavigate('EditDevice')
+    ? () => navigation.navigate('EditDevice', { deviceId: id })
+    : undefined;
+
+  return (
+    <RowGroup>
+      {thresholds.map((threshold) => (
+        <Row
+          key={threshold.metric}
+          icon="notifications-outline"
+          iconColor="warning"
+          title={getMetricLabel(threshold.metric, t)}
+          subtitle={sensorFormatter.formatThreshold({
+            ...threshold,
+            unit: threshold.unit ?? findByMetric(series, threshold.metric)?.unit,
+          })}
+          onPress={editDevice}
+        />
+      ))}
+      {thresholds.length === 0 && (
+        <Row
+          icon="notifications-off-outline"
+          iconColor="textMuted"
+          title={t(editDevice ? 'iot.form.addThreshold' : 'iot.noThresholds')}
+          subtitle={t('iot.noThresholdsMessage')}
+          onPress={editDevice}
+        />
+      )}
+    </RowGroup>
   );
 }
 

@@ -6,13 +6,14 @@ import type { Device } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useNow } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
+import { useIsNarrowLayout } from '@/theme';
 
 import { TYPE_ICONS } from '../device-appearance';
 import { useLiveDevice } from '../live-readings';
 import { useSensorFormatter } from '../sensor-formatter';
 
-/** Below this window width, at normal text size, the name needs the sparkline's space. */
-const MIN_SPARKLINE_WINDOW_WIDTH = 360;
+/** Below this window width, the status needs the sparkline's space. */
+const MIN_SPARKLINE_WINDOW_WIDTH = 375;
 
 const COLORS = {
   alerting: { accent: 'error', value: 'error' },
@@ -33,15 +34,15 @@ export const DeviceRow = memo(function DeviceRow({
   const sensorFormatter = useSensorFormatter();
   const navigation = useAppNavigation();
   const now = useNow();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
+  const fitsSparkline = useWindowDimensions().width >= MIN_SPARKLINE_WINDOW_WIDTH && !isNarrow;
   const device = useLiveDevice(storedDevice);
 
   const [mainSeries] = device.series;
   const isReporting = device.online && !device.archived;
   const colors = hasAlert ? COLORS.alerting : COLORS[isReporting ? 'reporting' : 'inactive'];
   const alertLabel = hasAlert ? t('entities.alert') : undefined;
-  const hasSparkline =
-    isReporting && device.sparkline.length > 1 && width / fontScale >= MIN_SPARKLINE_WINDOW_WIDTH;
+  const hasSparkline = isReporting && device.sparkline.length > 1 && fitsSparkline;
 
   return (
     <Row
@@ -57,7 +58,8 @@ export const DeviceRow = memo(function DeviceRow({
       }
       iconColor={colors.accent}
       onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
-      trailing={
+      trailing={null}
+      badge={
         <SyncBadge recordId={device.id}>
           {mainSeries && (
             <Inline gap="xs">
@@ -67,8 +69,15 @@ export const DeviceRow = memo(function DeviceRow({
                   series={[{ values: device.sparkline, color: colors.accent }]}
                 />
               )}
-              <Text variant="rowTitle" color={colors.value} align="right" style={styles.value}>
-                {sensorFormatter.formatLatestValue(mainSeries)}
+              <Text
+                variant="rowTitle"
+                color={colors.value}
+                align="right"
+                style={!isNarrow && styles.value}
+              >
+                {isReporting
+                  ? sensorFormatter.formatLatestValue(mainSeries)
+                  : sensorFormatter.formatStaleValue(mainSeries)}
               </Text>
             </Inline>
           )}

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Badge, Chip, Icon, StatTile } from '@/components';
+import { Badge, Icon, StatTile } from '@/components';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useCollection } from '@/core/queries';
-import { type DashboardProps, HeroFigure } from '@/features/dashboard';
+import { ActionTile, type DashboardProps, HeroFigure } from '@/features/dashboard';
 import { useTheme } from '@/theme';
 
 import { unresolvedAlertsQuery } from '../alerts.api';
@@ -93,8 +93,9 @@ export function AddDeviceAction() {
   const t = useTranslate();
   const navigation = useAppNavigation();
   return (
-    <Chip
+    <ActionTile
       icon="radio-outline"
+      color="sensor"
       label={t('iot.newDevice')}
       onPress={() => navigation.navigate('NewDevice')}
     />

@@ -19,8 +19,9 @@ import { usePermission } from '@/store';
 
 import { alertQuery } from '../alerts.api';
 import { AlertCard } from '../components/AlertCard';
+import { AlertChart } from '../components/charts/AlertChart';
 import { useAlertActions } from '../hooks/use-alert-actions';
-import { getMetricLabel } from '../metrics';
+import { getMetricLabel, isMachineState } from '../metrics';
 import { useSensorFormatter } from '../sensor-formatter';
 
 const TIME_FIELDS = ['openedAt', 'acknowledgedAt', 'closedAt'] as const;
@@ -50,9 +51,8 @@ function AlertDetails({ alert }: { alert: Alert }) {
 
   return (
     <>
-      {!isClosed && <AlertCard alert={alert} />}
-      <RowGroup>
-        {isClosed && (
+      {isClosed ? (
+        <RowGroup>
           <Row
             icon="checkmark-done-outline"
             iconColor="success"
@@ -61,9 +61,14 @@ function AlertDetails({ alert }: { alert: Alert }) {
               getMetricLabel(alert.metric, t),
               sensorFormatter.formatPeak(alert),
             )}
-            trailing={<SyncBadge recordId={alert.id} />}
+            badge={<SyncBadge recordId={alert.id} />}
           />
-        )}
+        </RowGroup>
+      ) : (
+        <AlertCard alert={alert} />
+      )}
+      <AlertChart alert={alert} />
+      <RowGroup>
         <Row
           icon="radio-outline"
           iconColor="sensor"
@@ -73,10 +78,12 @@ function AlertDetails({ alert }: { alert: Alert }) {
         />
       </RowGroup>
       <RowGroup>
-        <DetailRow
-          label={t('fields.alert.value')}
-          value={sensorFormatter.formatPreciseValue(alert.value, alert.unit)}
-        />
+        {!isMachineState(alert.metric) && (
+          <DetailRow
+            label={t('fields.alert.value')}
+            value={sensorFormatter.formatPreciseValue(alert.value, alert.unit)}
+          />
+        )}
         {TIME_FIELDS.map((field) => {
           const instant = alert[field];
           return (

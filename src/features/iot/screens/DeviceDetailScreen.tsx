@@ -1,5 +1,8 @@
+import type { ReactNode } from 'react';
+
 import {
   Button,
+  Columns,
   EmptyState,
   ExportAction,
   Notice,
@@ -43,13 +46,7 @@ export function DeviceDetailScreen() {
 }
 
 /** Subscribes to readings for the header alone; `children` do not render again for them. */
-function DeviceScreen({
-  device,
-  children,
-}: {
-  device: Device | undefined;
-  children: React.ReactNode;
-}) {
+function DeviceScreen({ device, children }: { device: Device | undefined; children: ReactNode }) {
   const t = useTranslate();
   const sensorFormatter = useSensorFormatter();
   const now = useNow();
@@ -57,6 +54,7 @@ function DeviceScreen({
   const readings = useDeviceReadings(device?.id ?? '');
   return (
     <Screen
+      isWide
       title={device?.name ?? t('entities.device')}
       subtitle={device && sensorFormatter.formatStatus(applyReadings(device, readings), now)}
       actions={
@@ -77,22 +75,30 @@ function DeviceDetails({ device }: { device: Device }) {
   const navigation = useAppNavigation();
   const { data: alerts = [] } = useCollection(unresolvedAlertsQuery, undefined);
   return (
-    <>
-      <StatusNotice device={device} />
-      {alerts
-        .filter(({ deviceId }) => deviceId === device.id)
-        .map((alert) => (
-          <AlertCard
-            key={alert.id}
-            alert={alert}
-            onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
-          />
-        ))}
-      <DeviceCharts device={device} />
-      <AlertHistory deviceId={device.id} />
-      <DeviceProperties device={device} />
-      <Extensions point="deviceDetail" props={{ device }} />
-    </>
+    <Columns
+      start={
+        <>
+          <StatusNotice device={device} />
+          {alerts
+            .filter(({ deviceId }) => deviceId === device.id)
+            .map((alert) => (
+              <AlertCard
+                key={alert.id}
+                alert={alert}
+                onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
+              />
+            ))}
+          {device.series.length > 0 && <DeviceCharts device={device} />}
+        </>
+      }
+      end={
+        <>
+          <AlertHistory deviceId={device.id} />
+          <DeviceProperties device={device} />
+          <Extensions point="deviceDetail" props={{ device }} />
+        </>
+      }
+    />
   );
 }
 
@@ -105,11 +111,23 @@ function StatusNotice({ device }: { device: Device }) {
   if (device.archived) {
     return <Notice color="textMuted" icon="archive-outline" message={t('iot.archivedMessage')} />;
   }
-  if (device.lastSeen === null) {
+  if (device.status === 'offline' && device.lastSeen !== null) {
     return (
+      <Notice
+        color="warning"
+        icon="cloud-offline-outline"
+        title={t('iot.lastContact', { time: formatter.formatDateTime(device.lastSeen) })}
+        message={t('iot.offlineAdvice')}
+      />
+    );
+  }
+  return (
+    device.series.length === 0 && (
       <EmptyState
         illustration={<SensorIllustration />}
-        title={t('iot.setup.waitingForFirst')}
+        title={t(
+          device.lastSeen === null ? 'iot.setup.waitingForFirst' : 'iot.setup.waitingForNext',
+        )}
         message={t('iot.setup.waitingMessage')}
       >
         {navigation.canNavigate('DeviceSetup') && (
@@ -119,16 +137,6 @@ function StatusNotice({ device }: { device: Device }) {
           />
         )}
       </EmptyState>
-    );
-  }
-  return (
-    device.status === 'offline' && (
-      <Notice
-        color="warning"
-        icon="cloud-offline-outline"
-        title={t('iot.lastContact', { time: formatter.formatDateTime(device.lastSeen) })}
-        message={t('iot.offlineAdvice')}
-      />
     )
   );
 }

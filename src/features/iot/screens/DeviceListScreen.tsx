@@ -9,8 +9,8 @@ import {
   Screen,
   useHeaderSearch,
 } from '@/components';
-import type { Device, DeviceStatus } from '@/core/api';
-import { useAppNavigation } from '@/core/features';
+import type { Device, DeviceStatus, DeviceType } from '@/core/api';
+import { useAppNavigation, useRouteParams } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
 import { useCollection } from '@/core/queries';
 import { usePermission } from '@/store';
@@ -19,6 +19,8 @@ import { DeviceFilterBar } from '../components/DeviceFilterBar';
 import { DeviceRow } from '../components/DeviceRow';
 import { SensorIllustration } from '../components/SensorIllustration';
 import {
+  DEVICE_VIEWS,
+  type DeviceFilter,
   filterDevices,
   getGroupName,
   needsAttention,
@@ -29,13 +31,27 @@ import { devicesQuery } from '../devices.api';
 import { useAlertingDeviceIds } from '../hooks/use-alerting-device-ids';
 import { useSensorFormatter } from '../sensor-formatter';
 
+/** The view is a route parameter, so that other screens can open this tab in any view. */
+function useDeviceFilter() {
+  const navigation = useAppNavigation();
+  const params = useRouteParams<'Devices'>();
+  const [type, setType] = useState<DeviceType | null>(null);
+  return {
+    filter: { type, view: DEVICE_VIEWS.find((view) => view === params.view) ?? 'all' },
+    setFilter: (filter: DeviceFilter) => {
+      setType(filter.type);
+      navigation.navigate('Devices', { view: filter.view });
+    },
+  };
+}
+
 export function DeviceListScreen() {
   const t = useTranslate();
   const sensorFormatter = useSensorFormatter();
   const navigation = useAppNavigation();
   const canManage = usePermission('manage_devices');
   const search = useHeaderSearch(t('iot.searchPlaceholder'));
-  const [filter, setFilter] = useState(NO_FILTER);
+  const { filter, setFilter } = useDeviceFilter();
   const alertingIds = useAlertingDeviceIds();
   const currentDevices = useCollection(devicesQuery, { archived: false }).data;
   const result = useCollection(devicesQuery, { archived: filter.view === 'archived' });
@@ -43,10 +59,11 @@ export function DeviceListScreen() {
   const hasControls = Boolean(currentDevices?.length) || filter.view === 'archived';
   const countDevices = (status: DeviceStatus) =>
     currentDevices?.filter((device) => device.status === status).length ?? 0;
+  const hasGroups = result.data?.some((device) => getGroupName(device) !== null);
   const getSection = (device: Device): ListSection => ({
     title: needsAttention(device, alertingIds)
       ? t('iot.needsAttention')
-      : (getGroupName(device) ?? t('iot.ungrouped')),
+      : (getGroupName(device) ?? t(hasGroups ? 'iot.ungrouped' : 'iot.yourDevices')),
   });
   const clearFilters = () => {
     setFilter(NO_FILTER);

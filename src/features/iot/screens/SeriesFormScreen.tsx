@@ -1,22 +1,28 @@
 import { useController } from 'react-hook-form';
 
 import {
+  Button,
   FormLoader,
   FormScreen,
-  Notice,
   Row,
   RowGroup,
-  Screen,
-  ScrollContent,
   SectionTitle,
   TextField,
 } from '@/components';
-import { type Series, type SeriesChanges, SeriesKind, updateSeries } from '@/core/api';
-import { useRouteParams } from '@/core/features';
+import {
+  ApiError,
+  deleteSeries,
+  type Series,
+  type SeriesChanges,
+  SeriesKind,
+  updateSeries,
+} from '@/core/api';
+import { useAppNavigation, useRouteParams } from '@/core/features';
 import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { useOnlineAction } from '@/core/offline';
 import { useRecord } from '@/core/queries';
+import { requestConfirmation } from '@/store';
 
 import { deviceQuery } from '../devices.api';
 import { seriesSchema } from '../devices.schema';
@@ -28,33 +34,36 @@ const KIND_ICONS = {
   state: 'power-outline',
 } as const;
 
+const MISSING_SERIES_ERROR = new ApiError(
+  { status: 404, code: 'not_found', fieldErrors: [] },
+  'seriesId is not a series of deviceId',
+);
+
 export function SeriesFormScreen() {
   const t = useTranslate();
   const { deviceId, seriesId } = useRouteParams<'SeriesForm'>();
-  const result = useRecord(deviceQuery, deviceId);
+  const { data: device, error, ...result } = useRecord(deviceQuery, deviceId);
+  const series = device?.series.find(({ id }) => id === seriesId);
   return (
-    <FormLoader title={t('iot.series.title')} result={result}>
-      {(device) => {
-        const series = device.series.find(({ id }) => id === seriesId);
-        return series ? (
-          <SeriesForm series={series} deviceName={device.name} />
-        ) : (
-          <Screen title={t('iot.series.title')}>
-            <ScrollContent>
-              <Notice message={t('errors.not_found')} />
-            </ScrollContent>
-          </Screen>
-        );
-      }}
+    <FormLoader
+      title={t('entities.series')}
+      result={{ ...result, data: series, error: device && !series ? MISSING_SERIES_ERROR : error }}
+    >
+      {(loadedSeries) => <SeriesForm series={loadedSeries} deviceName={device?.name} />}
     </FormLoader>
   );
 }
 
-function SeriesForm({ series, deviceName }: { series: Series; deviceName: string }) {
+function SeriesForm({ series, deviceName }: { series: Series; deviceName?: string }) {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const update = useOnlineAction((changes: SeriesChanges) => updateSeries(series.id, changes), {
     topics: ['series'],
     message: t('iot.series.saved'),
+  });
+  const deletion = useOnlineAction(() => deleteSeries(series.id), {
+    topics: ['series', 'alert'],
+    message: t('iot.series.deleted'),
   });
   const form = useAppForm({
     schema: seriesSchema,
@@ -62,14 +71,27 @@ function SeriesForm({ series, deviceName }: { series: Series; deviceName: string
     onSubmit: (_, changes) => update.submit(changes),
   });
   const { field: kindField } = useController({ control: form.control, name: 'kind' });
+  const title = getMetricLabel(series.metric, t);
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('iot.series.deleteTitle', { name: title }),
+      message: t('iot.series.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    // A form with edits would ask before it closes.
+    form.reset();
+    if (await deletion.run()) {
+      navigation.goBack();
+    }
+  };
 
   return (
-    <FormScreen
-      requiresConnection
-      form={form}
-      title={getMetricLabel(series.metric, t)}
-      subtitle={deviceName}
-    >
+    <FormScreen requiresConnection form={form} title={title} subtitle={deviceName}>
       <SectionTitle title={t('fields.series.kind')} />
       <RowGroup>
         {Object.values(SeriesKind).map((kind) => (
@@ -91,6 +113,14 @@ function SeriesForm({ series, deviceName }: { series: Series; deviceName: string
         hint={t('iot.series.unitHint')}
         autoCapitalize="none"
         autoCorrect={false}
+      />
+      <Button
+        variant="destructive"
+        icon="trash-outline"
+        label={t('iot.series.delete')}
+        isBusy={deletion.isRunning}
+        isDisabled={deletion.isOffline}
+        onPress={confirmDeletion}
       />
     </FormScreen>
   );

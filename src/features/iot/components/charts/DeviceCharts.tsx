@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 
 import { Button, SegmentedControl } from '@/components';
-import { ChartRange, type Device, type Series } from '@/core/api';
+import { ChartRange, type Device } from '@/core/api';
 import { useTranslate } from '@/core/i18n';
 
 import { SeriesChartCard } from './SeriesChartCard';
@@ -10,18 +9,26 @@ import { getMetricLabel } from '../../metrics';
 
 /** A device has up to 64 series, so further charts are drawn on request. */
 const CHART_PAGE_SIZE = 4;
-const RANGE_CONTROL_WIDTH = 184;
-const MIN_INLINE_CONTROL_WINDOW_WIDTH = 370;
 
+/** All charts share one range, so that their time axes line up. */
 export function DeviceCharts({ device }: { device: Device }) {
   const t = useTranslate();
+  const [range, setRange] = useState<ChartRange>('24h');
   const [visibleCount, setVisibleCount] = useState(CHART_PAGE_SIZE);
+  const rangeOptions = Object.values(ChartRange).map((value) => ({
+    value,
+    label: t(`iot.charts.ranges.${value}`),
+  }));
+
   return (
     <>
+      <SegmentedControl<ChartRange> options={rangeOptions} value={range} onChange={setRange} />
       {device.series.slice(0, visibleCount).map((series) => (
-        <DeviceChart
+        <SeriesChartCard
           key={series.id}
+          title={getMetricLabel(series.metric, t)}
           series={series}
+          params={{ deviceId: device.id, range }}
           offlineTimeoutMinutes={device.offlineTimeoutMinutes}
         />
       ))}
@@ -34,28 +41,5 @@ export function DeviceCharts({ device }: { device: Device }) {
         />
       )}
     </>
-  );
-}
-
-function DeviceChart(props: { series: Series; offlineTimeoutMinutes: number }) {
-  const t = useTranslate();
-  const [range, setRange] = useState<ChartRange>('24h');
-  const isNarrow = useWindowDimensions().width < MIN_INLINE_CONTROL_WINDOW_WIDTH;
-  const { metric, deviceId } = props.series;
-  const rangeOptions = Object.values(ChartRange).map((value) => ({
-    value,
-    label: t(`iot.charts.ranges.${value}`),
-  }));
-  return (
-    <SeriesChartCard
-      {...props}
-      title={getMetricLabel(metric, t)}
-      params={{ deviceId, range }}
-      accessory={
-        <View style={{ minWidth: isNarrow ? '100%' : RANGE_CONTROL_WIDTH }}>
-          <SegmentedControl<ChartRange> options={rangeOptions} value={range} onChange={setRange} />
-        </View>
-      }
-    />
   );
 }

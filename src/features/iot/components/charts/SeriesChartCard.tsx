@@ -37,7 +37,7 @@ interface SeriesChartCardProps {
   /** Selects the response that holds the chart of `series`. Cards with equal values share it. */
   params: SensorChartParams;
   offlineTimeoutMinutes: number;
-  accessory: ReactNode;
+  accessory?: ReactNode;
 }
 
 export function SeriesChartCard({

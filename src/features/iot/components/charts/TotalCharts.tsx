@@ -15,6 +15,9 @@ import {
 import { getMetricLabel } from '../../metrics';
 import { useSensorFormatter } from '../../sensor-formatter';
 
+const MINUTES_PER_HOUR = 60;
+const HOURS_PER_DAY = 24;
+
 interface TotalChartProps {
   chart: SeriesChart;
   range: ChartRange;
@@ -81,11 +84,10 @@ export function CounterChart(props: TotalChartProps) {
 export function StateChart(props: TotalChartProps) {
   const t = useTranslate();
   const formatter = useFormatter();
-  const sensorFormatter = useSensorFormatter();
   const { totals, barPeriod, summaryValues, timeAxis } = useTotals(props);
   const { runningMs = 0, downtimeMs = 0 } = props.chart.summary;
 
-  const axisUnitMs = barPeriod === 'hour' ? HOUR_MS / 60 : HOUR_MS;
+  const axisUnitMs = barPeriod === 'hour' ? HOUR_MS / MINUTES_PER_HOUR : HOUR_MS;
   const getMonitoredMs = (total: TotalPoint) => total.runningMs + total.downtimeMs;
   const listValues = (getDurationMs: (total: TotalPoint) => number) =>
     totals.map((total) => (getMonitoredMs(total) > 0 ? getDurationMs(total) / axisUnitMs : null));
@@ -115,6 +117,7 @@ export function StateChart(props: TotalChartProps) {
             style: 'bar',
           },
         ]}
+        axisValues={[barPeriod === 'hour' ? MINUTES_PER_HOUR : HOURS_PER_DAY]}
         formatValue={(value) => formatter.formatDuration(value * axisUnitMs)}
       />
       <ChartStatistics
@@ -123,7 +126,7 @@ export function StateChart(props: TotalChartProps) {
           { label: t('iot.charts.downtime'), value: downtime },
           {
             label: t('iot.charts.uptime'),
-            value: sensorFormatter.formatValue(runningPercent, '%'),
+            value: `${formatter.formatNumber(runningPercent)}%`,
           },
         ]}
       />

@@ -1,28 +1,15 @@
 import { useState } from 'react';
-import { type Control, useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 
-import {
-  Button,
-  Card,
-  IconButton,
-  Inline,
-  NumberField,
-  OptionSheet,
-  SectionTitle,
-  Stack,
-  Text,
-  TextField,
-} from '@/components';
+import { Button, OptionSheet, SectionTitle, Text } from '@/components';
 import type { Series } from '@/core/api';
 import { useTranslate } from '@/core/i18n';
 import { useValueQuery } from '@/core/queries';
-import { spacing } from '@/theme';
 
+import { ThresholdCard } from './ThresholdCard';
 import { metricSuggestionsQuery } from '../../devices.api';
-import type { DeviceFormInput, DeviceFormValues } from '../../devices.schema';
-import { findByMetric, getMetricLabel, listLikelyMetrics } from '../../metrics';
-
-type DeviceControl = Control<DeviceFormInput, unknown, DeviceFormValues>;
+import type { DeviceControl } from '../../devices.schema';
+import { findByMetric, getMetricLabel, isMachineState, listLikelyMetrics } from '../../metrics';
 
 /** The initial name of a metric that the user types. */
 const CUSTOM_METRIC = '';
@@ -42,7 +29,7 @@ export function ThresholdFields({ control, series }: { control: DeviceControl; s
       {
         metric,
         unit: findByMetric(availableMetrics, metric)?.unit ?? '',
-        min: '',
+        min: isMachineState(metric) ? '1' : '',
         max: '',
         isCustom: metric === CUSTOM_METRIC,
       },
@@ -86,70 +73,5 @@ export function ThresholdFields({ control, series }: { control: DeviceControl; s
         onSelect={addThreshold}
       />
     </>
-  );
-}
-
-interface ThresholdCardProps {
-  control: DeviceControl;
-  index: number;
-  threshold: DeviceFormInput['thresholds'][number];
-  onRemove(): void;
-}
-
-function ThresholdCard({
-  control,
-  index,
-  threshold: { metric, unit, isCustom },
-  onRemove,
-}: ThresholdCardProps) {
-  const t = useTranslate();
-  const title = isCustom ? t('iot.form.otherMetric') : getMetricLabel(metric, t);
-  return (
-    <Card style={{ paddingTop: spacing.xs, gap: spacing.sm }}>
-      <Inline style={{ marginRight: -spacing.md }}>
-        <Stack fills>
-          <Text variant="rowTitle">{title}</Text>
-        </Stack>
-        <IconButton
-          variant="plain"
-          icon="trash-outline"
-          label={t('iot.form.removeThreshold', { metric: title })}
-          onPress={onRemove}
-        />
-      </Inline>
-      {isCustom && (
-        <>
-          <TextField
-            control={control}
-            name={`thresholds.${index}.metric`}
-            label={t('iot.form.metricName')}
-            hint={t('iot.form.metricNameHint')}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          <TextField
-            control={control}
-            name={`thresholds.${index}.unit`}
-            label={t('fields.series.unit')}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        </>
-      )}
-      <Inline gap="sm" align="flex-start">
-        {(['min', 'max'] as const).map((limit) => (
-          <Stack key={limit} fills>
-            <NumberField
-              allowsNegative
-              control={control}
-              name={`thresholds.${index}.${limit}`}
-              label={t(`iot.form.${limit}`)}
-              aria-label={`${title}: ${t(`iot.form.${limit}`)}`}
-              suffix={unit}
-            />
-          </Stack>
-        ))}
-      </Inline>
-    </Card>
   );
 }

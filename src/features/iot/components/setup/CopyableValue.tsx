@@ -1,22 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import { Icon, Inline, Stack, Text, Touchable } from '@/components';
+import { copyText } from '@/core/copy-text';
 import { useTranslate } from '@/core/i18n';
-import { announceSuccess, showSnackbar } from '@/store';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 export function CopyableValue({ label, value }: { label: string; value: string }) {
   const t = useTranslate();
   const styles = useStyles();
-  const copyValue = async () => {
-    const isCopied = await setStringAsync(value).catch(() => false);
-    if (isCopied) {
-      announceSuccess(t('iot.setup.copied'));
-    } else {
-      showSnackbar(t('iot.setup.copyFailed'));
-    }
-  };
-
   return (
     <Stack gap="none" style={styles.box}>
       <Inline>
@@ -25,7 +14,7 @@ export function CopyableValue({ label, value }: { label: string; value: string }
         </Text>
         <Touchable
           aria-label={`${t('iot.setup.copy')}: ${label}`}
-          onPress={copyValue}
+          onPress={() => copyText(value)}
           style={styles.button}
         >
           <Icon name="copy-outline" size={16} color="primary" />
@@ -34,7 +23,7 @@ export function CopyableValue({ label, value }: { label: string; value: string }
           </Text>
         </Touchable>
       </Inline>
-      <Text selectable variant="caption">
+      <Text selectable variant="code">
         {value}
       </Text>
     </Stack>
