@@ -1,10 +1,15 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
 import { listLots, listProducts, listSprays, listTasks, listTrips } from '@/core/api';
 import type { DemoEstate } from '@dev/demo/estate';
+import { CACHE_DIRECTORY } from '@dev/services/processes';
 
 import { captureScreen } from '../support/capture-screen';
-import { getButton } from '../support/fixtures';
+import { DEMO_FILE } from '../support/environment';
+import { expect, getButton, test } from '../support/fixtures';
 import { buildPlotPath } from '../support/vineyard';
 
 function buildLotPath(pattern: string) {
@@ -20,6 +25,10 @@ function buildProductPath(pattern: string) {
     );
 }
 
+function pressButton(name: string | RegExp) {
+  return (page: Page) => getButton(page, name).click();
+}
+
 function scrollToHeading(name: string) {
   return (page: Page) =>
     page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
@@ -30,21 +39,57 @@ captureScreen('spray-register', {
   states: ['loading', 'empty', 'error', 'offline'],
 });
 
-captureScreen('copper-totals', { path: '/sprays?view=copper' });
+captureScreen('copper-totals', {
+  path: '/sprays?view=copper',
+  states: ['loading', 'empty', 'error', 'offline'],
+});
 
-captureScreen('products', { path: '/sprays?view=products' });
+captureScreen('copper-seasons', {
+  path: '/sprays?view=copper',
+  prepare: pressButton(/^River Terrace/),
+});
 
-captureScreen('product-form', { path: buildProductPath('/products/form?productId=:productId') });
+captureScreen('products', {
+  path: '/sprays?view=products',
+  states: ['loading', 'empty', 'error', 'offline'],
+});
 
-captureScreen('product-detail', { path: buildProductPath('/products/:productId') });
+captureScreen('product-form', {
+  path: buildProductPath('/products/form?productId=:productId'),
+  states: ['loading', 'error', 'offline'],
+});
+
+captureScreen('product-detail', {
+  path: buildProductPath('/products/:productId'),
+  states: ['loading', 'error', 'offline'],
+});
+
+captureScreen('product-menu', {
+  path: buildProductPath('/products/:productId'),
+  prepare: pressButton('More actions'),
+});
+
+captureScreen('spray-form-blank', {
+  path: '/sprays/form',
+  states: ['loading', 'empty', 'error', 'offline'],
+});
+
+captureScreen('spray-plot-picker', { path: '/sprays/form', prepare: pressButton('Choose plots') });
+
+captureScreen('spray-product-picker', {
+  path: '/sprays/form',
+  prepare: pressButton('Add a product'),
+});
 
 captureScreen('spray-form', {
   role: 'field',
+  prepare: pressButton(/ ha\b/),
   path: async ({ members }) =>
     `/sprays/form?taskId=${(await listTasks({ status: 'in_progress' }, members.admin.api)).items[0]?.id}`,
 });
 
 captureScreen('spray-detail', {
+  states: ['loading', 'error', 'offline'],
   path: async ({ members }) => `/sprays/${(await listSprays({}, members.admin.api)).items[0]?.id}`,
 });
 
@@ -53,11 +98,30 @@ captureScreen('plot-records', {
   prepare: scrollToHeading('Sprays and harvest'),
 });
 
-captureScreen('ripeness', { path: buildPlotPath('/plots/:plotId/ripeness', 'Old Vines') });
+const ripenessPath = buildPlotPath('/plots/:plotId/ripeness', 'Old Vines');
 
-captureScreen('sample-form', { path: buildPlotPath('/samples/form?plotId=:plotId') });
+captureScreen('ripeness', { path: ripenessPath, states: ['loading', 'error', 'offline'] });
 
-captureScreen('lots', { path: '/lots', states: ['empty', 'offline'] });
+captureScreen('ripeness-empty', { path: buildPlotPath('/plots/:plotId/ripeness', 'Quarry') });
+
+captureScreen('ripeness-target', {
+  path: ripenessPath,
+  prepare: pressButton(/^Target/),
+  states: ['offline'],
+});
+
+captureScreen('sugar-unit', {
+  path: ripenessPath,
+  prepare: pressButton(/^Unit/),
+  states: ['offline'],
+});
+
+captureScreen('sample-form', {
+  path: buildPlotPath('/samples/form?plotId=:plotId'),
+  states: ['offline'],
+});
+
+captureScreen('lots', { path: '/lots', states: ['loading', 'empty', 'error', 'offline'] });
 
 captureScreen('yields', {
   path: '/lots',
@@ -66,30 +130,60 @@ captureScreen('yields', {
 
 captureScreen('lot-form', { path: buildPlotPath('/lots/form?plotId=:plotId', 'Old Vines') });
 
-captureScreen('lot-trace', { path: buildLotPath('/lots/:lotId') });
+captureScreen('lot-form-blank', { path: '/lots/form', states: ['empty', 'offline'] });
+
+captureScreen('lot-trace', {
+  path: buildLotPath('/lots/:lotId'),
+  states: ['loading', 'error', 'offline'],
+});
+
+captureScreen('lot-menu', {
+  path: buildLotPath('/lots/:lotId'),
+  prepare: pressButton('More actions'),
+});
 
 captureScreen('lot-transport', {
   path: buildLotPath('/lots/:lotId'),
   prepare: scrollToHeading('On the road'),
 });
 
-captureScreen('lot-pdf', {
-  path: buildLotPath('/lots/:lotId'),
-  async prepare(page) {
-    await getButton(page, 'PDF').click();
-    const html = await page.locator('iframe[title$=".pdf"]').getAttribute('srcdoc');
-    await page.goto('about:blank');
-    await page.setContent(html!);
-    await page.setViewportSize({ width: 690, height: 1000 });
-    await page.screenshot({ path: '.cache/screenshots/lot-pdf/whole.png', fullPage: true });
-  },
+test('lot-pdf', async ({ page: printPage, openDevice }) => {
+  const demo: DemoEstate = JSON.parse(readFileSync(DEMO_FILE, 'utf8'));
+  const page = await openDevice(demo.members.admin, await buildLotPath('/lots/:lotId')(demo));
+
+  await getButton(page, 'PDF').click();
+  await printPage.setContent(
+    (await page.locator('iframe[title$=".pdf"]').getAttribute('srcdoc')) ?? '',
+  );
+
+  await expect(printPage.getByRole('table').first()).toBeVisible();
+  await printPage.setViewportSize({ width: 690, height: 1000 });
+  await printPage.screenshot({
+    path: path.join(CACHE_DIRECTORY, 'screenshots', 'lot-pdf.png'),
+    fullPage: true,
+  });
 });
 
-captureScreen('lot-origin', { path: buildLotPath('/lots/:lotId/origin') });
+captureScreen('lot-origin', {
+  path: buildLotPath('/lots/:lotId/origin'),
+  states: ['loading', 'error', 'offline'],
+});
 
-captureScreen('lot-allocation', { path: buildLotPath('/lots/assign?lotId=:lotId') });
+captureScreen('lot-allocation', {
+  path: buildLotPath('/lots/assign?lotId=:lotId'),
+  states: ['loading', 'error', 'offline'],
+});
 
-captureScreen('recall', { path: buildProductPath('/recall?productId=:productId') });
+captureScreen('lot-stop-picker', { path: '/lots/assign', prepare: pressButton(/^Stop:/) });
+
+captureScreen('lot-picker', { path: '/lots/assign', prepare: pressButton(/^Harvest lot:/) });
+
+captureScreen('recall', {
+  path: buildProductPath('/recall?productId=:productId'),
+  states: ['loading', 'error', 'offline'],
+});
+
+captureScreen('recall-start', { path: '/recall' });
 
 captureScreen('restricted-stop', {
   async path({ members }) {

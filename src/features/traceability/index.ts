@@ -42,7 +42,8 @@ declare module '@/core/features/registry' {
     /** `sprayId` edits a record. The other parameters prefill a new one. */
     SprayForm: { sprayId?: string; taskId?: string; plotId?: string } | undefined;
     SprayDetail: { sprayId: string };
-    ProductForm: { productId?: string } | undefined;
+    /** `productId` edits a product. `newProductId` is the id that a new one gets. */
+    ProductForm: { productId?: string; newProductId?: string } | undefined;
     ProductDetail: { productId: string };
     PlotRipeness: { plotId: string };
     SampleForm: { sampleId?: string; plotId?: string } | undefined;

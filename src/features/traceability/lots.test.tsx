@@ -13,7 +13,7 @@ import {
   buildSpray,
 } from '@dev/fake-api/records/traceability';
 import { buildTrip } from '@dev/fake-api/records/transport';
-import { servePlot } from '@dev/fake-api/records/vineyard';
+import { buildPlot, servePlot } from '@dev/fake-api/records/vineyard';
 import { fillField, pressControl, TestApp } from '@tests/render-app';
 import { testPlatform } from '@tests/test-platform';
 
@@ -66,7 +66,30 @@ test.each([
   );
 });
 
+test.each(['sprays/form', 'samples/form', 'lots/form'])(
+  'without a plot, %s leads to the plot form',
+  async (path) => {
+    const app = createApp();
+    app.api.addResource('/plots', buildPlot);
+    app.api.addResource('/products', buildProduct);
+    await app.launch({ path });
+
+    await pressControl('Add a plot');
+
+    expect(await screen.findByRole('heading', { name: 'New plot' })).toBeOnTheScreen();
+  },
+);
+
 describe('samples', () => {
+  test('the sugar unit can be chosen before the first sample', async () => {
+    const app = createApp();
+    app.api.addResource('/samples', buildSample);
+
+    await app.launch({ path: 'plots/plot-1/ripeness' });
+
+    expect(await screen.findByRole('button', { name: 'Unit · °Brix' })).toBeOnTheScreen();
+  });
+
   test('a sample is sent with the unit that its field showed', async () => {
     const app = createApp();
     app.api.respond('GET /sugar-settings', () => ({ sugarUnit: 'baume' }));
@@ -93,7 +116,7 @@ describe('samples', () => {
     app.api.respond('PATCH /plots/:id/ripeness', buildPlotRipeness);
     await app.launch({ path: 'plots/plot-1/ripeness' });
 
-    await pressControl(/^Target sugar/);
+    await pressControl(/^Target ·/);
     await fillField('Target sugar', '23,5');
     await pressControl('Save');
 
@@ -109,7 +132,7 @@ describe('samples', () => {
     app.api.respond('PATCH /sugar-settings', ({ body }) => body);
     await app.launch({ path: 'plots/plot-1/ripeness' });
 
-    await pressControl('°Brix');
+    await pressControl('Unit · °Brix');
     await pressControl(/°Baumé/, 'radio');
 
     await screen.findByText('Sugar unit changed');
@@ -214,6 +237,15 @@ describe('allocations', () => {
     await pressControl('Assign');
 
     expect(await screen.findByText('That is more than what is left of the lot.')).toBeOnTheScreen();
+  });
+
+  test('the stop picker leads to the trip form', async () => {
+    await createApp().launch({ path: 'lots/assign?lotId=lot-1' });
+    await pressControl(/^Stop/);
+
+    await pressControl('Plan a trip');
+
+    expect(await screen.findByRole('heading', { name: 'New trip' })).toBeOnTheScreen();
   });
 
   test('an allocation needs a stop', async () => {

@@ -48,6 +48,12 @@ describe('restrictions', () => {
     expect(screen.getByText(/Harvest from/)).toBeOnTheScreen();
   });
 
+  test('the card of a sprayed plot says when entry is allowed', async () => {
+    await createApp({ restrictions: [buildPlotRestriction()] }).launch({ path: 'plots' });
+
+    expect(await screen.findByText(/^No entry until .*\d:\d\d/)).toBeOnTheScreen();
+  });
+
   test('a plot does not look safe while restrictions are loading', async () => {
     const app = createApp();
     app.api.respond('GET /restrictions', () => new Promise(() => undefined));
@@ -75,7 +81,7 @@ describe('restrictions', () => {
     await pressControl('Map', 'radio');
 
     const cluster = await screen.findByLabelText('2 plots');
-    expect(await within(cluster).findByLabelText('No entry')).toBeOnTheScreen();
+    expect(await within(cluster).findByLabelText(/^No entry until/)).toBeOnTheScreen();
   });
 
   test('a spraying task that is marked done offline restricts other tasks at once', async () => {
@@ -149,6 +155,30 @@ describe('spray records', () => {
     await expectRequestBodies(app, 'POST /tasks', [
       { plannedProducts: [{ productId: 'product-1', dose: 3 }] },
     ]);
+  });
+
+  test('a product that is created from the form joins its mix', async () => {
+    await createApp().launch({ path: 'sprays/form' });
+    await pressControl('Add a product');
+    await pressControl('New product');
+    await fillField('Name', 'Sulphur');
+    await fillField('Re-entry interval', '6');
+    await fillField('Pre-harvest interval', '5');
+    await fillField('Usual dose', '4');
+
+    await pressControl('Save');
+
+    expect(await screen.findByLabelText('Sulphur')).toHaveDisplayValue('4');
+  });
+
+  test('a new record starts with the plot that filters the register', async () => {
+    await createApp({ sprays: [{}] }).launch({ path: 'sprays' });
+    await pressControl('Plot');
+    await pressControl(/North Slope/, 'radio');
+
+    await pressControl('New spray record');
+
+    expect(await screen.findByText(/^8\.4 ha · BBCH 79/)).toBeOnTheScreen();
   });
 
   test('a record that is filled from its task only needs confirming', async () => {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { OptionSheet, PickerButton, useDebouncedValue } from '@/components';
-import { type Lot, type StopKind } from '@/core/api';
+import { Button, OptionSheet, PickerButton, useDebouncedValue } from '@/components';
+import type { Lot, StopKind } from '@/core/api';
+import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { usePagedList } from '@/core/queries';
@@ -71,6 +72,7 @@ export function StopPicker({ value, error, onChange }: PickerProps<StopProps>) {
   const t = useTranslate();
   const formatter = useFormatter();
   const today = useToday();
+  const navigation = useAppNavigation();
   // `null` while the sheet is closed.
   const [input, setInput] = useState<string | null>(null);
   const search = useDebouncedValue(input) || undefined;
@@ -87,6 +89,10 @@ export function StopPicker({ value, error, onChange }: PickerProps<StopProps>) {
   const selectStop = (stopId: string) => {
     const choice = choices.find(({ stop }) => stop.id === stopId);
     return choice && onChange(choice);
+  };
+  const planTrip = () => {
+    setInput(null);
+    navigation.navigate('TripForm');
   };
   const describeChoice = ({ trip, stop }: StopProps) =>
     joinDetails(
@@ -117,6 +123,9 @@ export function StopPicker({ value, error, onChange }: PickerProps<StopProps>) {
         selectedValues={value ? [value.stop.id] : []}
         onSelect={selectStop}
         onSearch={useIsOffline() ? undefined : setInput}
+        footer={
+          <Button variant="text" icon="add" label={t('planning.planTrip')} onPress={planTrip} />
+        }
       />
     </>
   );

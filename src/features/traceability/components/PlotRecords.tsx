@@ -11,10 +11,10 @@ import { spacing } from '@/theme';
 
 import { APPEARANCE } from '../appearance';
 import { yieldsQuery } from '../lots/lots.api';
-import { formatYield } from '../lots/YieldList';
+import { formatYield } from '../lots/yield-format';
 import { plotSamplesQuery } from '../ripeness/ripeness.api';
 import { formatSugar } from '../ripeness/sugar-format';
-import { CopperRow } from '../sprays/CopperList';
+import { CopperRow } from '../sprays/CopperRow';
 import { copperTotalsQuery, getSprayTitle, spraysQuery } from '../sprays/sprays.api';
 
 const ROWS = {
@@ -39,10 +39,10 @@ export function PlotRecords({ plot }: { plot: Plot }) {
   const formatter = useFormatter();
   const plotId = plot.id;
   const options = { isEnabled: !useIsUnsentPlot(plotId) };
-  const spray = usePagedList(spraysQuery, { plotId }, options).data?.[0];
+  const sprays = usePagedList(spraysQuery, { plotId }, options).data;
   const copper = useValueQuery(copperTotalsQuery, { plotId }, options).data?.[0];
-  const sample = usePagedList(plotSamplesQuery, plotId, options).data?.[0];
-  const harvest = useValueQuery(yieldsQuery, { plotId }, options).data?.[0]?.seasons[0];
+  const samples = usePagedList(plotSamplesQuery, plotId, options).data;
+  const yields = useValueQuery(yieldsQuery, { plotId }, options).data;
 
   return (
     <>
@@ -51,8 +51,9 @@ export function PlotRecords({ plot }: { plot: Plot }) {
         <RecordsRow
           plot={plot}
           kind="spray"
-          subtitle={
-            spray && joinDetails(formatter.formatDate(spray.date, 'medium'), getSprayTitle(spray))
+          records={sprays}
+          describeRecord={(spray) =>
+            joinDetails(formatter.formatDate(spray.date, 'medium'), getSprayTitle(spray))
           }
         />
         {copper && copper.totalKgPerHa > 0 && (
@@ -61,8 +62,8 @@ export function PlotRecords({ plot }: { plot: Plot }) {
         <RecordsRow
           plot={plot}
           kind="sample"
-          subtitle={
-            sample &&
+          records={samples}
+          describeRecord={(sample) =>
             joinDetails(
               formatter.formatDate(sample.date, 'medium'),
               formatSugar(sample.sugar, sample.sugarUnit, formatter),
@@ -72,8 +73,8 @@ export function PlotRecords({ plot }: { plot: Plot }) {
         <RecordsRow
           plot={plot}
           kind="lot"
-          subtitle={
-            harvest &&
+          records={yields?.flatMap(({ seasons }) => seasons)}
+          describeRecord={(harvest) =>
             joinDetails(
               formatSeason(harvest.seasonStart),
               formatYield(harvest.tonnesPerHa, formatter),
@@ -85,20 +86,21 @@ export function PlotRecords({ plot }: { plot: Plot }) {
   );
 }
 
-function RecordsRow({
-  plot,
-  kind,
-  subtitle,
-}: {
+interface RecordsRowProps<Item> {
   plot: Plot;
   kind: keyof typeof ROWS;
-  subtitle?: string;
-}) {
+  /** Latest first; `undefined` until they have loaded. */
+  records: Item[] | undefined;
+  describeRecord(record: Item): string;
+}
+
+function RecordsRow<Item>({ plot, kind, records, describeRecord }: RecordsRowProps<Item>) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { titleKey, addKey, listRoute, formRoute } = ROWS[kind];
   const { icon, color } = APPEARANCE[kind];
   const params = { plotId: plot.id };
+  const subtitle = records?.[0] ? describeRecord(records[0]) : records && t('lots.nothingRecorded');
   return (
     <Inline gap="none" style={styles.row}>
       <Stack fills>

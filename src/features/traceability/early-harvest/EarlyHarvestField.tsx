@@ -35,7 +35,7 @@ export function EarlyHarvestField<Input extends FieldValues, Output>({
           title={t('earlyHarvest.title')}
           message={
             allowedFrom
-              ? t('earlyHarvest.warning', { date: formatter.formatDate(allowedFrom) })
+              ? t('earlyHarvest.warning', { date: formatter.formatDate(allowedFrom, 'medium') })
               : t('errors.harvest_restricted')
           }
         />

@@ -1,24 +1,8 @@
 import { IconButton, Notice } from '@/components';
-import type { Task } from '@/core/api';
-import { type Formatter, useFormatter } from '@/core/format';
-import { type Translate, useTranslate } from '@/core/i18n';
+import { useFormatter } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
 
-export type Harvest = Pick<Task, 'harvestAllowedFrom' | 'earlyHarvestReason' | 'flagged'>;
-
-/** Returns `null` for a harvest outside every interval. */
-export function describeEarlyHarvest(
-  { harvestAllowedFrom, earlyHarvestReason, flagged }: Harvest,
-  t: Translate,
-  formatter: Formatter,
-): string | null {
-  if (!harvestAllowedFrom) {
-    return null;
-  }
-  const date = formatter.formatDate(harvestAllowedFrom, 'medium');
-  return flagged || !earlyHarvestReason
-    ? t('earlyHarvest.withoutReason', { date })
-    : t('earlyHarvest.withReason', { date, reason: earlyHarvestReason });
-}
+import { describeEarlyHarvest, type Harvest } from './early-harvest-text';
 
 export function EarlyHarvestNotice({ harvest, onEdit }: { harvest: Harvest; onEdit(): void }) {
   const t = useTranslate();

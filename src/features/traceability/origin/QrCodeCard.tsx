@@ -1,13 +1,12 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Linking, StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { Button, Card, IconButton, Inline, QueryView, Skeleton, Text } from '@/components';
 import type { Lot } from '@/core/api';
+import { copyText } from '@/core/copy-text';
 import { useTranslate } from '@/core/i18n';
 import { useValueQuery } from '@/core/queries';
 import { useSharePdf } from '@/features/reports';
-import { announceSuccess } from '@/store';
 import { radius } from '@/theme';
 
 import { buildQrDocument } from './qr-document';
@@ -20,11 +19,7 @@ export function QrCodeCard({ lot, url }: { lot: Lot; url: string }) {
   const result = useValueQuery(qrCodeQuery, lot.id);
   const { sharePdf, isSharing } = useSharePdf();
   const qrCode = result.data;
-
-  const copyLink = async () => {
-    await setStringAsync(url);
-    announceSuccess(t('origin.linkCopied'));
-  };
+  const copyLink = () => copyText(url, t('origin.linkCopied'));
 
   return (
     <Card>

@@ -47,7 +47,7 @@ export function ProductList({ search, onClearSearch }: RegisterViewProps) {
           subtitle={[product.activeSubstance, describeIntervals(product, t)]
             .filter(Boolean)
             .join('\n')}
-          trailing={<SyncBadge recordId={product.id} />}
+          badge={<SyncBadge recordId={product.id} />}
           onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
         />
       )}

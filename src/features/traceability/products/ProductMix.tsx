@@ -10,13 +10,14 @@ import {
   SectionTitle,
   Stack,
 } from '@/components';
-import type { SprayedProduct } from '@/core/api';
+import type { Product, SprayedProduct } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 
 import { describeIntervals } from './product-format';
 import { buildProductOptions, useProductList } from './products.api';
+import { useCreateProduct } from './use-create-product';
 
 const MAX_PRODUCT_COUNT = 20;
 
@@ -57,9 +58,16 @@ export function ProductMix({
     ({ id, archived }) => !archived && !entries.some(({ productId }) => productId === id),
   );
 
+  const addProduct = (product: Product) =>
+    onAdd({ productId: product.id, dose: formatter.formatNumberInput(product.usualDose) });
+  const selectProduct = (productId: string) => {
+    const product = findProduct(productId);
+    return product && addProduct(product);
+  };
+  const createProduct = useCreateProduct(addProduct);
   const openProductForm = () => {
     setIsChoosing(false);
-    navigation.navigate('ProductForm');
+    createProduct();
   };
 
   return (
@@ -106,9 +114,7 @@ export function ProductMix({
         title={t('products.add')}
         options={buildProductOptions(availableProducts)}
         selectedValues={[]}
-        onSelect={(productId) =>
-          onAdd({ productId, dose: formatter.formatNumberInput(findProduct(productId)?.usualDose) })
-        }
+        onSelect={selectProduct}
         footer={
           navigation.canNavigate('ProductForm') ? (
             <Button variant="text" icon="add" label={t('products.new')} onPress={openProductForm} />

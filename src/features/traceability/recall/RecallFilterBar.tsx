@@ -2,9 +2,10 @@ import { useState } from 'react';
 
 import { Chip, ChipBar, DateTimePicker } from '@/components';
 import type { GetRecallParams } from '@/core/api';
-import { type Formatter, useFormatter, useToday } from '@/core/format';
-import { type Translate, useTranslate } from '@/core/i18n';
+import { useFormatter, useToday } from '@/core/format';
+import { useTranslate } from '@/core/i18n';
 
+import { describeBound } from './recall-text';
 import { PlotChip } from '../components/PlotChip';
 import { ProductChip } from '../products/ProductChip';
 
@@ -28,16 +29,6 @@ export function RecallFilterBar({ filter, onChange }: RecallFilterBarProps) {
       <DateChip bound="to" filter={filter} onChange={onChange} />
     </ChipBar>
   );
-}
-
-export function describeBound(
-  bound: 'from' | 'to',
-  filter: GetRecallParams,
-  t: Translate,
-  formatter: Formatter,
-): string | undefined {
-  const date = filter[bound];
-  return date && `${t(`recall.${bound}`)} ${formatter.formatDate(date, 'medium')}`;
 }
 
 /** Pressing the chip while it has a date clears that date. */

@@ -11,27 +11,31 @@ import {
 import { useIsOffline } from '@/store';
 
 import { describePlotStatus, forbidsEntry } from './restriction-text';
+import { mergeRestrictions } from './treatments';
 import { usePlotStatus, usePlotStatusLookup } from './use-plot-status';
 
 export function RestrictionBadge(props: PlotBadgeProps) {
   const text = describePlotStatus(usePlotStatus(props.plot.id), useTranslate(), useFormatter());
-  return text && <PlotBadge {...props} icon={text.icon} color={text.color} label={text.label} />;
+  return text && <PlotBadge {...text} variant={props.variant} />;
 }
 
-/** An entry ban on any of `plots` takes precedence over a pre-harvest interval. */
+/** Shows the strictest limits of `plots`. */
 export function ClusterRestrictionBadge({ plots }: { plots: Plot[] }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const getStatus = usePlotStatusLookup();
   const statuses = plots.map((plot) => getStatus(plot.id));
-  const strictestStatus =
-    statuses.find(({ restriction }) => forbidsEntry(restriction)) ??
-    statuses.find(({ restriction }) => restriction !== null) ??
-    statuses[0];
-  const text = strictestStatus && describePlotStatus(strictestStatus, t, formatter);
-  return (
-    text && <PlotBadge variant="marker" icon={text.icon} color={text.color} label={text.label} />
+  const [status] = statuses;
+  if (!status) {
+    return null;
+  }
+  const restriction = mergeRestrictions(
+    statuses.flatMap((plotStatus) => plotStatus.restriction ?? []),
+    status.now,
+    formatter.toDate(status.now),
   );
+  const text = describePlotStatus({ ...status, restriction }, t, formatter);
+  return text && <PlotBadge {...text} variant="marker" />;
 }
 
 export function NoEntryFilter(props: PlotFilterProps) {

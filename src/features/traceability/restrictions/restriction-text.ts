@@ -10,6 +10,8 @@ export interface RestrictionText {
   color: ColorName;
   /** Short enough for a badge. */
   label: string;
+  /** The end of an entry ban, short enough for a map marker. */
+  markerText?: string;
   title: string;
   /** The limits that `title` does not state. */
   details: string;
@@ -40,6 +42,23 @@ function describeEntryTime(
   }
 }
 
+/** Names the time, with its weekday after today, and only the date once weekdays would repeat. */
+function abbreviateEntryTime(instant: number, now: number, t: Translate, formatter: Formatter) {
+  const date = formatter.toDate(instant);
+  const dayCount = countDaysBetween(formatter.toDate(now), date);
+  const time = formatter.formatTime(instant);
+  const buildTexts = (style: 'time' | 'weekday' | 'date', end: string) => ({
+    label: t(`restrictions.badge.${style}`, { end }),
+    markerText: end,
+  });
+  if (dayCount === 0) {
+    return buildTexts('time', time);
+  }
+  return dayCount < 7
+    ? buildTexts('weekday', `${formatter.formatDate(date, 'shortWeekday')} ${time}`)
+    : buildTexts('date', formatter.formatDate(date));
+}
+
 /** The title states the most severe limit of `restriction`. */
 export function describeRestriction(
   restriction: Restriction,
@@ -67,6 +86,8 @@ export function describeRestriction(
   if (noEntryUntil !== null) {
     return {
       ...noEntry,
+      // A badge has no room to say that an unknown interval may end later.
+      ...(!isIntervalUnknown && abbreviateEntryTime(noEntryUntil, now, t, formatter)),
       title: describeEntryTime(noEntryUntil, now, t, formatter),
       details: joinDetails(harvestText, isIntervalUnknown && t('restrictions.mayLastLonger')),
     };

@@ -5,11 +5,10 @@ import type { Plot, PlotRipeness } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { type Formatter, joinDetails, useFormatter } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
-import { DailyChart, interpolatePoints } from '@/features/vineyard';
+import { DailyChart, interpolatePoints, SUGAR_SYMBOLS } from '@/features/vineyard';
 
 import { listDailyMeans, listDays, type SampleMeasure } from './ripeness-series';
 import { usePlotRipeness } from './ripeness.api';
-import { SUGAR_SYMBOLS } from './sugar-format';
 
 function describeTrend(
   { trend, targetSugar, sugarUnit }: PlotRipeness,

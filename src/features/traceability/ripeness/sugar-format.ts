@@ -1,15 +1,7 @@
-import { type Sample, type SugarUnit } from '@/core/api';
+import type { Sample, SugarUnit } from '@/core/api';
 import { type Formatter, joinDetails } from '@/core/format';
 import type { Translate } from '@/core/i18n';
-
-export const SUGAR_SYMBOLS: Record<SugarUnit, string> = {
-  brix: '°Bx',
-  baume: '°Bé',
-  oechsle: '°Oe',
-  kmw: '°KMW',
-  grams_per_litre: 'g/L',
-  potential_alcohol: '%\u00A0vol',
-};
+import { SUGAR_SYMBOLS } from '@/features/vineyard';
 
 export function formatSugar(
   sugar: number | null,

@@ -5,6 +5,7 @@ import {
   ActionMenuItem,
   Button,
   FiguresCard,
+  Columns,
   Inline,
   Notice,
   QueryView,
@@ -20,7 +21,7 @@ import { useAppNavigation, useRouteParams } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useDeleteRecord, useEntityWrites } from '@/core/offline';
-import { refetchTopics, useRecord, useValueQuery } from '@/core/queries';
+import { type QueryResult, refetchTopics, useRecord, useValueQuery } from '@/core/queries';
 import { MISSING_VALUE } from '@/features/reports';
 import { formatLoad, TRUCK_ICON } from '@/features/transport';
 import { usePermission } from '@/store';
@@ -32,6 +33,7 @@ import { EarlyHarvestNotice } from '../early-harvest/EarlyHarvestNotice';
 import { getLotTitle, lotMutations, lotQuery, traceQuery } from '../lots/lots.api';
 import { useCanPublish } from '../origin/use-can-publish';
 import { formatSugar } from '../ripeness/sugar-format';
+import { TracedTrips } from '../trace/TracedTrips';
 import { TraceTimeline } from '../trace/TraceTimeline';
 import { useShareTrace } from '../trace/use-share-trace';
 
@@ -42,23 +44,27 @@ export function LotDetailScreen() {
     (write) => write.isCreate && write.recordId === lotId,
   );
   const trace = useValueQuery(traceQuery, lotId, { isEnabled: !isUnsent });
+  const canSeeTrips = usePermission('manage_transport');
 
   return (
     <RecordScreen title={t('entities.lot')} result={useRecord(lotQuery, lotId)}>
       {(lot) => (
         <Screen
+          isWide={canSeeTrips}
           title={getLotTitle(lot)}
           subtitle={t('entities.lot')}
           actions={<LotMenu lot={lot} />}
         >
           <ScrollContent onRefresh={() => refetchTopics(['lot'])}>
-            <LotSummary lot={lot} isUnsent={isUnsent} />
-            {!isUnsent && <SectionTitle title={t('trace.title')} />}
-            {!isUnsent && (
-              <QueryView result={trace}>
-                {(data) => <TraceTimeline trace={{ ...data, lot }} />}
-              </QueryView>
-            )}
+            <Columns
+              start={
+                <>
+                  <LotSummary lot={lot} isUnsent={isUnsent} />
+                  {!isUnsent && <VineyardTrace lot={lot} result={trace} />}
+                </>
+              }
+              end={trace.data?.trips && <TracedTrips trips={trace.data.trips} />}
+            />
           </ScrollContent>
           <LotFooter lot={lot} trace={trace.data} />
         </Screen>
@@ -118,6 +124,18 @@ function LotSummary({ lot, isUnsent }: { lot: Lot; isUnsent: boolean }) {
           />
         </RowGroup>
       )}
+    </>
+  );
+}
+
+function VineyardTrace({ lot, result }: { lot: Lot; result: QueryResult<LotTrace> }) {
+  const t = useTranslate();
+  return (
+    <>
+      <SectionTitle title={t('trace.title')} />
+      <QueryView result={result}>
+        {(trace) => <TraceTimeline trace={{ ...trace, lot }} />}
+      </QueryView>
     </>
   );
 }

@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form';
 
 import {
   DateField,
+  FieldPair,
   FormLoader,
   FormScreen,
   MoreDetails,
   NumberField,
-  SelectField,
   TextField,
 } from '@/components';
 import type { Lot } from '@/core/api';
@@ -17,9 +17,9 @@ import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { generateId, useEntityWrites, useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
-import { usePlotOptions, usePlots } from '@/features/vineyard';
+import { SUGAR_SYMBOLS, usePlots } from '@/features/vineyard';
 
-import { FieldPair } from '../components/FieldPair';
+import { PlotField } from '../components/PlotField';
 import { EarlyHarvestField } from '../early-harvest/EarlyHarvestField';
 import { lotMutations, lotQuery } from '../lots/lots.api';
 import { lotSchema } from '../lots/lots.schema';
@@ -27,7 +27,6 @@ import { RestrictionNotice } from '../restrictions/PlotRestrictions';
 import { findHarvestAllowedFrom } from '../restrictions/treatments';
 import { usePlotStatusLookup } from '../restrictions/use-plot-status';
 import { useSugarUnit } from '../ripeness/ripeness.api';
-import { SUGAR_SYMBOLS } from '../ripeness/sugar-format';
 
 export function LotFormScreen() {
   const t = useTranslate();
@@ -105,12 +104,7 @@ function LotForm({ lot }: { lot: Partial<Lot> }) {
       submitLabel={t('lots.save')}
       onSaved={isNew ? () => navigation.replace('LotDetail', { lotId }) : undefined}
     >
-      <SelectField
-        control={control}
-        name="plotId"
-        label={t('entities.plot')}
-        options={usePlotOptions()}
-      />
+      <PlotField control={control} name="plotId" />
       <DateField control={control} name="date" label={t('fields.lot.date')} />
       {isNew && plotId !== '' && date === today && allowedFrom === null && (
         <RestrictionNotice plotId={plotId} />

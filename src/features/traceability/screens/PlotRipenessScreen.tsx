@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import {
   Button,
+  ChipBar,
   EmptyState,
   ExportAction,
   IconButton,
@@ -15,7 +16,7 @@ import {
 } from '@/components';
 import type { Plot } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
-import { countDaysBetween, joinDetails, useFormatter, useToday } from '@/core/format';
+import { countDaysBetween, joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { refetchTopics, usePagedList } from '@/core/queries';
 import { formatSeason, getSeasonStart, PlotLoader } from '@/features/vineyard';
@@ -24,8 +25,9 @@ import { APPEARANCE } from '../appearance';
 import type { SampleMeasure } from '../ripeness/ripeness-series';
 import { plotSamplesQuery, usePlotRipeness } from '../ripeness/ripeness.api';
 import { RipenessChart } from '../ripeness/RipenessChart';
-import { RipenessSettings } from '../ripeness/RipenessSettings';
 import { describeSample } from '../ripeness/sugar-format';
+import { SugarTargetChip } from '../ripeness/SugarTargetChip';
+import { SugarUnitChip } from '../ripeness/SugarUnitChip';
 
 const MEASURES: SampleMeasure[] = ['sugar', 'ph', 'acidity'];
 
@@ -39,7 +41,6 @@ export function PlotRipenessScreen() {
 function PlotSamples({ plot }: { plot: Plot }) {
   const t = useTranslate();
   const formatter = useFormatter();
-  const today = useToday();
   const navigation = useAppNavigation();
   const result = usePagedList(plotSamplesQuery, plot.id);
   const addSample = () => navigation.navigate('SampleForm', { plotId: plot.id });
@@ -71,14 +72,16 @@ function PlotSamples({ plot }: { plot: Plot }) {
         getSection={({ date }) => ({
           title: t('lots.season', { season: formatSeason(getSeasonStart(plot.seasonStart, date)) }),
         })}
-        header={Boolean(result.data?.length) && <SeasonRipeness plotId={plot.id} />}
+        header={
+          result.data && <SeasonRipeness plotId={plot.id} hasSamples={result.data.length > 0} />
+        }
         renderItem={(sample) => (
           <Row
             icon={APPEARANCE.sample.icon}
             iconColor={APPEARANCE.sample.color}
-            title={formatter.formatDay(sample.date, today)}
+            title={formatter.formatDate(sample.date, 'withWeekday')}
             subtitle={joinDetails(describeSample(sample, t, formatter), sample.note)}
-            trailing={<SyncBadge recordId={sample.id} />}
+            badge={<SyncBadge recordId={sample.id} />}
             onPress={() => navigation.navigate('SampleForm', { sampleId: sample.id })}
           />
         )}
@@ -96,24 +99,31 @@ function PlotSamples({ plot }: { plot: Plot }) {
   );
 }
 
-function SeasonRipeness({ plotId }: { plotId: string }) {
+function SeasonRipeness({ plotId, hasSamples }: { plotId: string; hasSamples: boolean }) {
   const t = useTranslate();
   const [measure, setMeasure] = useState<SampleMeasure>('sugar');
   return (
     <QueryView
       isCompact
       result={usePlotRipeness(plotId)}
-      skeleton={<Skeleton blockHeights={[48, 290]} rowCount={0} />}
+      skeleton={hasSamples && <Skeleton blockHeights={[48, 290]} rowCount={0} />}
     >
       {(ripeness) => (
         <>
-          <SegmentedControl<SampleMeasure>
-            options={MEASURES.map((value) => ({ value, label: t(`fields.sample.${value}`) }))}
-            value={measure}
-            onChange={setMeasure}
-          />
-          <RipenessChart ripeness={ripeness} measure={measure} />
-          <RipenessSettings plotId={plotId} ripeness={ripeness} />
+          {hasSamples && (
+            <>
+              <SegmentedControl<SampleMeasure>
+                options={MEASURES.map((value) => ({ value, label: t(`fields.sample.${value}`) }))}
+                value={measure}
+                onChange={setMeasure}
+              />
+              <RipenessChart ripeness={ripeness} measure={measure} />
+            </>
+          )}
+          <ChipBar>
+            <SugarTargetChip plotId={plotId} ripeness={ripeness} />
+            <SugarUnitChip />
+          </ChipBar>
         </>
       )}
     </QueryView>

@@ -1,15 +1,14 @@
 import {
   ActionMenu,
   ActionMenuItem,
+  CacheAge,
   DetailRow,
   Notice,
   Row,
   RowGroup,
   Screen,
   ScrollContent,
-  StatTile,
   SyncBadge,
-  TileGrid,
 } from '@/components';
 import type { Product } from '@/core/api';
 import { useAppNavigation, useRouteParams } from '@/core/features';
@@ -38,6 +37,7 @@ export function ProductDetailScreen() {
           actions={canEdit && <ProductMenu product={product} />}
         >
           <ScrollContent onRefresh={result.refetch}>
+            <CacheAge result={result} />
             <ProductSections product={product} />
           </ScrollContent>
         </Screen>
@@ -61,20 +61,20 @@ function ProductSections({ product }: { product: Product }) {
           message={t('products.archiveDescription')}
         />
       )}
-      <TileGrid>
-        <StatTile
+      <RowGroup>
+        <Row
           icon="hand-left-outline"
-          color="error"
-          label={t('fields.product.reEntryHours')}
-          value={t('products.hourCount', { count: product.reEntryHours })}
+          iconColor="error"
+          title={t('products.hourCount', { count: product.reEntryHours })}
+          subtitle={t('fields.product.reEntryHours')}
         />
-        <StatTile
+        <Row
           icon="hourglass-outline"
-          color="warning"
-          label={t('fields.product.preHarvestDays')}
-          value={t('products.dayCount', { count: product.preHarvestDays })}
+          iconColor="warning"
+          title={t('products.dayCount', { count: product.preHarvestDays })}
+          subtitle={t('fields.product.preHarvestDays')}
         />
-      </TileGrid>
+      </RowGroup>
       <RowGroup>
         <DetailRow
           label={t('fields.product.authorisationNumber')}

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import {
   ChipField,
+  FieldPair,
   FormLoader,
   FormScreen,
   Notice,
@@ -17,24 +18,23 @@ import { useTranslate } from '@/core/i18n';
 import { generateId, useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
 
-import { FieldPair } from '../components/FieldPair';
 import { productMutations, productQuery } from '../products/products.api';
 import { productSchema, type ProductValues } from '../products/products.schema';
 
 export function ProductFormScreen() {
   const t = useTranslate();
-  const { productId } = useRouteParams<'ProductForm'>();
+  const { productId, newProductId } = useRouteParams<'ProductForm'>();
   const result = useRecord(productQuery, productId);
   return productId ? (
     <FormLoader title={t('products.edit')} result={result}>
       {(product) => <ProductForm product={product} />}
     </FormLoader>
   ) : (
-    <ProductForm />
+    <ProductForm newProductId={newProductId} />
   );
 }
 
-function ProductForm({ product }: { product?: Product }) {
+function ProductForm({ product, newProductId }: { product?: Product; newProductId?: string }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const create = useWrite(productMutations.create);
@@ -55,7 +55,7 @@ function ProductForm({ product }: { product?: Product }) {
       const feedback = { label: values.name, message: t('products.saved') };
       return product
         ? update.submit({ ...feedback, recordId: product.id, input: changes })
-        : create.submit({ ...feedback, recordId: generateId(), input: values });
+        : create.submit({ ...feedback, recordId: newProductId ?? generateId(), input: values });
     },
   });
   const { control } = form;

@@ -22,9 +22,9 @@ import { LotRow } from '../lots/LotRow';
 import { recallQuery } from '../lots/lots.api';
 import { productQuery } from '../products/products.api';
 import { buildRecallDocument } from '../recall/recall-document';
-import { describeTreatments } from '../recall/recall-text';
+import { describeBound, describeTreatments } from '../recall/recall-text';
 import { RecalledCustomerRow } from '../recall/RecalledCustomerRow';
-import { describeBound, RecallFilterBar } from '../recall/RecallFilterBar';
+import { RecallFilterBar } from '../recall/RecallFilterBar';
 
 export function RecallScreen() {
   const t = useTranslate();
@@ -103,6 +103,10 @@ function RecallList({ result }: { result: QueryResult<Recall> }) {
 function RecallSummary({ recall: { lots, customers, weightKg } }: { recall: Recall }) {
   const t = useTranslate();
   const formatter = useFormatter();
+  const buildCount = (subject: 'lots' | 'plots' | 'customers', count: number) => ({
+    label: t(`recall.counts.${subject}`, { count }),
+    value: formatter.formatNumber(count),
+  });
   return (
     <FiguresCard
       headline={{
@@ -111,14 +115,9 @@ function RecallSummary({ recall: { lots, customers, weightKg } }: { recall: Reca
         caption: customers?.length === 0 ? t('recall.noCustomers') : undefined,
       }}
       figures={[
-        { label: t('lots.views.lots'), value: formatter.formatNumber(lots.length) },
-        {
-          label: t('fields.spray.plots'),
-          value: formatter.formatNumber(new Set(lots.map(({ lot }) => lot.plotId)).size),
-        },
-        ...(customers
-          ? [{ label: t('recall.customers'), value: formatter.formatNumber(customers.length) }]
-          : []),
+        buildCount('lots', lots.length),
+        buildCount('plots', new Set(lots.map(({ lot }) => lot.plotId)).size),
+        ...(customers ? [buildCount('customers', customers.length)] : []),
       ]}
     />
   );

@@ -4,11 +4,11 @@ import {
   ActionMenu,
   ActionMenuItem,
   DateField,
+  FieldPair,
   FormLoader,
   FormScreen,
   MoreDetails,
   NumberField,
-  SelectField,
   TextField,
 } from '@/components';
 import type { Sample } from '@/core/api';
@@ -18,12 +18,11 @@ import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { generateId, useDeleteRecord, useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
-import { usePlotOptions, usePlots } from '@/features/vineyard';
+import { SUGAR_SYMBOLS, usePlots } from '@/features/vineyard';
 
-import { FieldPair } from '../components/FieldPair';
+import { PlotField } from '../components/PlotField';
 import { sampleMutations, sampleQuery, useSugarUnit } from '../ripeness/ripeness.api';
 import { sampleSchema } from '../ripeness/ripeness.schema';
-import { SUGAR_SYMBOLS } from '../ripeness/sugar-format';
 
 export function SampleFormScreen() {
   const t = useTranslate();
@@ -89,12 +88,7 @@ function SampleForm({ sample, plotId = '' }: { sample?: Sample; plotId?: string 
         )
       }
     >
-      <SelectField
-        control={control}
-        name="plotId"
-        label={t('entities.plot')}
-        options={usePlotOptions()}
-      />
+      <PlotField control={control} name="plotId" />
       <DateField control={control} name="date" label={t('fields.sample.date')} />
       <NumberField
         control={control}

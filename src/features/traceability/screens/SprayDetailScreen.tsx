@@ -1,6 +1,7 @@
 import {
   ActionMenu,
   ActionMenuItem,
+  CacheAge,
   DetailRow,
   FiguresCard,
   Row,
@@ -36,6 +37,7 @@ export function SprayDetailScreen() {
           actions={<SprayMenu spray={spray} />}
         >
           <ScrollContent onRefresh={result.refetch}>
+            <CacheAge result={result} />
             <SpraySummary spray={spray} />
             <SprayEntries spray={spray} />
             <SprayDetails spray={spray} />
@@ -55,7 +57,7 @@ function SpraySummary({ spray }: { spray: Spray }) {
   return (
     <FiguresCard
       headline={{
-        label: t('restrictions.sprayed'),
+        label: t('sprays.applied'),
         value: formatter.formatDate(spray.date, 'medium'),
         caption: joinDetails(
           times.join('–'),
@@ -67,11 +69,11 @@ function SpraySummary({ spray }: { spray: Spray }) {
       }}
       figures={[
         {
-          label: t('fields.spray.noEntryUntil'),
+          label: t('sprays.earliestEntry'),
           value: formatter.formatDateTime(spray.noEntryUntil),
         },
         {
-          label: t('fields.spray.harvestFrom'),
+          label: t('sprays.earliestHarvest'),
           value: formatter.formatDate(spray.harvestFrom, 'medium'),
         },
       ]}
@@ -97,7 +99,8 @@ function SprayEntries({ spray }: { spray: Spray }) {
             ]
               .filter(Boolean)
               .join('\n')}
-            trailing={
+            trailing={null}
+            badge={
               <Text variant="bodyStrong" color="sensor">
                 {formatDose(product.dose, product.doseUnit, t, formatter)}
               </Text>

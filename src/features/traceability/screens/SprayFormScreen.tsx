@@ -3,6 +3,7 @@ import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 
 import {
   DateField,
+  FieldPair,
   FormLoader,
   FormScreen,
   MoreDetails,
@@ -22,7 +23,6 @@ import { buildDoseFields, taskQuery } from '@/features/tasks';
 import { plotQuery } from '@/features/vineyard';
 import { useUser } from '@/store';
 
-import { FieldPair } from '../components/FieldPair';
 import { ProductMix } from '../products/ProductMix';
 import { useProductList } from '../products/products.api';
 import { describeRestriction } from '../restrictions/restriction-text';

@@ -9,8 +9,6 @@ import { CopperList } from '../sprays/CopperList';
 import { REGISTER_VIEWS } from '../sprays/register-views';
 import { SprayList } from '../sprays/SprayList';
 
-const LISTS = { records: SprayList, copper: CopperList, products: ProductList };
-
 export function SprayRegisterScreen() {
   const t = useTranslate();
   const navigation = useAppNavigation();
@@ -19,7 +17,8 @@ export function SprayRegisterScreen() {
     REGISTER_VIEWS.find((name) => name === params.view) ?? 'records',
   );
   const search = useHeaderSearch(t('actions.search'));
-  const List = LISTS[view];
+  const [plotId, setPlotId] = useState(params.plotId ?? null);
+  const listProps = { search: search.text, onClearSearch: search.clear };
 
   const addButton =
     view === 'products' ? (
@@ -36,7 +35,7 @@ export function SprayRegisterScreen() {
         variant="primary"
         icon="add"
         label={t('sprays.new')}
-        onPress={() => navigation.navigate('SprayForm', { plotId: params.plotId })}
+        onPress={() => navigation.navigate('SprayForm', { plotId: plotId ?? undefined })}
       />
     );
 
@@ -60,7 +59,9 @@ export function SprayRegisterScreen() {
         </>
       }
     >
-      <List search={search.text} onClearSearch={search.clear} />
+      {view === 'records' && <SprayList {...listProps} plotId={plotId} onChangePlot={setPlotId} />}
+      {view === 'copper' && <CopperList {...listProps} />}
+      {view === 'products' && <ProductList {...listProps} />}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import {
   useDebouncedValue,
 } from '@/components';
 import type { Spray } from '@/core/api';
-import { useAppNavigation, useRouteParams } from '@/core/features';
+import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter, useNow } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { usePagedList } from '@/core/queries';
@@ -26,11 +26,15 @@ import { ProductChip } from '../products/ProductChip';
 
 const MAX_NAMED_PLOT_COUNT = 2;
 
-export function SprayList({ search, onClearSearch }: RegisterViewProps) {
+interface SprayListProps extends RegisterViewProps {
+  plotId: string | null;
+  onChangePlot(plotId: string | null): void;
+}
+
+export function SprayList({ search, onClearSearch, plotId, onChangePlot }: SprayListProps) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const [plotId, setPlotId] = useState(useRouteParams<'SprayRegister'>().plotId ?? null);
   const [productId, setProductId] = useState<string | null>(null);
   const filter = {
     search: useDebouncedValue(search) || undefined,
@@ -41,7 +45,7 @@ export function SprayList({ search, onClearSearch }: RegisterViewProps) {
   const hasFilter = Object.values(filter).some(Boolean);
 
   const clearFilters = () => {
-    setPlotId(null);
+    onChangePlot(null);
     setProductId(null);
     onClearSearch();
   };
@@ -56,7 +60,7 @@ export function SprayList({ search, onClearSearch }: RegisterViewProps) {
       header={
         (hasFilter || Boolean(result.data?.length)) && (
           <ChipBar>
-            <PlotChip value={plotId} onChange={setPlotId} />
+            <PlotChip value={plotId} onChange={onChangePlot} />
             <ProductChip value={productId} onChange={setProductId} />
             <Chip
               icon="bar-chart-outline"
@@ -101,7 +105,8 @@ function SprayRow({ spray }: { spray: Spray }) {
       iconColor={APPEARANCE.spray.color}
       title={getSprayTitle(spray)}
       subtitle={joinDetails(formatter.formatDate(spray.date), plotText, spray.target)}
-      trailing={
+      trailing={null}
+      badge={
         <SyncBadge recordId={spray.id}>
           {spray.noEntryUntil > now && (
             <Badge icon="hand-left-outline" color="error" label={t('restrictions.noEntry')} />

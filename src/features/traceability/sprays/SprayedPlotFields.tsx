@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   FieldMessage,
+  FieldPair,
   Icon,
   NumberField,
   OptionSheet,
@@ -17,13 +18,13 @@ import {
 import type { Plot } from '@/core/api';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { PlotThumbnail, usePlotOptions, usePlots } from '@/features/vineyard';
+import { formatArea, PlotThumbnail, usePlotOptions, usePlots } from '@/features/vineyard';
 import { spacing } from '@/theme';
 
 import { buildPlotFields, findStageOn } from './spray-drafts';
 import { useRecentSprays } from './sprays.api';
 import type { SprayControl } from './sprays.schema';
-import { FieldPair } from '../components/FieldPair';
+import { FirstPlotButton } from '../components/PlotField';
 
 export function SprayedPlotFields({ control }: { control: SprayControl }) {
   const t = useTranslate();
@@ -51,7 +52,7 @@ export function SprayedPlotFields({ control }: { control: SprayControl }) {
   return (
     <>
       <SectionTitle title={t('fields.spray.plots')} />
-      <Stack gap="xs">
+      {fields.length > 0 && (
         <RowGroup>
           {fields.map(({ id, plotId }, index) => (
             <PlotEntry
@@ -62,14 +63,18 @@ export function SprayedPlotFields({ control }: { control: SprayControl }) {
               hasError={errors?.[index] !== undefined}
             />
           ))}
-          <Row
+        </RowGroup>
+      )}
+      <Stack gap="xs">
+        {plots.size > 0 && (
+          <Button
+            variant="secondary"
             icon="add"
-            title={t('sprays.choosePlots')}
-            titleColor="primary"
-            trailing={null}
+            label={t('sprays.choosePlots')}
             onPress={() => setIsChoosing(true)}
           />
-        </RowGroup>
+        )}
+        <FirstPlotButton />
         <FieldMessage error={errors?.root?.message ?? errors?.message} />
       </Stack>
       <OptionSheet
@@ -105,6 +110,7 @@ interface PlotEntryProps {
 /** Shows the prefilled values of one plot, and their fields when expanded. */
 function PlotEntry({ control, index, plot, hasError }: PlotEntryProps) {
   const t = useTranslate();
+  const formatter = useFormatter();
   const [entry, date] = useWatch({ control, name: [`plots.${index}`, 'date'] });
   const [isExpanded, setIsExpanded] = useState(false);
   if (hasError && !isExpanded) {
@@ -114,6 +120,7 @@ function PlotEntry({ control, index, plot, hasError }: PlotEntryProps) {
   if (!entry) {
     return null;
   }
+  const areaHa = formatter.parseNumber(entry.areaHa);
   const observedStage = String(findStageOn(plot, date) ?? '');
   const stage = entry.bbch || observedStage;
 
@@ -124,7 +131,7 @@ function PlotEntry({ control, index, plot, hasError }: PlotEntryProps) {
         leading={plot && <PlotThumbnail plot={plot} size={40} />}
         title={entry.plotName}
         subtitle={joinDetails(
-          `${entry.areaHa} ha`,
+          areaHa !== null && formatArea(areaHa, formatter),
           stage && `BBCH ${stage}`,
           entry.parcelReference,
         )}
@@ -135,7 +142,7 @@ function PlotEntry({ control, index, plot, hasError }: PlotEntryProps) {
       />
       {isExpanded && (
         <Stack style={styles.fields}>
-          <FieldPair>
+          <FieldPair minWidth={130}>
             <NumberField
               control={control}
               name={`plots.${index}.areaHa`}

@@ -34,7 +34,7 @@ function SprayingSection({ task }: { task: Task }) {
                 key={productId}
                 title={product.name}
                 subtitle={describeIntervals(product, t)}
-                trailing={
+                badge={
                   dose ? (
                     <Text variant="bodyStrong" color="sensor">
                       {formatDose(dose, product.doseUnit, t, formatter)}

@@ -1,25 +1,13 @@
 import { View } from 'react-native';
 
-import {
-  Card,
-  IconBox,
-  Inline,
-  Row,
-  RowGroup,
-  SectionTitle,
-  Stack,
-  Text,
-  Touchable,
-} from '@/components';
+import { Card, IconBox, Inline, Stack, Text, Touchable } from '@/components';
 import type { LotTrace } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { TRUCK_ICON } from '@/features/transport';
-import { createStyles, sizes, spacing } from '@/theme';
+import { createStyles, sizes, spacing, useIsNarrowLayout } from '@/theme';
 
 import { listTraceEvents, type TraceEvent } from './trace-events';
-import { TracedTripCards } from './TracedTripCards';
 
 const NODE_SIZE = 36;
 
@@ -28,27 +16,11 @@ export function TraceTimeline({ trace }: { trace: LotTrace }) {
   const styles = useStyles();
   const events = listTraceEvents(trace, t, useFormatter());
   return (
-    <>
-      <Card style={styles.card}>
-        {events.map((event, index) => (
-          <TimelineEntry key={event.key} event={event} isLast={index === events.length - 1} />
-        ))}
-      </Card>
-      {trace.trips && <SectionTitle title={t('trace.transport')} />}
-      {trace.trips?.length === 0 && (
-        <RowGroup>
-          <Row
-            icon={TRUCK_ICON}
-            iconColor="textSubtle"
-            title={t('trace.noTrips')}
-            subtitle={t('trace.noTripsHint')}
-          />
-        </RowGroup>
-      )}
-      {trace.trips?.map((trip) => (
-        <TracedTripCards key={trip.id} trip={trip} />
+    <Card style={styles.card}>
+      {events.map((event, index) => (
+        <TimelineEntry key={event.key} event={event} isLast={index === events.length - 1} />
       ))}
-    </>
+    </Card>
   );
 }
 
@@ -62,6 +34,7 @@ function TimelineEntry({
   const styles = useStyles();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       disabled={!route}
@@ -73,8 +46,8 @@ function TimelineEntry({
         {!isLast && <View style={styles.connector} />}
       </Stack>
       <Stack gap="none" fills style={styles.text}>
-        <Inline gap="sm" align="baseline">
-          <Text variant="bodyStrong" style={styles.title}>
+        <Inline wraps gap="sm" align="baseline" style={styles.heading}>
+          <Text variant="bodyStrong" style={isNarrow ? styles.fullWidthTitle : styles.title}>
             {title}
           </Text>
           <Text variant="caption" color="textSubtle">
@@ -96,5 +69,7 @@ const useStyles = createStyles((colors) => ({
   entry: { flexDirection: 'row', gap: spacing.md, minHeight: sizes.touchTarget },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   text: { paddingTop: 7, paddingBottom: spacing.md },
+  heading: { rowGap: 0 },
   title: { flex: 1 },
+  fullWidthTitle: { width: '100%' },
 }));

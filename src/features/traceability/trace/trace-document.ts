@@ -18,7 +18,7 @@ import { formatLoad } from '@/features/transport';
 import { formatStage } from '@/features/vineyard';
 
 import { renderTracedTrip } from './trip-document';
-import { describeEarlyHarvest } from '../early-harvest/EarlyHarvestNotice';
+import { describeEarlyHarvest } from '../early-harvest/early-harvest-text';
 import { renderQrCode } from '../origin/qr-document';
 import { formatDose } from '../products/product-format';
 import { formatSugar } from '../ripeness/sugar-format';

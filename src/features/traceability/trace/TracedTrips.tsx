@@ -1,6 +1,14 @@
 import { View } from 'react-native';
 
-import { ChartCard, Notice, Row, RowGroup, Text, TimeSeriesChart } from '@/components';
+import {
+  ChartCard,
+  Notice,
+  Row,
+  RowGroup,
+  SectionTitle,
+  Text,
+  TimeSeriesChart,
+} from '@/components';
 import type { Shipment, TracedTrip, TrackPoint, TripTemperature } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
@@ -19,7 +27,29 @@ import { createStyles, radius, spacing, useTheme } from '@/theme';
 import { buildTemperatureChart, describeTemperature, formatCelsius } from './temperature-chart';
 import { getShipmentStatus, getTripDate } from './trace-events';
 
-export function TracedTripCards({ trip }: { trip: TracedTrip }) {
+export function TracedTrips({ trips }: { trips: TracedTrip[] }) {
+  const t = useTranslate();
+  return (
+    <>
+      <SectionTitle title={t('trace.transport')} />
+      {trips.map((trip) => (
+        <TripCards key={trip.id} trip={trip} />
+      ))}
+      {trips.length === 0 && (
+        <RowGroup>
+          <Row
+            icon={TRUCK_ICON}
+            iconColor="textSubtle"
+            title={t('trace.noTrips')}
+            subtitle={t('trace.noTripsHint')}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+function TripCards({ trip }: { trip: TracedTrip }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
@@ -85,7 +115,8 @@ function ShipmentRow({ shipment, hasProof }: { shipment: Shipment; hasProof: boo
         ]
           .filter(Boolean)
           .join('\n')}
-        trailing={<Text variant="bodyStrong">{formatLoad(formatter, shipment.weightKg)}</Text>}
+        trailing={null}
+        badge={<Text variant="bodyStrong">{formatLoad(formatter, shipment.weightKg)}</Text>}
         onPress={() => navigation.navigate('TripDetail', { tripId, stopId })}
       />
       {hasProof && (
