@@ -4,7 +4,7 @@ import { Icon, Inline, Stack, Text } from '@/components';
 import type { AuditEntry } from '@/core/api';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { getTint, spacing, useTheme } from '@/theme';
+import { getTint, spacing, useIsNarrowLayout, useTheme } from '@/theme';
 
 import { type LabelledChange, listChanges } from '../presentation/changes';
 
@@ -50,6 +50,7 @@ export function ChangeList({ entry, isSummary }: { entry: AuditEntry; isSummary?
 
 function ChangeRow({ change, limits }: { change: LabelledChange; limits: Limits }) {
   const t = useTranslate();
+  const isNarrow = useIsNarrowLayout();
   const oldTexts = truncateTexts(change.oldTexts, limits);
   const newTexts = truncateTexts(change.newTexts, limits);
   const isReplacement = oldTexts.length > 0 && newTexts.length > 0;
@@ -61,11 +62,11 @@ function ChangeRow({ change, limits }: { change: LabelledChange; limits: Limits 
   });
 
   return (
-    <Inline accessible role="group" aria-label={spokenText} gap="sm" align="flex-start">
-      <Text variant="caption" color="textSubtle" style={styles.label}>
+    <Stack accessible role="group" aria-label={spokenText} gap="xs" style={!isNarrow && styles.row}>
+      <Text variant="caption" color="textSubtle" style={!isNarrow && styles.label}>
         {change.label}
       </Text>
-      <Inline wraps fills gap="xs">
+      <Inline wraps fills={!isNarrow} gap="xs">
         {oldTexts.map((text, index) => (
           <ValuePill key={index} text={text} isOld />
         ))}
@@ -74,7 +75,7 @@ function ChangeRow({ change, limits }: { change: LabelledChange; limits: Limits 
           <ValuePill key={index} text={text} />
         ))}
       </Inline>
-    </Inline>
+    </Stack>
   );
 }
 
@@ -91,6 +92,7 @@ function ValuePill({ text, isOld }: { text: string; isOld?: boolean }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   label: { width: '28%', minWidth: 92, maxWidth: 150, paddingTop: spacing.xs },
   pill: {
     maxWidth: '100%',

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, Icon, Inline, Stack, Text } from '@/components';
 import type { AuditEntry } from '@/core/api';
 import { useEntityPresentation } from '@/core/features';
-import { useFormatter } from '@/core/format';
+import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { spacing, useIsNarrowLayout } from '@/theme';
 
@@ -33,21 +33,9 @@ export const EntryCard = memo(function EntryCard({ entry, onPress }: EntryCardPr
         <ActorAvatar entry={entry} />
         <Stack gap="none" fills>
           <Text variant="rowTitle">{describeEntry(entry, t)}</Text>
-          <Inline gap="xs">
-            {recordLabel !== '' && (
-              <Text
-                variant="caption"
-                color="textSubtle"
-                numberOfLines={1}
-                style={styles.recordLabel}
-              >
-                {recordLabel}
-              </Text>
-            )}
-            <Text variant="caption" color="textSubtle" style={styles.time}>
-              {recordLabel === '' ? time : `· ${time}`}
-            </Text>
-          </Inline>
+          <Text variant="caption" color="textSubtle">
+            {joinDetails(recordLabel, time)}
+          </Text>
           {parent && !parent.isInLabel && <ParentLabel {...parent} />}
         </Stack>
         {!isNarrow && <EntryMark entry={entry} />}
@@ -67,7 +55,7 @@ function ParentLabel({ entity, name }: ParentRecord) {
   return (
     <Inline gap="xs">
       <Icon name={icon} size={14} color={color} />
-      <Text variant="caption" color="textSubtle" numberOfLines={2} style={styles.recordLabel}>
+      <Text variant="caption" color="textSubtle" numberOfLines={2} style={styles.parentName}>
         {name}
       </Text>
     </Inline>
@@ -91,6 +79,5 @@ function EntryMark({ entry }: { entry: AuditEntry }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  recordLabel: { flexShrink: 1 },
-  time: { flexShrink: 0 },
+  parentName: { flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ const MAX_CHART_COUNT = 4;
 const STATISTICS = ['min', 'mean', 'max'] as const;
 
 function buildGaugeChart(
-  { deviceName, points, series, summary }: SeriesChart,
+  { deviceName, points, series, summary, thresholdMin, thresholdMax }: SeriesChart,
   { t, formatter, sensorFormatter }: ReportContext,
 ): ChartBlock {
   const dates = points.map(({ ts }) => formatter.toDate(ts));
@@ -27,6 +27,10 @@ function buildGaugeChart(
       isHourly && formatter.formatTime(ts),
     );
   };
+  const limits = [
+    { bound: 'min', side: 'below', value: thresholdMin },
+    { bound: 'max', side: 'above', value: thresholdMax },
+  ] as const;
   return {
     kind: 'chart',
     title: joinDetails(deviceName, getMetricLabel(series.metric, t)),
@@ -42,6 +46,11 @@ function buildGaugeChart(
       maximums: points.map(({ max }) => max),
       color: 'sensor',
     },
+    limits: limits.flatMap(({ bound, side, value }) =>
+      typeof value === 'number'
+        ? { side, value, label: sensorFormatter.formatLimit(bound, value, series.unit) }
+        : [],
+    ),
     axisLabels: isHourly
       ? points.map((_, index) => ({ index, label: formatPoint(index) }))
       : buildDateLabels(dates, formatter),

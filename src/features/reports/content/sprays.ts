@@ -64,6 +64,9 @@ export function buildSprayContent(
   if (sprays.length === 0) {
     return null;
   }
+  const productsByArea = [...products].sort(
+    (left, right) => right.treatedAreaHa - left.treatedAreaHa,
+  );
   return {
     headline: {
       label: t('reports.sprays.count'),
@@ -88,7 +91,7 @@ export function buildSprayContent(
         kind: 'ranking',
         title: t('reports.sprays.areaByProduct'),
         color: 'ripening',
-        bars: products.map(({ name, treatedAreaHa, quantity, doseUnit }) => ({
+        bars: productsByArea.map(({ name, treatedAreaHa, quantity, doseUnit }) => ({
           label: name,
           value: treatedAreaHa,
           text: `${formatArea(treatedAreaHa, formatter)} · ${formatter.formatNumber(quantity, 2)} ${QUANTITY_UNITS[doseUnit]}`,

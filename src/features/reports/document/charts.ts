@@ -12,7 +12,7 @@ import { type ColorName, lightColors } from '@/theme';
 
 import { type Markup, markup } from './markup';
 
-export interface DocumentChart extends Pick<ChartData, 'series' | 'range'> {
+export interface DocumentChart extends Pick<ChartData, 'series' | 'range' | 'limits'> {
   title: string;
   unit?: string;
   /** Candidates for the time axis; every nth one is shown. */
@@ -28,7 +28,7 @@ export interface RankedBar {
   text: string;
 }
 
-const PLOT = { left: 40, top: 8, width: 600, height: 120 };
+const PLOT = { left: 40, top: 12, width: 600, height: 120 };
 const MAX_AXIS_LABEL_COUNT = 9;
 const MAX_BAR_WIDTH = 28;
 
@@ -67,10 +67,18 @@ function renderRange(
 }
 
 /** Draws the data of a `TimeSeriesChart` as SVG. */
-export function renderChart({ title, unit, series, range, axisLabels }: DocumentChart): Markup {
+export function renderChart({
+  title,
+  unit,
+  series,
+  range,
+  limits = [],
+  axisLabels,
+}: DocumentChart): Markup {
   const axis = buildAxis([
     ...series.flatMap(({ values, style }) => (style === 'bar' ? [0, ...values] : values)),
     ...(range ? [...range.minimums, ...range.maximums] : []),
+    ...limits.map(({ value }) => value),
   ]);
   const pointCount = Math.max(0, ...series.map(({ values }) => values.length));
   const scale = new ChartScale(axis, pointCount, PLOT.width, PLOT.height);
@@ -80,6 +88,11 @@ export function renderChart({ title, unit, series, range, axisLabels }: Document
     (tick) => markup`
       <path class="grid" d="M0,${scale.getY(tick)}H${PLOT.width}"/>
       <text x="-8" y="${scale.getY(tick) + 3}" text-anchor="end">${getFormatter().formatNumber(tick, 4)}</text>`,
+  );
+  const limitLines = limits.map(
+    ({ value, label }) => markup`
+      <path class="limit" d="M0,${scale.getY(value)}H${PLOT.width}"/>
+      <text class="limit" x="4" y="${scale.getY(value) - 3}">${label}</text>`,
   );
   const timeLabels = axisLabels
     .filter((_, position) => position % labelStep === 0)
@@ -95,7 +108,7 @@ export function renderChart({ title, unit, series, range, axisLabels }: Document
     <figure>
       <figcaption><h3>${title} <em>${unit}</em></h3>${legend.length > 1 && legend}</figcaption>
       <svg role="img" aria-label="${title}" viewBox="${-PLOT.left} ${-PLOT.top} ${PLOT.left + PLOT.width + 12} ${PLOT.top + PLOT.height + 20}">
-        ${gridLines}${range && renderRange(range, scale)}${series.map((item) => renderSeries(item, scale))}${timeLabels}
+        ${gridLines}${range && renderRange(range, scale)}${series.map((item) => renderSeries(item, scale))}${limitLines}${timeLabels}
       </svg>
     </figure>`;
 }

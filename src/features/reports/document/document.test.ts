@@ -38,6 +38,23 @@ test('a chart line has a gap where a value is missing', () => {
   expect(source.match(/class="series " d="([^"]*)"/)?.[1]?.match(/M/g)).toHaveLength(2);
 });
 
+test('a chart labels its limit', () => {
+  const { source } = renderChart({
+    title: 'Temperature',
+    series: [{ label: 'Mean', color: 'sensor', values: [20, 30] }],
+    limits: [{ value: 28, side: 'above', label: 'Max 28 °C' }],
+    axisLabels: [],
+  });
+
+  expect(source).toContain('>Max 28 °C</text>');
+});
+
+test('the running title is written as CSS escapes', () => {
+  const { html } = buildPdfRequest({ title: '<', content: [] }, "'", 0);
+
+  expect(html).toContain("content: '\\27\\20\\b7\\20\\3c'");
+});
+
 test('a title with path characters gives a plain file name', () => {
   const { fileName } = buildPdfRequest({ title: '../Lot 26/04: Viña', content: [] }, 'Agro', 0);
 

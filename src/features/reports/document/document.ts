@@ -49,12 +49,12 @@ export function buildPdfRequest(
         <meta charset="utf-8">
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
         <title>${title}</title>
-        ${renderStylesheet(page)}
+        ${renderStylesheet(page, joinDetails(companyName, title))}
       </head>
       <body>
         <header><div><h3>${companyName}</h3><h1>${title}</h1><p>${subtitle}</p></div>${LOGO}</header>
         <main>${content}</main>
-        <footer><small>${joinDetails(companyName, credit)}</small></footer>
+        <footer><small>${credit}</small></footer>
       </body>
     </html>`;
   return { html: source, fileName: `${sanitizeFileName(fileName)}.pdf`, page };

@@ -3,11 +3,23 @@ import { lightColors as colors } from '@/theme';
 
 import { type Markup, markup } from './markup';
 
+/** HTML escapes do not apply inside a style element, so every character becomes a CSS escape. */
+function escapeCssText(text: string): string {
+  return [...text].map((character) => `\\${character.codePointAt(0)?.toString(16)}`).join('');
+}
+
 /** The printing web view cannot load the app's bundled fonts, so documents use the system's. */
-export function renderStylesheet({ width, height, margin }: PageLayout): Markup {
+export function renderStylesheet(
+  { width, height, margin }: PageLayout,
+  runningTitle: string,
+): Markup {
   return markup`<style>
     @page {
       size: ${width}pt ${height}pt; margin: ${margin}pt;
+      @bottom-left {
+        content: '${escapeCssText(runningTitle)}';
+        font: 8pt system-ui, sans-serif; color: ${colors.textSubtle};
+      }
       @bottom-right {
         content: counter(page) ' / ' counter(pages);
         font: 8pt system-ui, sans-serif; color: ${colors.textSubtle};
@@ -34,8 +46,8 @@ export function renderStylesheet({ width, height, margin }: PageLayout): Markup 
     .note { margin: 6pt 0; font-size: 8pt; color: ${colors.textSubtle} }
     .badge { padding: 1pt 5pt; border-radius: 8pt; font-size: 8pt; font-weight: 600; white-space: nowrap }
 
-    .figures { display: flex; gap: 8pt; margin-bottom: 8pt; break-inside: avoid }
-    .figures div { flex: 1; min-width: 0; padding: 10pt 12pt; border-radius: 9pt; background: ${colors.background} }
+    .figures { display: grid; grid-auto-flow: column; grid-auto-columns: minmax(0, 1fr); column-gap: 8pt; margin-bottom: 8pt; break-inside: avoid }
+    .figures div { display: grid; grid-row: span 3; grid-template-rows: subgrid; padding: 10pt 12pt; border-radius: 9pt; background: ${colors.background} }
     .figures p { color: ${colors.textSubtle}; font-weight: 600 }
     .figures b { font-size: 18pt; letter-spacing: -0.4pt; color: ${colors.text} }
     dl { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 8pt 16pt; margin: 8pt 0 }
@@ -50,6 +62,8 @@ export function renderStylesheet({ width, height, margin }: PageLayout): Markup 
     .grid { stroke: ${colors.border} }
     .series { fill: none; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
     .series.thin { stroke-width: 1 }
+    .limit { stroke: ${colors.error}; stroke-dasharray: 4 3 }
+    text.limit { stroke: none; fill: ${colors.error} }
     .series.dashed { stroke-dasharray: 5 4 }
     .ranking { display: grid; grid-template-columns: fit-content(35%) 1fr auto; gap: 4pt 10pt; align-items: center }
     .ranking i { display: block; height: 6pt; border-radius: 3pt }
