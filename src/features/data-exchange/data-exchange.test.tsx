@@ -80,12 +80,12 @@ describe('import', () => {
     await waitFor(() => expect(getLastParams(app)).toEqual({ epsgCode: '2154', dryRun: true }));
   });
 
-  test('an encoding is offered by its languages, with a passage of the file', async () => {
-    const choices = [{ answer: 'windows-1252', example: 'Muñoz;;0012' }];
+  test('an encoding is offered by its languages, with the accented words of the file', async () => {
+    const choices = [{ answer: 'windows-1252', example: 'omercial Muñoz;;0012;Peña' }];
     await chooseFile({ columns: [], questions: [{ parameter: 'encoding', value: '', choices }] });
 
     expect(
-      await screen.findByRole('radio', { name: /Muñoz · 0012.*Western European/ }),
+      await screen.findByRole('radio', { name: /^Muñoz · Peña.*Western European/ }),
     ).toBeOnTheScreen();
   });
 

@@ -2,7 +2,7 @@ import type { AttentionItem, AttentionSubject, RiskGroup } from '@/core/api';
 import type { RouteTarget } from '@/core/features';
 import { countDaysBetween, joinDetails } from '@/core/format';
 import { RISK_ICONS } from '@/features/agronomy';
-import { TYPE_ICONS } from '@/features/iot';
+import { isMachineState, TYPE_ICONS } from '@/features/iot';
 import type { IconName } from '@/theme';
 
 import type { TextContext } from './hooks/use-text-context';
@@ -19,7 +19,7 @@ interface AttentionDescription {
 /** The screen that lists all items of a kind, of which the dashboard holds at most five. */
 export const LIST_ROUTES: Record<AttentionSubject['kind'], RouteTarget> = {
   alert: ['Alerts'],
-  offline_device: ['Devices'],
+  offline_device: ['Devices', { view: 'offline' }],
   failed_stop: ['Trips', { view: 'list' }],
   stop_report: ['StopReports'],
   expiring_document: ['Fleet'],
@@ -54,10 +54,12 @@ export function describeAttention(
     case 'alert':
       return {
         icon: TYPE_ICONS[values.deviceType],
-        title: t('attention.alert', {
-          name: values.deviceName,
-          value: sensorFormatter.formatValue(values.latestValue, values.unit),
-        }),
+        title: isMachineState(values.metric)
+          ? values.deviceName
+          : t('attention.alert', {
+              name: values.deviceName,
+              value: sensorFormatter.formatValue(values.latestValue, values.unit),
+            }),
         subtitle: joinDetails(
           t('attention.excursion', {
             excursion: sensorFormatter.formatExcursion(values),

@@ -1,6 +1,7 @@
 import type { InboxItem, NotifiedTrip } from '@/core/api';
 import type { RouteTarget } from '@/core/features';
 import { joinDetails } from '@/core/format';
+import { isMachineState } from '@/features/iot';
 
 import type { TextContext } from './hooks/use-text-context';
 
@@ -22,6 +23,9 @@ export function describeNotification(
 
   switch (content.kind) {
     case 'alert_opened':
+      if (isMachineState(content.metric)) {
+        return { title: content.deviceName, subtitle: sensorFormatter.formatExcursion(content) };
+      }
       return {
         title: t('notifications.alertOpened', {
           name: content.deviceName,

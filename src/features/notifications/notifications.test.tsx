@@ -65,6 +65,19 @@ test.each<{ content: NotificationContent; recordCount?: number; expected: string
     expected: 'Soil probe 1 reached 45%',
   },
   {
+    content: {
+      kind: 'alert_opened',
+      alertId: 'alert-2',
+      deviceName: 'Filler',
+      metric: 'running',
+      value: 0,
+      unit: '',
+      direction: 'below',
+      limitValue: 1,
+    },
+    expected: 'Stopped',
+  },
+  {
     content: { kind: 'frost', plotName: 'Windmill', date: '2020-04-05', tMin: -2 },
     recordCount: 3,
     expected: '5 Apr 2020 · Windmill and 2 more',

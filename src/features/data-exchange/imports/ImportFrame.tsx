@@ -42,6 +42,7 @@ function StepIndicator({ currentIndex }: { currentIndex: number }) {
           <ProgressBar fraction={index <= currentIndex ? 1 : 0} trackColor="border" />
           <Text
             variant="label"
+            maxFontSizeMultiplier={1.3}
             color={index === currentIndex ? 'primary' : 'textSubtle'}
           >{`${index + 1}. ${t(`imports.steps.${step}`)}`}</Text>
         </Stack>

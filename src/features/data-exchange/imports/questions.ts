@@ -13,6 +13,11 @@ const COORDINATE_SYSTEMS = [
   ['2154', 'RGF93 / Lambert-93'],
 ] as const;
 
+/** Encodings differ only in these words; the rest of a passage would hide the difference. */
+function listNonAsciiWords(passage: string): string[] {
+  return passage.split(/[\s;,|"]+/).filter((word) => /[^ -~]/.test(word));
+}
+
 function describeChoice(
   parameter: ImportParameter,
   { answer, example }: ImportChoice,
@@ -37,7 +42,7 @@ function describeChoice(
     case 'encoding': {
       const key = `imports.encodings.${answer.toLowerCase().replace('-', '_')}`;
       return {
-        label: example.replace(/\s*[;,|\t]+\s*/g, ' · '),
+        label: listNonAsciiWords(example).join(' · ') || example,
         description: isTranslationKey(key) ? translate(key) : answer,
       };
     }

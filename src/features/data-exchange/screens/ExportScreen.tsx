@@ -82,7 +82,7 @@ function ExportForm({ list, filter, hasLocalFilter }: ExportFormProps) {
           <Inline gap="lg">
             <IconBox name={icon} color={GROUP_COLORS[group]} size={56} />
             <Stack fills gap="none">
-              <Text variant="headline">{t(`dataExchange.lists.${list}`)}</Text>
+              <Text variant="heading">{t(`dataExchange.lists.${list}`)}</Text>
               <Text color="textMuted">{t(`exports.contents.${list}`)}</Text>
             </Stack>
           </Inline>

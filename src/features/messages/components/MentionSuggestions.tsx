@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Avatar, Text, Touchable } from '@/components';
+import { Avatar, Stack, Text, Touchable } from '@/components';
 import type { MentionableMember } from '@/core/api';
 import { useTranslate } from '@/core/i18n';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useIsNarrowLayout } from '@/theme';
 
 const MAX_SUGGESTION_COUNT = 20;
 
@@ -14,17 +14,25 @@ interface MentionSuggestionsProps {
 
 export function MentionSuggestions({ members, onPick }: MentionSuggestionsProps) {
   const t = useTranslate();
+  const isNarrow = useIsNarrowLayout();
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       {members.slice(0, MAX_SUGGESTION_COUNT).map((member) => (
         <Touchable key={member.id} onPress={() => onPick(member)} style={styles.row}>
           <Avatar name={member.name} size={32} />
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {member.name}
-          </Text>
-          <Text variant="caption" color="textSubtle" numberOfLines={1} style={styles.role}>
-            {t(`roles.${member.role}`)}
-          </Text>
+          <Stack gap="none" fills style={!isNarrow && styles.line}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {member.name}
+            </Text>
+            <Text
+              variant="caption"
+              color="textSubtle"
+              numberOfLines={1}
+              style={!isNarrow && styles.role}
+            >
+              {t(`roles.${member.role}`)}
+            </Text>
+          </Stack>
         </Touchable>
       ))}
     </ScrollView>
@@ -41,6 +49,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flexShrink: 1 },
   role: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { useTranslate } from '@/core/i18n';
 import { applyWrites, useEntityWrites } from '@/core/offline';
 import { useCompany } from '@/core/session';
 import { CountBadge, describeUnreadCount, formatTimeOrDate } from '@/features/notifications';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowLayout } from '@/theme';
 
 import { getFirstName, summarizeComment } from '../comment-layout';
 
@@ -41,6 +41,7 @@ export function ThreadRow({ thread, today }: { thread: Thread; today: string }) 
     thread.date && formatter.formatDay(thread.date, today),
   );
   const time = formatTimeOrDate(formatter, comment.at, today);
+  const lineCount = useIsNarrowLayout() ? 2 : 1;
   const isUnread = unreadCount > 0;
 
   return (
@@ -51,8 +52,8 @@ export function ThreadRow({ thread, today }: { thread: Thread; today: string }) 
     >
       <IconBox name={icon} color={color} size={44} />
       <Stack gap="none" fills>
-        <Inline gap="sm">
-          <Text variant="rowTitle" numberOfLines={1} style={styles.fill}>
+        <Inline gap="sm" align="baseline">
+          <Text variant="rowTitle" numberOfLines={lineCount} style={styles.fill}>
             {title}
           </Text>
           <Text
@@ -62,7 +63,7 @@ export function ThreadRow({ thread, today }: { thread: Thread; today: string }) 
             {time}
           </Text>
         </Inline>
-        <Text variant="caption" color="textSubtle" numberOfLines={1}>
+        <Text variant="caption" color="textSubtle" numberOfLines={lineCount}>
           {details}
         </Text>
         <Inline gap="sm" style={styles.preview}>

@@ -21,7 +21,7 @@ import { useOnlineAction } from '@/core/offline';
 import { useValueQuery } from '@/core/queries';
 import { useCompany } from '@/core/session';
 import { useUser } from '@/store';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useFontScale } from '@/theme';
 
 import { KIND_APPEARANCE, KIND_GROUPS } from '../notification-kinds';
 import { preferencesQuery } from '../notifications.api';
@@ -75,11 +75,12 @@ interface PreferenceGroupProps {
 
 function PreferenceGroup({ title, preferences }: PreferenceGroupProps) {
   const t = useTranslate();
+  const minHeight = sizes.touchTarget * useFontScale();
   if (preferences.length === 0) {
     return null;
   }
   const columnTitles = (
-    <Inline aria-hidden gap="none" style={styles.columnTitles}>
+    <Inline aria-hidden gap="none" style={[styles.columnTitles, { minHeight }]}>
       {CHANNELS.map((channel) => (
         <Text
           key={channel}
@@ -146,7 +147,7 @@ function ChannelToggle({ preference, channel }: ChannelToggleProps) {
 }
 
 const styles = StyleSheet.create({
-  columnTitles: { minHeight: sizes.touchTarget, paddingRight: spacing.sm },
+  columnTitles: { paddingRight: spacing.sm },
   column: { width: COLUMN_WIDTH },
   toggles: { marginRight: -spacing.sm },
   toggle: { alignItems: 'center', justifyContent: 'center', height: sizes.touchTarget },
