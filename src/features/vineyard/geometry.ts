@@ -9,10 +9,13 @@ const SQUARE_METERS_PER_HECTARE = 10_000;
 const COORDINATE_FRACTION_DIGITS = 6;
 const FILL_ALPHA = '47';
 
-/** One polygon of a plot. Its rings are open: the last vertex does not repeat the first. */
+/** An open ring: the last vertex does not repeat the first. */
+export type Ring = Coordinate[];
+
+/** One polygon of a plot. */
 export interface PlotPart {
-  outline: Coordinate[];
-  holes: Coordinate[][];
+  outline: Ring;
+  holes: Ring[];
 }
 
 export function roundDegrees(degrees: number): number {
@@ -29,12 +32,16 @@ export function listParts(geometry: PlotGeometry | null): PlotPart[] {
 }
 
 export function buildGeometry(parts: PlotPart[]): PlotGeometry {
-  const closeRing = (ring: Coordinate[]) =>
+  const closeRing = (ring: Ring) =>
     [...ring, ...ring.slice(0, 1)].map(({ lat, lon }): LonLat => [lon, lat]);
   return {
     type: 'MultiPolygon',
     coordinates: parts.map(({ outline, holes }) => [outline, ...holes].map(closeRing)),
   };
+}
+
+export function listRings(geometry: PlotGeometry | null): Ring[] {
+  return listParts(geometry).flatMap(({ outline, holes }) => [outline, ...holes]);
 }
 
 export function listVertices(geometry: PlotGeometry | null): Coordinate[] {

@@ -6,7 +6,7 @@ import { fitRegion, Icon, Projection } from '@/components';
 import type { Plot, PlotGeometry } from '@/core/api';
 import { createStyles, radius, useTheme } from '@/theme';
 
-import { listParts, listVertices } from '../geometry';
+import { listRings, listVertices } from '../geometry';
 import { getStageColor } from '../stages';
 
 const VIEW_SIZE = 60;
@@ -22,8 +22,7 @@ const HATCH_PATH = Array.from(
 function buildOutlinePath(geometry: PlotGeometry): string {
   const region = fitRegion(listVertices(geometry), PADDING_FACTOR, MIN_SPAN);
   const projection = new Projection(region, VIEW_SIZE, VIEW_SIZE);
-  return listParts(geometry)
-    .flatMap(({ outline, holes }) => [outline, ...holes])
+  return listRings(geometry)
     .map((ring) => `${projection.toPath(ring)}Z`)
     .join('');
 }

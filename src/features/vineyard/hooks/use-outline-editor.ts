@@ -3,73 +3,103 @@ import { useMemo, useState } from 'react';
 import type { PlotGeometry } from '@/core/api';
 import type { Coordinate } from '@/platform';
 
-import { buildGeometry, computeAreaHa, listParts, type PlotPart } from '../geometry';
-import { hasSelfIntersection, insertVertex, MIN_VERTEX_COUNT } from '../outline-editing';
+import { buildGeometry, computeAreaHa, listRings, type PlotPart, type Ring } from '../geometry';
+import {
+  crossesRing,
+  groupRings,
+  insertVertex,
+  MIN_VERTEX_COUNT,
+  removeRing,
+} from '../outline-editing';
 import { MAX_AREA_HA } from '../plots.schema';
 
 interface Draft {
-  /** The part whose outer ring is edited. Its holes and `otherParts` are preserved. */
-  part: PlotPart;
-  otherParts: PlotPart[];
+  /** The outer rings and the holes; their nesting tells which is which. */
+  rings: Ring[];
+  /** The element of `rings` that is being edited. */
+  activeRing: Ring;
   /** A new ring takes vertices in tap order; an existing one takes them into its nearest edge. */
   isNew: boolean;
 }
 
-const EMPTY_DRAFT: Draft = { part: { outline: [], holes: [] }, otherParts: [], isNew: true };
-
-function buildInitialDraft(geometry: PlotGeometry | null): Draft {
-  const [part, ...otherParts] = listParts(geometry);
-  return part ? { part, otherParts, isNew: false } : EMPTY_DRAFT;
+function startRing(rings: Ring[]): Draft {
+  const activeRing: Ring = [];
+  return { rings: [...rings, activeRing], activeRing, isNew: true };
 }
 
-function evaluateDraft({ part, otherParts }: Draft) {
-  if (part.outline.length < MIN_VERTEX_COUNT) {
-    return { errorCode: 'too_few_vertices' } as const;
+function buildDraft(rings: Ring[], activeRing = rings[0]): Draft {
+  return activeRing ? { rings, activeRing, isNew: false } : startRing([]);
+}
+
+/** Checks only `activeRing`, since another ring can be selected only while the outline is valid. */
+function validateDraft({ rings, activeRing }: Draft, parts: PlotPart[]) {
+  if (activeRing.length < MIN_VERTEX_COUNT) {
+    return { errorKey: 'fieldErrors.too_few_vertices' } as const;
   }
-  if (hasSelfIntersection(part.outline)) {
-    return { errorCode: 'self_intersection' } as const;
+  if (crossesRing(activeRing, activeRing)) {
+    return { errorKey: 'fieldErrors.self_intersection' } as const;
   }
-  const geometry = buildGeometry([part, ...otherParts]);
+  if (rings.some((ring) => ring !== activeRing && crossesRing(activeRing, ring))) {
+    return { errorKey: 'plotLocation.ringsCross' } as const;
+  }
+  const geometry = buildGeometry(parts);
   const areaHa = computeAreaHa(geometry);
   return areaHa > 0 && areaHa <= MAX_AREA_HA
     ? { geometry, areaHa }
-    : ({ errorCode: 'area_range' } as const);
+    : ({ errorKey: 'fieldErrors.area_range' } as const);
 }
 
 /** The state of an outline that is being drawn, with its undo history. */
 export function useOutlineEditor(geometry: PlotGeometry | null) {
-  const [history, setHistory] = useState(() => [buildInitialDraft(geometry)]);
+  const [draft, setDraft] = useState(() => buildDraft(listRings(geometry)));
+  const [undoStack, setUndoStack] = useState<Draft[]>([]);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const draft = history.at(-1) ?? EMPTY_DRAFT;
-  const { part, otherParts } = draft;
-  const { outline } = part;
+  const { rings, activeRing } = draft;
+  const parts = useMemo(
+    () => groupRings(rings.filter((ring) => ring.length >= MIN_VERTEX_COUNT)),
+    [rings],
+  );
 
-  const replaceHistory = (drafts: Draft[]) => {
-    setHistory(drafts);
+  const showDraft = (next: Draft) => {
+    setDraft(next);
     setSelectedIndex(null);
   };
-  const pushOutline = (next: Coordinate[]) =>
-    replaceHistory([...history, { ...draft, part: { ...part, outline: next } }]);
+  const commitDraft = (next: Draft) => {
+    setUndoStack([...undoStack, draft]);
+    showDraft(next);
+  };
+  const commitRing = (next: Ring) =>
+    commitDraft({
+      ...draft,
+      rings: rings.map((ring) => (ring === activeRing ? next : ring)),
+      activeRing: next,
+    });
 
   return {
-    ...useMemo(() => evaluateDraft(draft), [draft]),
-    part,
-    otherParts,
+    ...useMemo(() => validateDraft(draft, parts), [draft, parts]),
+    rings,
+    activeRing,
+    parts,
     selectedIndex,
-    canUndo: history.length > 1,
+    canUndo: undoStack.length > 0,
+    isIncomplete: activeRing.length < MIN_VERTEX_COUNT,
+    getRingKind: (ring: Ring) =>
+      parts.some(({ holes }) => holes.includes(ring)) ? 'hole' : 'part',
     toggleVertex: (index: number) => setSelectedIndex(index === selectedIndex ? null : index),
     addVertex: (vertex: Coordinate) =>
-      pushOutline(draft.isNew ? [...outline, vertex] : insertVertex(outline, vertex)),
+      commitRing(draft.isNew ? [...activeRing, vertex] : insertVertex(activeRing, vertex)),
     moveVertex: (movedIndex: number, moved: Coordinate) =>
-      pushOutline(outline.map((vertex, index) => (index === movedIndex ? moved : vertex))),
-    removeSelectedVertex: () => pushOutline(outline.filter((_, index) => index !== selectedIndex)),
-    selectNextPart() {
-      const [nextPart = part, ...remainingParts] = [...otherParts, part];
-      replaceHistory([...history, { part: nextPart, otherParts: remainingParts, isNew: false }]);
+      commitRing(activeRing.map((vertex, index) => (index === movedIndex ? moved : vertex))),
+    removeSelectedVertex: () =>
+      commitRing(activeRing.filter((_, index) => index !== selectedIndex)),
+    selectRing: (ring: Ring) => showDraft(buildDraft(rings, ring)),
+    addRing: () => commitDraft(startRing(rings)),
+    removeActiveRing: () => commitDraft(buildDraft(removeRing(rings, activeRing))),
+    undoChange() {
+      showDraft(undoStack.at(-1) ?? draft);
+      setUndoStack(undoStack.slice(0, -1));
     },
-    clearOutline: () => replaceHistory([...history, EMPTY_DRAFT]),
-    undoChange: () => replaceHistory(history.slice(0, -1)),
-  };
+  } as const;
 }
 
 export type OutlineEditorState = ReturnType<typeof useOutlineEditor>;

@@ -14,12 +14,15 @@ import {
   ScreenFooter,
 } from '@/components';
 import type { Plot } from '@/core/api';
+import { useTranslate } from '@/core/i18n';
 import type { Coordinate, MapHandle, MapRegion, MapViewProps } from '@/platform';
 import { spacing, useTheme } from '@/theme';
 
 import { buildPolygons, listParts } from '../../geometry';
 
 const MAX_NEIGHBOR_COUNT = 100;
+/** In degrees of latitude, about 50 km. A first plot starts on the world map. */
+const MAX_DRAWING_SPAN = 0.5;
 
 export interface EditorProps {
   initialRegion: MapRegion;
@@ -34,6 +37,8 @@ interface EditorScreenProps extends EditorProps {
   isDirty: boolean;
   map: Omit<MapViewProps, 'initialRegion'>;
   onLocate?(coordinate: Coordinate): void;
+  /** Shown over the bottom edge of the map. */
+  overlay?: ReactNode;
   /** The footer. */
   children: ReactNode;
 }
@@ -48,8 +53,10 @@ export function EditorScreen({
   isDirty,
   map,
   onLocate,
+  overlay,
   children,
 }: EditorScreenProps) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const mapRef = useRef<MapHandle>(null);
   const [region, setRegion] = useState(initialRegion);
@@ -70,7 +77,10 @@ export function EditorScreen({
   }, [otherPlots, region, colors]);
 
   return (
-    <Screen title={title} subtitle={hint}>
+    <Screen
+      title={title}
+      subtitle={region.latSpan > MAX_DRAWING_SPAN ? t('plotLocation.findHint') : hint}
+    >
       <View style={styles.map}>
         <MapView
           {...map}
@@ -84,7 +94,7 @@ export function EditorScreen({
             map.onRegionChange?.(visibleRegion);
           }}
         />
-        <Inline gap="sm">
+        <Inline gap="sm" style={styles.buttons}>
           <SatelliteButton isSatellite={isSatellite} onChange={setIsSatellite} />
           <MyLocationButton
             onLocate={(coordinate) => {
@@ -93,6 +103,7 @@ export function EditorScreen({
             }}
           />
         </Inline>
+        {overlay}
       </View>
       <ScreenFooter>{children}</ScreenFooter>
     </Screen>
@@ -100,5 +111,11 @@ export function EditorScreen({
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, alignItems: 'flex-end', padding: spacing.md },
+  map: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  buttons: { alignSelf: 'flex-end' },
 });

@@ -28,7 +28,7 @@ export function PinEditor({ initialPin, onConfirm, ...editor }: PinEditorProps) 
       {...editor}
       title={t('plotLocation.dropPin')}
       hint={t('plotLocation.pinHint')}
-      isDirty={false}
+      isDirty={pin !== initialPin}
       map={{ label: t('plotLocation.pinMap'), markers: marker ? [marker] : [], onPress: setPin }}
       onLocate={setPin}
     >
