@@ -3,12 +3,13 @@ import { buildAnalysis } from '@dev/fake-api/records/vineyard';
 
 import {
   accumulateValues,
+  interpolatePoints,
   interpolateStages,
   listPeriodDays,
   listPreviousSums,
+  listProjectedSums,
   selectLabeledPoints,
   sumGroups,
-  interpolatePoints,
 } from './analysis-series';
 
 test('a week is the seven days before today', () => {
@@ -20,6 +21,27 @@ test("the previous season's sum restarts at the first day of a week", () => {
   const analysis = buildAnalysis();
   const days = listPeriodDays({ analysis, period: 'week' });
   expect(listPreviousSums(analysis, days)).toEqual([7, 14, 21, 28, 35, 42, 49]);
+});
+
+describe('listProjectedSums', () => {
+  const projectSums = (forecastSums: number[], previousSums: number[]) =>
+    listProjectedSums(
+      buildAnalysis()
+        .days.slice(0, 4)
+        .map((day, index) => ({
+          ...day,
+          forecastCumulativeGdd: forecastSums[index] ?? null,
+          previousCumulativeGdd: previousSums[index] ?? null,
+        })),
+    );
+
+  test('continues the forecast with the increments of the previous season', () => {
+    expect(projectSums([810, 820], [700, 707, 712, 721])).toEqual([810, 820, 825, 834]);
+  });
+
+  test('ends with the forecast when there is no previous season', () => {
+    expect(projectSums([810, 820], [])).toEqual([810, 820, null, null]);
+  });
 });
 
 test('a missing day is a gap in the accumulation', () => {

@@ -59,6 +59,24 @@ export function listPreviousSums(analysis: PlotAnalysis, days: AnalysisDay[]): C
   );
 }
 
+/**
+ * Returns the season's degree days from today on: by the weather forecast, and after its last day
+ * by what the previous season added over the same days.
+ */
+export function listProjectedSums(days: AnalysisDay[]): ChartValue[] {
+  const lastDay = days.filter((day) => day.forecastCumulativeGdd !== null).at(-1);
+  const { forecastCumulativeGdd: lastSum = null, previousCumulativeGdd: lastPreviousSum = null } =
+    lastDay ?? {};
+  if (!lastDay || lastSum === null || lastPreviousSum === null) {
+    return days.map((day) => day.forecastCumulativeGdd);
+  }
+  return days.map(({ date, forecastCumulativeGdd, previousCumulativeGdd }) =>
+    date > lastDay.date && previousCumulativeGdd !== null
+      ? lastSum + previousCumulativeGdd - lastPreviousSum
+      : forecastCumulativeGdd,
+  );
+}
+
 /** Sums consecutive groups of `groupSize` values. A group without any value stays a gap. */
 export function sumGroups(values: ChartValue[], groupSize: number): ChartValue[] {
   return Array.from({ length: Math.ceil(values.length / groupSize) }, (_, index) => {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { Badge, ChartCard, type ChartMarker, type ChartSeries, Notice } from '@/components';
+import { Badge, ChartCard, type ChartMarker, type ChartSeries, Notice, Text } from '@/components';
 import type { AnalysisDay, PlotAnalysis } from '@/core/api';
 import { useFormatter } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
@@ -14,6 +14,7 @@ import {
   hasValues,
   listPeriodDays,
   listPreviousSums,
+  listProjectedSums,
   listStagePoints,
   selectLabeledPoints,
 } from '../../analysis-series';
@@ -37,8 +38,8 @@ function buildSeries(
       style: 'area',
     },
     {
-      label: t('weather.sources.forecast'),
-      values: days.map((day) => day.forecastCumulativeGdd),
+      label: t('analysis.projection'),
+      values: listProjectedSums(days),
       color: 'primary',
       style: 'dashed',
     },
@@ -105,6 +106,11 @@ export const GddCard = memo(function GddCard(props: AnalysisProps) {
         axisValues={[0]}
         formatValue={(value) => formatDegreeDays(value, formatter)}
       />
+      {series.some(({ style }) => style === 'dashed') && (
+        <Text variant="caption" color="textSubtle">
+          {t('analysis.projectionHint')}
+        </Text>
+      )}
     </ChartCard>
   );
 });
