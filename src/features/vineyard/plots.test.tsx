@@ -58,6 +58,23 @@ describe('plot list', () => {
     expect(screen.getByText(/^Block/)).toHaveTextContent('Block B');
   });
 
+  test('an export names the plots that the stage filter keeps', async () => {
+    const { app } = await launchWithPlots('plots', [
+      { id: 'plot-1', currentStage: buildPhenologyRecord({ bbch: 79 }) },
+      { id: 'plot-2', currentStage: buildPhenologyRecord({ bbch: 81 }) },
+    ]);
+    await pressControl('Stage');
+    await pressControl(/Ripening/, 'radio');
+
+    await pressControl('More actions');
+    await pressControl(/Export/);
+    await pressControl('Share file');
+
+    await waitFor(() =>
+      expect(app.api.listRequests('GET /exports/plots')[0]?.params.ids).toBe('plot-2'),
+    );
+  });
+
   test('pressing an outline on the map shows its plot', async () => {
     const geometry = buildGeometry([{ outline: SQUARE, holes: [] }]);
     const { getMap } = await launchWithPlots('plots', [{ geometry, lat: 0.0005, lon: 0.0005 }]);
@@ -147,6 +164,70 @@ describe('plot form', () => {
 
     expect(screen.getByText(/The outline crosses itself/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  describe('with a second ring', () => {
+    /** Draws a square of a quarter of the area of `SQUARE`, centered `lonOffset` east of it. */
+    async function drawSecondRing(lonOffset: number) {
+      const ring = SQUARE.map(({ lat, lon }) => ({
+        lat: 0.00025 + lat / 2,
+        lon: 0.00025 + lon / 2 + lonOffset,
+      }));
+      const { tapMap, savePlot } = await launchWithPlots('plots/form');
+      await fillField('Name', 'Quarry');
+      await pressControl('Draw outline');
+      await tapMap(SQUARE);
+      await pressControl('Part or hole');
+      await tapMap(ring);
+      return { ring, savePlot };
+    }
+
+    test('a ring inside the outline is sent as a hole', async () => {
+      const { ring, savePlot } = await drawSecondRing(0);
+
+      await pressControl('Done');
+
+      expect(await savePlot('POST /plots')).toMatchObject({
+        areaHa: 0.93,
+        geometry: buildGeometry([{ outline: SQUARE, holes: [ring] }]),
+      });
+    });
+
+    test('a ring outside the outline is sent as another part', async () => {
+      const { ring, savePlot } = await drawSecondRing(0.002);
+
+      await pressControl('Done');
+
+      expect(await savePlot('POST /plots')).toMatchObject({
+        areaHa: 1.55,
+        geometry: buildGeometry([SQUARE, ring].map((outline) => ({ outline, holes: [] }))),
+      });
+    });
+
+    test('a ring across the outline cannot be confirmed', async () => {
+      await drawSecondRing(0.0005);
+
+      expect(screen.getByText(/This shape crosses another/)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+    });
+
+    test('removing a hole restores the area', async () => {
+      await drawSecondRing(0);
+
+      await pressControl('Remove hole');
+
+      expect(screen.getByText('1.24 ha')).toBeOnTheScreen();
+    });
+  });
+
+  test('leaving the map with a dropped pin asks first', async () => {
+    const { tapMap } = await launchWithPlots('plots/form');
+    await pressControl('Drop a pin');
+    await tapMap([{ lat: 41, lon: -7 }]);
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('going back from the map keeps what was typed', async () => {

@@ -9,6 +9,9 @@ import { useTranslate } from '@/core/i18n';
 import type { PlotFilter } from '../components/list/PlotFilterChip';
 import { getPhase, type Phase, PHASES } from '../stages';
 
+/** Keeps the request line under the 8 KB that common proxies accept. */
+const MAX_EXPORTED_ID_COUNT = 200;
+
 type PhaseFilter = Phase['id'] | 'none';
 
 function getPhaseId({ currentStage }: Plot): PhaseFilter {
@@ -39,7 +42,13 @@ export function usePlotFilters(plots: Plot[]) {
     () => [...new Set(plots.map((plot) => plot.variety))].filter(Boolean).sort(compareNames),
     [plots],
   );
-  const hasChipFilter = contributedFilter !== null || variety !== null || phaseId !== null;
+  // The server has no such filters, so an export names the matching plots.
+  const hasLocalFilter = contributedFilter !== null || phaseId !== null;
+  const exportedIds =
+    hasLocalFilter && matchingPlots.length <= MAX_EXPORTED_ID_COUNT
+      ? matchingPlots.map(({ id }) => id).join()
+      : undefined;
+  const hasChipFilter = hasLocalFilter || variety !== null;
   const clearChips = () => {
     setContributedFilter(null);
     setVariety(null);
@@ -59,12 +68,12 @@ export function usePlotFilters(plots: Plot[]) {
     },
     /** Changes when the user changes a filter, and not when the plots do. */
     filterKey: JSON.stringify([contributedFilter?.id, variety, phaseId, searchText]),
-    exportItem: (
+    exportItem: matchingPlots.length > 0 && (
       <ExportAction
         variant="menuItem"
         list="plots"
-        filter={{ search: searchText, variety: variety ?? undefined }}
-        hasLocalFilter={contributedFilter !== null || phaseId !== null}
+        filter={{ search: searchText, variety: variety ?? undefined, ids: exportedIds }}
+        hasLocalFilter={hasLocalFilter && exportedIds === undefined}
       />
     ),
     chips: (
