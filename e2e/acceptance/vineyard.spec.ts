@@ -1,52 +1,15 @@
-import { randomInt } from 'node:crypto';
-
-import {
-  createPhenologyRecord,
-  createPlot,
-  listPhenologyRecords,
-  listPlots,
-  listTasks,
-  type NewPlot,
-} from '@/core/api';
+import { createPhenologyRecord, listPhenologyRecords, listPlots, listTasks } from '@/core/api';
 import { addDays } from '@/core/format/calendar-date';
 import type { Member } from '@dev/services/accounts';
-import { getLocalUrl } from '@dev/services/ports';
-import type { FixedDay, WeatherOverride } from '@dev/weather/overrides';
 
-import { BASE_PORT } from '../support/environment';
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
-import { tapMap } from '../support/vineyard';
+import { createPlotWithWeather, tapMap } from '../support/vineyard';
 
 // The plots lie on the prime meridian, where the weather stand-in uses UTC.
 test.use({ timezoneId: 'UTC' });
 
 const today = new Date().toISOString().slice(0, 10);
-
-/** Creates a plot at a new coordinate that has only `days` as its weather. */
-async function createPlotWithWeather(
-  member: Member,
-  days: FixedDay[],
-  fields: Partial<NewPlot> = {},
-) {
-  const override: WeatherOverride = {
-    latitude: 40 + randomInt(50_000) / 10_000,
-    longitude: 0,
-    days,
-  };
-  const response = await fetch(`${getLocalUrl(BASE_PORT, 'weather')}/control/weather`, {
-    method: 'PUT',
-    body: JSON.stringify(override),
-  });
-  expect(response.ok).toBe(true);
-  const plot = {
-    name: 'North Slope',
-    areaHa: 2,
-    lat: override.latitude,
-    lon: 0,
-    seasonStart: addDays(today, -60),
-  };
-  return createPlot({ ...plot, ...fields }, member.api);
-}
+const runningSeason = { seasonStart: addDays(today, -60) };
 
 function recordStage(member: Member, plotId: string, bbch: number) {
   return createPhenologyRecord({ plotId, bbch, date: addDays(today, -1), percent: 50 }, member.api);
@@ -72,7 +35,7 @@ test('recording BBCH 19 after 53 asks first and then adds the record', async ({
   admin,
   openDevice,
 }) => {
-  const plot = await createPlotWithWeather(admin, []);
+  const plot = await createPlotWithWeather(admin, [], runningSeason);
   await recordStage(admin, plot.id, 53);
   const page = await openDevice(admin, `/plots/${plot.id}`);
   const listStages = async () =>
@@ -98,7 +61,7 @@ test('a stage recorded offline reaches the plot list of another device', async (
   createMember,
   openDevice,
 }) => {
-  const plot = await createPlotWithWeather(admin, []);
+  const plot = await createPlotWithWeather(admin, [], runningSeason);
   await recordStage(admin, plot.id, 79);
   const office = await openDevice(admin, '/plots');
   const field = await openDevice(await createMember('field'), '/plots');

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { PlotAdvice, PlotForecast } from '@/core/api';
+import type { PlotAdvice, PlotForecast, Risk } from '@/core/api';
 import {
   buildAdvice,
   buildForecast,
@@ -12,6 +12,8 @@ import { getRelativeDate } from '@dev/fake-api/records/identity';
 import { buildTask } from '@dev/fake-api/records/tasks';
 import { buildPlot, servePlot } from '@dev/fake-api/records/vineyard';
 import { pressControl, TestApp } from '@tests/render-app';
+
+import { findDistinctRisk } from './risks';
 
 async function launchWithAdvice(path: string, fields: Partial<PlotAdvice> = {}) {
   const app = new TestApp();
@@ -93,6 +95,39 @@ describe('risks', () => {
   });
 });
 
+describe('a mildew on most plots', () => {
+  const powderyMildew = buildRisk({ kind: 'powdery_mildew', level: 'high' });
+
+  async function launchWithRisks(...risksByPlot: Risk[][]) {
+    const app = new TestApp();
+    const plots = risksByPlot.map((risks, index) => ({ name: `Block ${index + 1}`, risks }));
+    app.api.addResource('/plots', buildPlot, plots);
+    await app.launch({ path: 'plots' });
+    await screen.findByText('Block 1');
+  }
+
+  test('is stated once instead of on each plot', async () => {
+    await launchWithRisks([powderyMildew], [powderyMildew], [powderyMildew], []);
+
+    expect(screen.getByRole('button', { name: /Powdery mildew/ })).toHaveTextContent(
+      /Raised risk on 3 of 4 plots/,
+    );
+  });
+
+  test('leaves the badge to the risk that distinguishes a plot', async () => {
+    await launchWithRisks([powderyMildew, buildRisk()], [powderyMildew], [powderyMildew]);
+
+    expect(screen.getByRole('button', { name: /Block 1/ })).toHaveTextContent(/Downy mildew/);
+  });
+});
+
+test('a frost on every plot keeps its badge', () => {
+  const frost = buildRisk({ kind: 'frost' });
+  const plot = buildPlot({ risks: [frost] });
+
+  expect(findDistinctRisk(plot, [plot, plot, plot])).toBe(frost);
+});
+
 describe('spray windows', () => {
   const path = 'plots/plot-1/advice?topic=spraying';
 
@@ -131,7 +166,7 @@ test('the water deficit is shown beside the soil moisture', async () => {
     ],
   });
 
-  await pressControl(/86 mm deficit · soil at 27 %/);
+  await pressControl(/86 mm deficit · soil at 27%/);
 
   expect(await screen.findByLabelText(/water deficit.*now 86 mm/)).toBeOnTheScreen();
   expect(screen.getByText('Soil probe 1')).toBeOnTheScreen();

@@ -3,8 +3,9 @@ import type { FeatureManifest } from '@/core/features';
 import type { AdviceTopic } from './advice-topics';
 import { AdviceSummary } from './components/AdviceSummary';
 import { HarvestLine } from './components/HarvestLine';
-import { RiskBadge, RiskFilter } from './components/RiskIndicators';
+import { RiskBadge, RiskFilter, WidespreadRisks } from './components/RiskIndicators';
 import { translations } from './locales';
+import { startPlotPrefetch } from './plot-prefetch';
 import { PlotAdviceScreen } from './screens/PlotAdviceScreen';
 import { PlotForecastScreen } from './screens/PlotForecastScreen';
 
@@ -38,5 +39,7 @@ export const agronomyFeature: FeatureManifest = {
     { point: 'plotAdvice', order: 10, permission, component: AdviceSummary },
     { point: 'plotBadge', order: 20, permission, component: RiskBadge },
     { point: 'plotFilter', order: 10, permission, component: RiskFilter },
+    { point: 'plotListHeader', order: 10, permission, component: WidespreadRisks },
   ],
+  start: startPlotPrefetch,
 };

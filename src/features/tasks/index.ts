@@ -11,8 +11,7 @@ import { TaskListScreen } from './screens/TaskListScreen';
 import type { TaskFieldsProps } from './tasks.schema';
 
 export type { HarvestCheckProps } from './hooks/use-task-status';
-export { isOpen } from './task-agenda';
-export { getHarvestDate } from './task-status';
+export { getHarvestDate, isOpen } from './task-status';
 export { currentTasksQuery, taskMutations, taskQuery } from './tasks.api';
 export { buildDoseFields, type TaskFieldsProps } from './tasks.schema';
 

@@ -1,4 +1,4 @@
-import { getMonthRange, listCalendarWeeks, shiftPeriod } from './task-agenda';
+import { getMonthRange, listCalendarWeeks, shiftPeriod } from './task-calendar';
 import { listOccurrences } from './task-series';
 
 test('a series includes its last day on every plot', () => {

@@ -1,6 +1,10 @@
-import { type Task, type TaskStatus } from '@/core/api';
+import type { Task, TaskStatus } from '@/core/api';
 
 type StatusFields = Pick<Task, 'status' | 'doneAt' | 'interruptedAt'>;
+
+export function isOpen(task: Task): boolean {
+  return task.status === 'planned' || task.status === 'in_progress';
+}
 
 /** Returns the fields that the server derives when `task` gets `status` at `instant`. */
 export function deriveStatusFields(task: Task, status: TaskStatus, instant: number): StatusFields {

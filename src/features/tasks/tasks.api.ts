@@ -18,7 +18,8 @@ import {
 } from '@/core/offline';
 import { defineCollectionQuery, defineRecordQuery } from '@/core/queries';
 
-import { compareTasks, type DateRange } from './task-agenda';
+import { compareTasks } from './task-agenda';
+import type { DateRange } from './task-calendar';
 import { deriveStatusFields } from './task-status';
 
 /** A task that was done stays in the list for this long. */

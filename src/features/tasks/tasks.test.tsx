@@ -4,6 +4,7 @@ import type { Task } from '@/core/api';
 import { MEMBERSHIP_ID } from '@dev/fake-api/records/accounts';
 import { getRelativeDate } from '@dev/fake-api/records/identity';
 import { buildTask } from '@dev/fake-api/records/tasks';
+import { buildPlot } from '@dev/fake-api/records/vineyard';
 import { fillField, pressControl, TestApp } from '@tests/render-app';
 
 async function launchWithTasks(path: string, taskFields: Partial<Task>[] = []) {
@@ -134,6 +135,37 @@ test('a planned task is started from its detail screen', async () => {
   await pressControl('Start');
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
+});
+
+test('an open task is reassigned from its detail screen', async () => {
+  const app = new TestApp();
+  const [task] = app.api.addResource('/tasks', buildTask, [{ id: 'task-1' }]);
+  const member = { id: 'membership-2', name: 'Rui Silva', role: 'field', status: 'active' };
+  app.api.respond('GET /directory', () => ({ items: [member], nextCursor: null }));
+  await app.launch({ path: 'tasks/task-1' });
+
+  await pressControl(/Unassigned/);
+  await pressControl(/Rui Silva/, 'radio');
+
+  await waitFor(() => expect(task?.assigneeId).toBe(member.id));
+});
+
+test.each([
+  ['row', 'tasks', /Old Terrace/],
+  ['form', 'tasks/form?taskId=task-1', 'Old Terrace'],
+])('the %s of a task names its archived plot', async (_, path, expected) => {
+  const app = new TestApp();
+  const plot = buildPlot({ name: 'Old Terrace', archived: true });
+  app.api.addResource('/tasks', buildTask, [{ id: 'task-1', plotId: plot.id }]);
+  app.api.respond('GET /plots/:id', () => plot);
+  app.api.respond('GET /plots', ({ params }) => ({
+    items: params.archived ? [plot] : [],
+    nextCursor: null,
+  }));
+
+  await app.launch({ path });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 test('deleting a done spraying task asks first', async () => {

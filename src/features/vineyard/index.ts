@@ -23,6 +23,7 @@ import { StageHistoryScreen } from './screens/StageHistoryScreen';
 
 export { buildDateLabels, interpolatePoints } from './analysis-series';
 export { DailyChart } from './components/analysis/DailyChart';
+export { AllPlotsContext } from './components/list/all-plots-context';
 export { PlotFilterChip, type PlotFilterProps } from './components/list/PlotFilterChip';
 export { PlotBadge, type PlotBadgeProps } from './components/PlotBadge';
 export { PlotLoader } from './components/PlotLoader';
@@ -31,11 +32,13 @@ export { StageCode } from './components/StageCode';
 export { WeatherCredit } from './components/weather/WeatherCredit';
 export { WeatherStatusNotice } from './components/weather/WeatherStatusNotice';
 export { buildPolygons, listExtent, listParts } from './geometry';
-export { useIsUnsentPlot, usePlotOptions, usePlots } from './hooks/use-plots';
-export { plotQuery } from './plots.api';
+export { useIsUnsentPlot, usePlotNames, usePlotOptions, usePlots } from './hooks/use-plots';
+export { plotRecordsQuery } from './phenology.api';
+export { plotQuery, plotsQuery } from './plots.api';
 export { formatSeason, getAnniversary, getDefaultSeasonStart, getSeasonStart } from './season';
 export { formatStage, getStageName } from './stages';
 export { formatArea, formatRain, GDD_UNIT, SUGAR_SYMBOLS } from './vineyard-format';
+export { analysisQuery, weatherQuery } from './weather.api';
 
 declare module '@/core/features/registry' {
   interface Translations {
@@ -71,6 +74,8 @@ declare module '@/core/features/registry' {
     clusterBadge: { plots: Plot[] };
     /** A `PlotFilterChip` above the plot list. */
     plotFilter: PlotFilterProps;
+    /** A card above the plot list, about all `plots` of the company. */
+    plotListHeader: { plots: Plot[] };
     /** The photos of a saved stage record. */
     phenologyDetail: { record: PhenologyRecord };
   }

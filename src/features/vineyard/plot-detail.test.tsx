@@ -81,6 +81,21 @@ describe('phenology', () => {
     expect(await screen.findByText('Record a lower stage?')).toBeOnTheScreen();
   });
 
+  test('offline, the current stage is shown although the cached history lacks it', async () => {
+    const app = await launchWithRecords('plots', [{ bbch: 79 }]);
+    await pressControl(/North Slope/);
+    await screen.findByText('Stage history');
+    await pressControl('Back');
+    servePlot(app.api, {}, [{ bbch: 81, date: getRelativeDate(0), percent: 35 }]);
+    await app.publishEvent({ type: 'resync' });
+    await screen.findByText('81 · Ripening begins');
+    await app.setOffline(true);
+
+    await pressControl(/North Slope/);
+
+    expect(await screen.findByText('35% of plants')).toBeOnTheScreen();
+  });
+
   test('an unsent record is the stage on the plot list', async () => {
     const app = await launchWithRecords('plots', [{ bbch: 79 }]);
     await pressControl(/North Slope/);

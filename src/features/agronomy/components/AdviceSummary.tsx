@@ -6,9 +6,10 @@ import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter, useNow } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useValueQuery } from '@/core/queries';
+import { useSensorFormatter } from '@/features/iot';
 import { formatRain } from '@/features/vineyard';
 import { useIsOffline } from '@/store';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowLayout } from '@/theme';
 
 import { PlanSprayButton } from './PlanSprayButton';
 import type { AdviceProps, AdviceTopic } from '../advice-topics';
@@ -52,21 +53,24 @@ export function AdviceSummary({ plot }: { plot: Plot }) {
 
 function RiskHeadline({ advice, onPress }: HeadlineProps) {
   const t = useTranslate();
-  const [risk] = sortByUrgency(advice.risks);
+  const [risk, ...otherRisks] = sortByUrgency(advice.risks);
   if (!risk) {
     return null;
   }
   const color = LEVEL_COLORS[risk.level];
-  const raisedNames = sortByUrgency(advice.risks)
-    .filter(isRaised)
-    .map(({ kind }) => t(`risks.kinds.${kind}`));
+  const otherNames = otherRisks.filter(isRaised).map(({ kind }) => t(`risks.kinds.${kind}`));
+  const lines = [
+    risk.level === 'low' ? t('risks.noneRaised') : risk.message,
+    otherNames.length > 0 && t('risks.alsoRaised', { names: otherNames.join(', ') }),
+  ];
   return (
     <Row
       icon={isRaised(risk) ? RISK_ICONS[risk.kind] : 'shield-outline'}
       iconColor={color}
-      title={joinDetails(...raisedNames) || t('risks.all')}
-      subtitle={risk.level === 'low' ? t('risks.noneRaised') : risk.message}
-      trailing={<Badge color={color} label={t(`risks.levels.${risk.level}`)} />}
+      title={t(isRaised(risk) ? `risks.kinds.${risk.kind}` : 'risks.all')}
+      subtitle={lines.filter(Boolean).join('\n')}
+      trailing={null}
+      badge={<Badge color={color} label={t(`risks.levels.${risk.level}`)} />}
       onPress={onPress}
     />
   );
@@ -77,19 +81,21 @@ function SprayHeadline({ plot, advice, onPress }: HeadlineProps) {
   const formatter = useFormatter();
   const bestWindow = findBestWindow(listOpenWindows(advice.sprayWindows, useNow()));
   const emptyKey = advice.sprayWindows ? 'sprayWindows.none' : 'weather.noData';
+  const isNarrow = useIsNarrowLayout();
+  const hasButton = bestWindow !== undefined && !isNarrow;
   return (
-    <Inline gap="none" style={bestWindow && styles.withButton}>
+    <Inline gap="none" style={hasButton && styles.withButton}>
       <Stack fills>
         <Row
           icon="mdi:spray"
           iconColor="sensor"
           title={t('sprayWindows.best')}
           subtitle={bestWindow ? formatWindow(bestWindow, formatter) : t(emptyKey)}
-          trailing={bestWindow && null}
+          trailing={hasButton ? null : undefined}
           onPress={onPress}
         />
       </Stack>
-      {bestWindow && <PlanSprayButton plot={plot} sprayWindow={bestWindow} />}
+      {hasButton && <PlanSprayButton plot={plot} sprayWindow={bestWindow} />}
     </Inline>
   );
 }
@@ -97,6 +103,7 @@ function SprayHeadline({ plot, advice, onPress }: HeadlineProps) {
 function WaterHeadline({ advice: { waterBalance, soilMoisture }, onPress }: HeadlineProps) {
   const t = useTranslate();
   const formatter = useFormatter();
+  const sensorFormatter = useSensorFormatter();
   const [probe] = soilMoisture;
   const deficitMm = waterBalance?.deficitMm ?? null;
   const emptyKey = waterBalance ? 'water.outOfSeason' : 'weather.noData';
@@ -109,8 +116,7 @@ function WaterHeadline({ advice: { waterBalance, soilMoisture }, onPress }: Head
         deficitMm === null
           ? t(emptyKey)
           : t('water.deficitOf', { amount: formatRain(deficitMm, formatter) }),
-        probe &&
-          t('water.soilAt', { value: `${formatter.formatNumber(probe.value, 2)} ${probe.unit}` }),
+        probe && t('water.soilAt', { value: sensorFormatter.formatValue(probe.value, probe.unit) }),
       )}
       onPress={onPress}
     />

@@ -3,6 +3,7 @@ import type { StageForecast } from '@/core/api';
 import { countDaysBetween, useFormatter, useToday } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
 import { StageCode } from '@/features/vineyard';
+import { useIsNarrowLayout } from '@/theme';
 
 import {
   type ForecastCheck,
@@ -22,19 +23,25 @@ function describeBasis(stage: StageForecast, today: string, t: Translate): strin
     : t(`forecast.bases.${basis}`, { count: seasonCount });
 }
 
+/** A row's badge is at its end, or below its text in a narrow layout. */
+function useBadgeAlignment() {
+  return useIsNarrowLayout() ? 'flex-start' : 'flex-end';
+}
+
 export function StageForecastRow({ stage }: { stage: StageForecast }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const today = useToday();
+  const align = useBadgeAlignment();
   const isObserved = stage.basis === 'observed';
   return (
     <Row
       leading={<StageCode bbch={stage.bbch} />}
       title={getMilestoneName(stage.bbch, t)}
       subtitle={describeBasis(stage, today, t)}
-      trailing={
+      badge={
         hasDates(stage) && (
-          <Stack gap="none" align="flex-end">
+          <Stack gap="none" align={align}>
             {isObserved ? (
               <Badge icon="checkmark" color="success" label={formatter.formatDate(stage.date)} />
             ) : (
@@ -59,6 +66,7 @@ export function ForecastCheckRow({
 }) {
   const t = useTranslate();
   const formatter = useFormatter();
+  const align = useBadgeAlignment();
   const row = { leading: <StageCode bbch={bbch} />, title: getMilestoneName(bbch, t) };
   const observed = t('forecast.seenOn', { date: formatter.formatDate(observedDate) });
   if (!hasDates(forecast)) {
@@ -72,8 +80,8 @@ export function ForecastCheckRow({
     <Row
       {...row}
       subtitle={`${t('forecast.forecastFor', { date: formatter.formatDate(forecast.date) })}\n${observed}`}
-      trailing={
-        <Stack gap="xs" align="flex-end">
+      badge={
+        <Stack gap="xs" align={align}>
           <Text variant="bodyStrong">
             {errorDayCount === 0
               ? t('forecast.exact')

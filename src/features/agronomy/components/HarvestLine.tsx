@@ -1,4 +1,4 @@
-import { Icon, Text, Touchable } from '@/components';
+import { Icon, Inline, Text, Touchable } from '@/components';
 import type { Plot } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
@@ -27,14 +27,16 @@ export function HarvestLine({ plot }: { plot: Plot }) {
         onPress={() => navigation.navigate('PlotForecast', { plotId: plot.id })}
         style={styles.line}
       >
-        <Text variant="caption" color="onHeroMuted" style={styles.label}>
-          {t(hasDates(harvest) ? datedKey : 'forecast.title')}
-        </Text>
-        {hasDates(harvest) && (
-          <Text variant="bodyStrong" color="onHero">
-            {formatRange(harvest, formatter)}
+        <Inline wraps justify="space-between" style={styles.text}>
+          <Text variant="caption" color="onHeroMuted">
+            {t(hasDates(harvest) ? datedKey : 'forecast.title')}
           </Text>
-        )}
+          {hasDates(harvest) && (
+            <Text variant="bodyStrong" color="onHero">
+              {formatRange(harvest, formatter)}
+            </Text>
+          )}
+        </Inline>
         <Icon name="chevron-forward" size={16} color="onHeroMuted" />
       </Touchable>
     )
@@ -52,5 +54,5 @@ const useStyles = createStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.heroTrack,
   },
-  label: { flex: 1 },
+  text: { flex: 1, rowGap: 0, paddingVertical: spacing.sm },
 }));

@@ -7,7 +7,7 @@ import { useTranslate } from '@/core/i18n';
 import { sizes } from '@/theme';
 
 import { useSuggestedTask } from '../hooks/use-suggested-task';
-import { describeConditions } from '../spray-windows';
+import { describeConditions, formatWindow } from '../spray-windows';
 
 export function PlanSprayButton({ plot, sprayWindow }: { plot: Plot; sprayWindow: SprayWindow }) {
   const t = useTranslate();
@@ -29,7 +29,12 @@ export function PlanSprayButton({ plot, sprayWindow }: { plot: Plot; sprayWindow
   const label = t(isPlanned ? 'advice.planned' : 'advice.planIt');
 
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={formatWindow(sprayWindow, formatter)}
+      onPress={onPress}
+      style={styles.target}
+    >
       <Badge icon={isPlanned ? 'checkmark' : 'add'} label={label} />
     </Touchable>
   );

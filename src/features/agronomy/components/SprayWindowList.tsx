@@ -19,7 +19,7 @@ export function SprayWindowList({ plot, advice }: AdviceProps) {
         icon="mdi:weather-windy"
         color="sensor"
         title={t(advice.sprayWindows ? 'sprayWindows.none' : 'weather.noData')}
-        message={t('sprayWindows.explanation')}
+        message={t(advice.sprayWindows ? 'sprayWindows.explanation' : 'advice.needsWeather')}
       />
     );
   }
@@ -29,7 +29,7 @@ export function SprayWindowList({ plot, advice }: AdviceProps) {
       <SectionTitle title={t('sprayWindows.title')} />
       {windows.map((sprayWindow) => (
         <Card key={sprayWindow.startsAt} style={styles.card}>
-          <Inline justify="space-between">
+          <Inline wraps gap="xs" justify="space-between">
             <Badge
               hasDot
               color={sprayWindow.quality === 'good' ? 'sensor' : 'warning'}

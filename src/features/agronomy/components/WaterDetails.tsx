@@ -12,6 +12,7 @@ import type { SoilMoisture, WaterBalance } from '@/core/api';
 import { useAppNavigation, useEntityPresentation } from '@/core/features';
 import { useFormatter, useNow } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
+import { useSensorFormatter } from '@/features/iot';
 import { DailyChart, formatRain } from '@/features/vineyard';
 
 import type { AdviceProps } from '../advice-topics';
@@ -30,7 +31,7 @@ export function WaterDetails({ advice: { waterBalance, soilMoisture, today } }: 
           icon="water-outline"
           color="transport"
           title={t('weather.noData')}
-          message={t('water.explanation')}
+          message={t('advice.needsWeather')}
         />
       )}
     </>
@@ -121,6 +122,7 @@ function WaterUse({ balance }: { balance: WaterBalance }) {
 function SoilProbes({ probes }: { probes: SoilMoisture[] }) {
   const t = useTranslate();
   const formatter = useFormatter();
+  const sensorFormatter = useSensorFormatter();
   const now = useNow();
   const navigation = useAppNavigation();
   const { getRoute } = useEntityPresentation('device');
@@ -135,9 +137,7 @@ function SoilProbes({ probes }: { probes: SoilMoisture[] }) {
             iconColor="sensor"
             title={deviceName}
             subtitle={formatter.formatAge(ts, now)}
-            trailing={
-              <Text variant="rowTitle">{`${formatter.formatNumber(value, 2)} ${unit}`}</Text>
-            }
+            trailing={<Text variant="rowTitle">{sensorFormatter.formatValue(value, unit)}</Text>}
             onPress={getRoute && (() => navigation.navigate(...getRoute(deviceId)))}
           />
         ))}

@@ -6,7 +6,7 @@ import { useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { generateId, useWrite } from '@/core/offline';
 import { useCollection } from '@/core/queries';
-import { currentTasksQuery, taskMutations } from '@/features/tasks';
+import { currentTasksQuery, isOpen, taskMutations } from '@/features/tasks';
 
 export type TaskSuggestion = Pick<NewTask, 'type' | 'dueDate'> & { title: string; note: string };
 
@@ -20,11 +20,11 @@ export function useSuggestedTask(plot: Plot, suggestion: TaskSuggestion) {
   const removeTask = useWrite(taskMutations.remove);
   const isPlanningRef = useRef(false);
   const plannedTask = useCollection(currentTasksQuery, undefined).data?.find(
-    ({ plotId, title, dueDate, status }) =>
-      plotId === plot.id &&
-      title === suggestion.title &&
-      (dueDate === suggestion.dueDate || (dueDate < today && suggestion.dueDate === today)) &&
-      (status === 'planned' || status === 'in_progress'),
+    (task) =>
+      isOpen(task) &&
+      task.plotId === plot.id &&
+      task.title === suggestion.title &&
+      (task.dueDate < today ? today : task.dueDate) === suggestion.dueDate,
   );
 
   const planTask = async () => {

@@ -1,5 +1,6 @@
 import {
   Card,
+  Columns,
   QueryView,
   RowGroup,
   Screen,
@@ -33,22 +34,28 @@ function Forecast({ plot }: { plot: Plot }) {
   const t = useTranslate();
   const result = useValueQuery(forecastQuery, plot.id);
   return (
-    <Screen title={t('forecast.title')} subtitle={plot.name}>
+    <Screen isWide title={t('forecast.title')} subtitle={plot.name}>
       <ScrollContent onRefresh={result.refetch}>
         <QueryView result={result} skeleton={<Skeleton blockHeights={[124]} rowCount={4} />}>
           {(forecast) => (
             <>
               <WeatherStatusNotice weather={forecast} />
-              <NextMilestoneCard forecast={forecast} />
-              <RowGroup>
-                {listStages(forecast).map((stage) => (
-                  <StageForecastRow key={stage.bbch} stage={stage} />
-                ))}
-              </RowGroup>
-              <Text variant="caption" color="textSubtle">
-                {t('forecast.explanation')}
-              </Text>
-              <ForecastChecks plot={plot} today={forecast.asOf} />
+              <Columns
+                start={
+                  <>
+                    <NextMilestoneCard forecast={forecast} />
+                    <RowGroup>
+                      {listStages(forecast).map((stage) => (
+                        <StageForecastRow key={stage.bbch} stage={stage} />
+                      ))}
+                    </RowGroup>
+                    <Text variant="caption" color="textSubtle">
+                      {t('forecast.explanation')}
+                    </Text>
+                  </>
+                }
+                end={<ForecastChecks plot={plot} today={forecast.asOf} />}
+              />
               <WeatherCredit />
             </>
           )}

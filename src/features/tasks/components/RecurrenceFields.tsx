@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { DateField, NumberField, RowGroup, SwitchRow } from '@/components';
+import { DateField, FieldPair, NumberField, RowGroup, SwitchRow } from '@/components';
 import { addDays } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 
@@ -32,15 +32,17 @@ export function RecurrenceFields({
         <SwitchRow title={t('tasks.repeat')} value={repeats} onChange={toggleRecurrence} />
       </RowGroup>
       {repeats && (
-        <NumberField
-          control={control}
-          name="intervalDays"
-          label={t('tasks.repeatEvery')}
-          suffix={t('tasks.repeatUnit')}
-          keyboardType="number-pad"
-        />
+        <FieldPair>
+          <NumberField
+            control={control}
+            name="intervalDays"
+            label={t('tasks.repeatEvery')}
+            suffix={t('tasks.repeatUnit')}
+            keyboardType="number-pad"
+          />
+          <DateField control={control} name="repeatUntil" label={t('tasks.repeatUntil')} />
+        </FieldPair>
       )}
-      {repeats && <DateField control={control} name="repeatUntil" label={t('tasks.repeatUntil')} />}
     </>
   );
 }

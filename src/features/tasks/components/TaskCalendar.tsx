@@ -7,7 +7,8 @@ import { useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { createStyles, radius, sizes, spacing, useTheme } from '@/theme';
 
-import { type CalendarMode, isOpen, listCalendarWeeks, shiftPeriod } from '../task-agenda';
+import { type CalendarMode, listCalendarWeeks, shiftPeriod } from '../task-calendar';
+import { isOpen } from '../task-status';
 
 const MAX_DOT_COUNT = 3;
 /** expo-localization numbers the weekdays from 1 for Sunday. */
@@ -38,7 +39,7 @@ export function TaskCalendar({ mode, selectedDate, tasks, onSelect }: TaskCalend
   return (
     <Card style={styles.card}>
       <Inline gap="none">
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.period}>
+        <Text variant="bodyStrong" style={styles.period}>
           {formatter.formatDate(selectedDate, 'monthAndYear')}
         </Text>
         {selectedDate !== today && (

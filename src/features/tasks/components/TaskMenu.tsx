@@ -7,7 +7,7 @@ import { useDeleteRecord, useOnlineAction } from '@/core/offline';
 import { requestConfirmation } from '@/store';
 
 import { useTaskStatus } from '../hooks/use-task-status';
-import { isOpen } from '../task-agenda';
+import { isOpen } from '../task-status';
 import { taskMutations } from '../tasks.api';
 
 export function TaskMenu({ task }: { task: Task }) {

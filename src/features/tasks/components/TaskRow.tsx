@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Avatar,
@@ -16,10 +16,11 @@ import type { Task } from '@/core/api';
 import { Extensions, useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
+import { useSyncStatus } from '@/core/offline';
 import { spacing } from '@/theme';
 
 import { useTaskStatus } from '../hooks/use-task-status';
-import { TYPE_APPEARANCE } from '../task-appearance';
+import { STATUS_COLORS, TYPE_APPEARANCE } from '../task-appearance';
 
 interface TaskRowProps {
   task: Task;
@@ -40,9 +41,11 @@ export const TaskRow = memo(function TaskRow({
   const { setStatus, harvestCheck } = useTaskStatus(task);
   const isDone = task.status === 'done';
   const { icon, color } = TYPE_APPEARANCE[task.type];
-  const details = showsDueDate
-    ? joinDetails(plotName, t('tasks.due', { date: formatter.formatDate(task.dueDate) }))
-    : joinDetails(t(`values.task.type.${task.type}`), plotName);
+  const dueText = t('tasks.due', { date: formatter.formatDate(task.dueDate) });
+  const typeAndPlot = joinDetails(t(`values.task.type.${task.type}`), plotName);
+  const fullDetails = showsDueDate ? joinDetails(plotName, dueText) : typeAndPlot;
+  // A default title already names the type and the plot.
+  const details = task.title === typeAndPlot ? dueText : fullDetails;
 
   return (
     <Inline gap="none" align="stretch">
@@ -63,31 +66,46 @@ export const TaskRow = memo(function TaskRow({
           <Text
             variant="rowTitle"
             color={isDone ? 'textSubtle' : 'text'}
-            numberOfLines={2}
             style={isDone && styles.doneTitle}
           >
             {task.title}
           </Text>
           <Inline gap="xs">
             <Icon name={icon} size={14} color={color} />
-            <Text variant="caption" color="textSubtle" numberOfLines={2} style={styles.details}>
+            <Text variant="caption" color="textSubtle" style={styles.details}>
               {details}
             </Text>
           </Inline>
           <Extensions point="taskWarning" props={{ task }} />
+          <TaskBadges task={task} />
         </Stack>
-        <SyncBadge recordId={task.id}>
-          {task.status === 'in_progress' ? (
-            <Badge color="transport" label={t('values.task.status.in_progress')} />
-          ) : (
-            assigneeName && <Avatar name={assigneeName} size={34} />
-          )}
-        </SyncBadge>
+        {assigneeName !== undefined && (
+          <View role="img" aria-label={assigneeName}>
+            <Avatar name={assigneeName} size={34} />
+          </View>
+        )}
       </Touchable>
       {harvestCheck}
     </Inline>
   );
 });
+
+/** Below the text, because a badge beside it leaves a long title or plot name too little width. */
+function TaskBadges({ task: { id, status } }: { task: Task }) {
+  const t = useTranslate();
+  const isSynced = useSyncStatus(id) === 'synced';
+  const showsStatus = status === 'in_progress' || status === 'cancelled';
+  return (
+    (showsStatus || !isSynced) && (
+      <Inline wraps gap="xs" style={styles.badges}>
+        {showsStatus && (
+          <Badge color={STATUS_COLORS[status]} label={t(`values.task.status.${status}`)} />
+        )}
+        <SyncBadge recordId={id} />
+      </Inline>
+    )
+  );
+}
 
 const styles = StyleSheet.create({
   checkbox: { justifyContent: 'center', paddingLeft: spacing.lg, paddingRight: spacing.md },
@@ -99,6 +117,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingRight: spacing.lg,
   },
+  badges: { marginTop: spacing.xs },
   details: { flexShrink: 1 },
   doneTitle: { textDecorationLine: 'line-through' },
 });

@@ -1,8 +1,8 @@
-import { Chip, StatTile } from '@/components';
+import { StatTile } from '@/components';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import type { DashboardProps } from '@/features/dashboard';
+import { ActionTile, type DashboardProps } from '@/features/dashboard';
 
 export function TasksTile({ dashboard: { tasks } }: DashboardProps) {
   const t = useTranslate();
@@ -29,7 +29,7 @@ export function AddTaskAction() {
   const t = useTranslate();
   const navigation = useAppNavigation();
   return (
-    <Chip
+    <ActionTile
       icon="checkbox-outline"
       label={t('tasks.newTask')}
       onPress={() => navigation.navigate('TaskForm')}

@@ -4,13 +4,8 @@ import { useMemo, useState } from 'react';
 import { type AppRoutes, useRouteParams } from '@/core/features';
 import { useCollection } from '@/core/queries';
 
-import {
-  getMonthRange,
-  matchesFilter,
-  mergeTasks,
-  NO_FILTER,
-  type TaskFilter,
-} from '../task-agenda';
+import { matchesFilter, mergeTasks, NO_FILTER, type TaskFilter } from '../task-agenda';
+import { getMonthRange } from '../task-calendar';
 import { closedTasksQuery, currentTasksQuery } from '../tasks.api';
 
 /** The plot is a route parameter, so that a plot's screen can open its tasks. */

@@ -1,15 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import {
-  Avatar,
   Badge,
   Button,
   Card,
+  Columns,
   IconBox,
   Inline,
   QueryView,
-  Row,
-  RowGroup,
   Screen,
   ScreenFooter,
   ScrollContent,
@@ -19,23 +17,20 @@ import {
   Text,
 } from '@/components';
 import type { Task } from '@/core/api';
-import {
-  Extensions,
-  useAppNavigation,
-  useEntityPresentation,
-  useRouteParams,
-} from '@/core/features';
+import { Extensions, useRouteParams } from '@/core/features';
 import { countDaysBetween, useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useRecord } from '@/core/queries';
-import { useDirectory } from '@/features/members';
-import { plotQuery } from '@/features/vineyard';
 
 import { TaskMenu } from '../components/TaskMenu';
+import { TaskRelations } from '../components/TaskRelations';
 import { useTaskStatus } from '../hooks/use-task-status';
-import { isOpen } from '../task-agenda';
 import { STATUS_COLORS, TYPE_APPEARANCE } from '../task-appearance';
+import { isOpen } from '../task-status';
 import { taskQuery } from '../tasks.api';
+
+/** The header can truncate a longer title, so the summary repeats it. */
+const MAX_HEADER_TITLE_LENGTH = 40;
 
 export function TaskDetailScreen() {
   const t = useTranslate();
@@ -44,6 +39,7 @@ export function TaskDetailScreen() {
 
   return (
     <Screen
+      isWide
       title={task?.title ?? t('entities.task')}
       subtitle={task && t(`values.task.type.${task.type}`)}
       actions={task && <TaskMenu task={task} />}
@@ -53,9 +49,15 @@ export function TaskDetailScreen() {
           {(loadedTask) => (
             <>
               <Extensions point="taskNotice" props={{ task: loadedTask }} />
-              <TaskSummary task={loadedTask} />
-              <TaskRelations task={loadedTask} />
-              <Extensions point="taskDetail" props={{ task: loadedTask }} />
+              <Columns
+                start={
+                  <>
+                    <TaskSummary task={loadedTask} />
+                    <TaskRelations task={loadedTask} />
+                  </>
+                }
+                end={<Extensions point="taskDetail" props={{ task: loadedTask }} />}
+              />
             </>
           )}
         </QueryView>
@@ -74,6 +76,11 @@ function TaskSummary({ task }: { task: Task }) {
 
   return (
     <Card>
+      {task.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <Text variant="rowTitle" selectable>
+          {task.title}
+        </Text>
+      )}
       <Inline>
         <Stack gap="none" fills>
           <Text variant="overline" color="textSubtle">
@@ -108,69 +115,20 @@ function TaskSummary({ task }: { task: Task }) {
   );
 }
 
-function TaskRelations({ task }: { task: Task }) {
-  const t = useTranslate();
-  const plot = useRecord(plotQuery, task.plotId).data;
-  const assignee = useDirectory().get(task.assigneeId ?? '');
-  return (
-    <RowGroup>
-      {plot && (
-        <LinkedRecordRow
-          entity="plot"
-          recordId={plot.id}
-          title={plot.name}
-          subtitle={t('fields.task.plotId')}
-        />
-      )}
-      {task.deviceId !== null && (
-        <LinkedRecordRow entity="device" recordId={task.deviceId} title={t('tasks.openDevice')} />
-      )}
-      <Row
-        icon="person-outline"
-        iconColor="textMuted"
-        leading={assignee && <Avatar name={assignee.name} />}
-        title={assignee?.name ?? t('tasks.unassigned')}
-        subtitle={t('fields.task.assigneeId')}
-      />
-    </RowGroup>
-  );
-}
-
-function LinkedRecordRow({
-  entity,
-  recordId,
-  ...text
-}: {
-  entity: 'plot' | 'device';
-  recordId: string;
-  title: string;
-  subtitle?: string;
-}) {
-  const navigation = useAppNavigation();
-  const { icon, color, getRoute } = useEntityPresentation(entity);
-  return (
-    <Row
-      {...text}
-      icon={icon}
-      iconColor={color}
-      onPress={getRoute && (() => navigation.navigate(...getRoute(recordId)))}
-    />
-  );
-}
-
 function TaskFooter({ task }: { task: Task }) {
   const t = useTranslate();
   const { setStatus, harvestCheck } = useTaskStatus(task);
   return (
     <ScreenFooter>
       {isOpen(task) ? (
-        <Inline>
+        <Inline wraps gap="sm">
           {task.status === 'planned' && (
             <Button
               variant="secondary"
               icon="play-outline"
               label={t('tasks.start')}
               onPress={() => setStatus('in_progress')}
+              style={styles.secondaryAction}
             />
           )}
           <Button
@@ -193,4 +151,4 @@ function TaskFooter({ task }: { task: Task }) {
   );
 }
 
-const styles = StyleSheet.create({ mainAction: { flex: 1 } });
+const styles = StyleSheet.create({ secondaryAction: { flexGrow: 1 }, mainAction: { flexGrow: 3 } });

@@ -16,10 +16,10 @@ import { useFormatter, useToday } from '@/core/format';
 import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { useRecord } from '@/core/queries';
-import { useMemberOptions } from '@/features/members';
 import { usePlotOptions } from '@/features/vineyard';
 
 import { buildRecurrenceDefaults, RecurrenceFields } from '../components/RecurrenceFields';
+import { useAssigneeOptions } from '../hooks/use-assignee-options';
 import { buildDefaultTitle, useSaveTask } from '../hooks/use-save-task';
 import { listStatusOptions, listTypeOptions } from '../task-appearance';
 import { countOccurrences, listOccurrences, MAX_SERIES_LENGTH } from '../task-series';
@@ -43,8 +43,8 @@ function TaskForm({ task }: { task: Partial<Task> }) {
   const t = useTranslate();
   const formatter = useFormatter();
   const today = useToday();
-  const plotOptions = usePlotOptions();
-  const assigneeOptions = useMemberOptions(['admin', 'manager', 'field'], task.assigneeId);
+  const plotOptions = usePlotOptions(task.plotId);
+  const assigneeOptions = useAssigneeOptions(task.assigneeId);
   const isNew = task.id === undefined;
 
   const form = useAppForm({

@@ -1,25 +1,40 @@
 import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, EmptyState, IconButton, type ListSection, RecordList, Screen } from '@/components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Inline,
+  type ListSection,
+  RecordList,
+  Screen,
+  ScrollContent,
+  Stack,
+} from '@/components';
 import type { Task } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useDirectory } from '@/features/members';
-import { usePlots } from '@/features/vineyard';
+import { usePlotNames } from '@/features/vineyard';
+import { sizes, spacing } from '@/theme';
 
 import { TaskCalendar } from '../components/TaskCalendar';
 import { TaskFilterBar } from '../components/TaskFilterBar';
 import { TaskRow } from '../components/TaskRow';
 import { useAgenda, useTaskFilter } from '../hooks/use-agenda';
-import { type CalendarMode, isOpen, NO_FILTER } from '../task-agenda';
+import { NO_FILTER } from '../task-agenda';
+import type { CalendarMode } from '../task-calendar';
+import { isOpen } from '../task-status';
 
 export function TaskListScreen() {
   const t = useTranslate();
   const formatter = useFormatter();
   const today = useToday();
   const navigation = useAppNavigation();
-  const plots = usePlots();
+  const isTablet = useWindowDimensions().width >= sizes.tabletWidth;
+  const plotNames = usePlotNames();
   const members = useDirectory();
   const [filter, setFilter] = useTaskFilter();
   const [mode, setMode] = useState<CalendarMode>('week');
@@ -40,6 +55,15 @@ export function TaskListScreen() {
       ? { title: t('tasks.overdue'), color: 'error' }
       : { title: formatter.formatDay(task.dueDate, today) };
   const showsCalendar = hasTasks || mode === 'month' || chosenDate !== null;
+  const hasCalendarPane = showsCalendar && isTablet;
+  const calendar = (
+    <TaskCalendar
+      mode={isTablet ? 'month' : mode}
+      selectedDate={selectedDate}
+      tasks={calendarTasks}
+      onSelect={(date) => setChosenDate(date === today ? null : date)}
+    />
+  );
 
   return (
     <Screen
@@ -47,63 +71,77 @@ export function TaskListScreen() {
       subtitle={result.data && t('tasks.openCount', { count: calendarTasks.filter(isOpen).length })}
       actions={
         <>
-          <IconButton
-            variant={mode === 'month' ? 'inverse' : 'secondary'}
-            icon="calendar-outline"
-            label={t(mode === 'week' ? 'tasks.calendar.showMonth' : 'tasks.calendar.showWeek')}
-            onPress={() => setMode(mode === 'week' ? 'month' : 'week')}
-          />
+          {!hasCalendarPane && (
+            <IconButton
+              variant={mode === 'month' ? 'inverse' : 'secondary'}
+              icon="calendar-outline"
+              label={t(mode === 'week' ? 'tasks.calendar.showMonth' : 'tasks.calendar.showWeek')}
+              onPress={() => setMode(mode === 'week' ? 'month' : 'week')}
+            />
+          )}
           <IconButton variant="primary" icon="add" label={t('tasks.newTask')} onPress={addTask} />
         </>
       }
     >
-      <RecordList
-        result={result}
-        items={listedTasks}
-        getSection={getSection}
-        header={
-          showsCalendar && (
-            <>
-              <TaskCalendar
-                mode={mode}
-                selectedDate={selectedDate}
-                tasks={calendarTasks}
-                onSelect={(date) => setChosenDate(date === today ? null : date)}
-              />
-              <TaskFilterBar filter={filter} dueDate={chosenDate} onChange={setFilter} />
-            </>
-          )
-        }
-        activeFilter={
-          Object.values(filter).some(Boolean) && { onClear: () => setFilter(NO_FILTER) }
-        }
-        renderItem={(task) => (
-          <TaskRow
-            task={task}
-            showsDueDate={isOverdue(task)}
-            plotName={plots.get(task.plotId ?? '')?.name}
-            assigneeName={members.get(task.assigneeId ?? '')?.name}
-          />
+      <Inline fills gap="none" align="stretch">
+        {hasCalendarPane && (
+          <View style={styles.calendarPane}>
+            <ScrollContent>{calendar}</ScrollContent>
+          </View>
         )}
-        emptyState={
-          <EmptyState
-            {...(showsCalendar
-              ? {
-                  title: t('tasks.nothingDueTitle'),
-                  message: t('tasks.nothingDueMessage', {
-                    date: formatter.formatDate(selectedDate),
-                  }),
-                }
-              : {
-                  icon: 'checkbox-outline',
-                  title: t('tasks.emptyTitle'),
-                  message: t('tasks.emptyMessage'),
-                })}
-          >
-            <Button icon="add" label={t('tasks.addTask')} onPress={addTask} />
-          </EmptyState>
-        }
-      />
+        <Stack fills>
+          <RecordList
+            result={result}
+            items={listedTasks}
+            getSection={getSection}
+            header={
+              showsCalendar && (
+                <>
+                  {!isTablet && calendar}
+                  <TaskFilterBar filter={filter} dueDate={chosenDate} onChange={setFilter} />
+                </>
+              )
+            }
+            activeFilter={
+              Object.values(filter).some(Boolean) && { onClear: () => setFilter(NO_FILTER) }
+            }
+            renderItem={(task) => (
+              <TaskRow
+                task={task}
+                showsDueDate={isOverdue(task)}
+                plotName={plotNames.get(task.plotId ?? '')}
+                assigneeName={members.get(task.assigneeId ?? '')?.name}
+              />
+            )}
+            emptyState={<NoTasksState date={showsCalendar ? selectedDate : null} onAdd={addTask} />}
+          />
+        </Stack>
+      </Inline>
     </Screen>
   );
 }
+
+/** `date` is `null` for a company without any task. */
+function NoTasksState({ date, onAdd }: { date: string | null; onAdd(): void }) {
+  const t = useTranslate();
+  const formatter = useFormatter();
+  const addButton = <Button icon="add" label={t('tasks.addTask')} onPress={onAdd} />;
+  return date === null ? (
+    <EmptyState
+      icon="checkbox-outline"
+      title={t('tasks.emptyTitle')}
+      message={t('tasks.emptyMessage')}
+    >
+      {addButton}
+    </EmptyState>
+  ) : (
+    <EmptyState
+      title={t('tasks.nothingDueTitle')}
+      message={t('tasks.nothingDueMessage', { date: formatter.formatDate(date) })}
+    >
+      {addButton}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ calendarPane: { width: 350, marginRight: -spacing.lg } });

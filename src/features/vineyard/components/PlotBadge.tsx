@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Badge, Icon, Text } from '@/components';
 import type { Plot } from '@/core/api';
 import { MarkerRedrawContext } from '@/platform';
-import { type ColorName, createStyles, type IconName, radius, useTheme } from '@/theme';
+import { type ColorName, createStyles, type IconName, radius, spacing, useTheme } from '@/theme';
 
 export interface PlotBadgeProps {
   plot: Plot;
@@ -29,7 +29,9 @@ export function PlotBadge({ variant, icon, color, label, markerText }: BadgeCont
   }, [requestRedraw, icon, color, markerText]);
 
   return variant === 'card' ? (
-    <Badge icon={icon} color={color} label={label} />
+    <View style={styles.card}>
+      <Badge icon={icon} color={color} label={label} />
+    </View>
   ) : (
     <View role="img" aria-label={label} style={[styles.marker, { backgroundColor: colors[color] }]}>
       <Icon name={icon} size={13} color="surface" />
@@ -49,6 +51,7 @@ export function PlotBadge({ variant, icon, color, label, markerText }: BadgeCont
 }
 
 const useStyles = createStyles((colors) => ({
+  card: { maxWidth: '100%', marginTop: spacing.xs },
   marker: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Chip, OptionSheet, Sparkline, StatTile, Touchable } from '@/components';
+import { OptionSheet, Sparkline, StatTile, Touchable } from '@/components';
 import type { VineyardSummary } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
-import { type DashboardProps, HeroFigure } from '@/features/dashboard';
+import { ActionTile, type DashboardProps, HeroFigure } from '@/features/dashboard';
 
 import { usePlot, usePlotOptions } from '../hooks/use-plots';
 import { describeDaysAhead } from '../vineyard-format';
@@ -89,7 +89,7 @@ export function AddPlotAction() {
   const t = useTranslate();
   const navigation = useAppNavigation();
   return (
-    <Chip
+    <ActionTile
       icon="leaf-outline"
       label={t('vineyard.newPlot')}
       onPress={() => navigation.navigate('PlotForm')}
@@ -107,8 +107,9 @@ export function RecordStageAction() {
   return (
     plotOptions.length > 0 && (
       <>
-        <Chip
+        <ActionTile
           icon="mdi:sprout-outline"
+          color="ripening"
           label={t('phenology.recordStage')}
           onPress={() => setIsChoosingPlot(true)}
         />

@@ -7,7 +7,7 @@ import { applyWrites, type QueuedWrite, useEntityWrites } from '@/core/offline';
 import { type QueryResult, useCollection, useRecord } from '@/core/queries';
 
 import { plotRecordsQuery } from '../phenology.api';
-import { plotQuery, plotsQuery } from '../plots.api';
+import { archivedPlotsQuery, plotQuery, plotsQuery } from '../plots.api';
 import { compareLatestFirst, listSeasonRecords } from '../season';
 
 /** Returns `plots` with the current stage that each has once the phenology `writes` are sent. */
@@ -56,13 +56,26 @@ export function usePlots(): Map<string, Plot> {
   return useMemo(() => new Map(data?.map((plot) => [plot.id, plot])), [data]);
 }
 
-export function usePlotOptions(): Option<string>[] {
-  const { data } = usePlotList();
+/** Returns the names of the current and the archived plots by id. */
+export function usePlotNames(): Map<string, string> {
+  const plots = useCollection(plotsQuery, undefined).data;
+  const archivedPlots = useCollection(archivedPlotsQuery, undefined).data;
+  return useMemo(
+    () => new Map([...(archivedPlots ?? []), ...(plots ?? [])].map(({ id, name }) => [id, name])),
+    [plots, archivedPlots],
+  );
+}
+
+/** Returns the current plots, and the one with `selectedId` even if it is archived. */
+export function usePlotOptions(selectedId?: string | null): Option<string>[] {
+  const plots = useCollection(plotsQuery, undefined).data;
+  const selectedPlot = useRecord(plotQuery, selectedId).data;
   return useMemo(
     () =>
-      data?.map(({ id, name, variety }) => ({ value: id, label: name, description: variety })) ??
-      [],
-    [data],
+      [...(selectedPlot?.archived ? [selectedPlot] : []), ...(plots ?? [])].map(
+        ({ id, name, variety }) => ({ value: id, label: name, description: variety }),
+      ),
+    [plots, selectedPlot],
   );
 }
 
@@ -71,12 +84,13 @@ export function useIsUnsentPlot(plotId: string): boolean {
   return useEntityWrites('plot').some((write) => write.isCreate && write.recordId === plotId);
 }
 
-/** `records` are latest first. Until `result` has loaded, they are the cached and unsent ones. */
+/** `records` are latest first. They include the plot's current stage, which can be newer than the cached history. */
 export function useStageRecords({ id, currentStage }: Plot) {
   const result = useCollection(plotRecordsQuery, id);
   const listed = result.data ?? [];
+  const isOutdated = result.updatedAt === 0 || result.error !== null;
   const lacksCurrentStage =
-    currentStage && result.updatedAt === 0 && !listed.some((item) => item.id === currentStage.id);
+    currentStage && isOutdated && !listed.some((item) => item.id === currentStage.id);
   const records: PhenologyRecord[] = lacksCurrentStage
     ? [currentStage, ...listed].sort(compareLatestFirst)
     : listed;

@@ -84,7 +84,7 @@ function RecordDetails({ record, plot }: { record: PhenologyRecord; plot: Plot |
           leading={<StageCode bbch={bbch} />}
           title={getStageName(bbch, t)}
           subtitle={isNamedStage(bbch) ? t(`stages.descriptions.${bbch}`) : undefined}
-          trailing={<SyncBadge recordId={record.id} />}
+          badge={<SyncBadge recordId={record.id} />}
         />
         <DetailRow
           label={t('fields.phenology.date')}

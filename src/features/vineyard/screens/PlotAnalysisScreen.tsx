@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import {
   Button,
+  Columns,
   IconButton,
   Notice,
   OptionSheet,
@@ -54,8 +55,9 @@ function Analysis({ plot }: { plot: Plot }) {
 
   return (
     <Screen
+      isWide
       title={t('analysis.title')}
-      subtitle={joinDetails(plot.name, t('vineyard.season', { season: formatSeason(seasonStart) }))}
+      subtitle={joinDetails(plot.name, formatSeason(seasonStart))}
       actions={
         <>
           <SeasonButton
@@ -85,23 +87,33 @@ function Analysis({ plot }: { plot: Plot }) {
           {(analysis) => (
             <>
               <WeatherStatusNotice weather={analysis} />
-              <GddCard analysis={analysis} period={period} />
-              <RainCard analysis={analysis} period={period} />
-              <StationNotice analysis={analysis} period={period} />
-              {!earlierStart && !plot.archived && (
-                <Extensions point="plotAdvice" props={{ plot }} />
-              )}
-              <TemperatureCard analysis={analysis} period={period} />
-              <StageChartCard analysis={analysis} />
-              <ClimateIndices analysis={analysis} />
-              <WeatherCredit />
-              {!earlierStart && <Extensions point="plotAnalysis" props={{ plot, period }} />}
-              <Button
-                variant="secondary"
-                icon="podium-outline"
-                label={t('comparison.title')}
-                onPress={() => navigation.navigate('PlotComparison')}
+              <Columns
+                start={
+                  <>
+                    <GddCard analysis={analysis} period={period} />
+                    <RainCard analysis={analysis} period={period} />
+                    <StationNotice analysis={analysis} period={period} />
+                    {!earlierStart && !plot.archived && (
+                      <Extensions point="plotAdvice" props={{ plot }} />
+                    )}
+                    <TemperatureCard analysis={analysis} period={period} />
+                  </>
+                }
+                end={
+                  <>
+                    <StageChartCard analysis={analysis} />
+                    <ClimateIndices analysis={analysis} />
+                    {!earlierStart && <Extensions point="plotAnalysis" props={{ plot, period }} />}
+                    <Button
+                      variant="secondary"
+                      icon="podium-outline"
+                      label={t('comparison.title')}
+                      onPress={() => navigation.navigate('PlotComparison')}
+                    />
+                  </>
+                }
               />
+              <WeatherCredit />
             </>
           )}
         </QueryView>

@@ -98,8 +98,8 @@ function ComparisonRow({ row, metric }: { row: RankedPlot; metric: ComparisonMet
     >
       <PlotThumbnail plot={plot} size={48} />
       <Stack gap="xs" fills>
-        <Inline gap="sm">
-          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+        <Inline wraps gap="xs" justify="space-between">
+          <Text variant="rowTitle" style={styles.name}>
             {plot.name}
           </Text>
           <Text variant="bodyStrong">{text}</Text>
@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });

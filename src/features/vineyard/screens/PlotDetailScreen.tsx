@@ -5,6 +5,7 @@ import {
   ActionMenu,
   ActionMenuItem,
   Button,
+  Columns,
   Inline,
   Notice,
   Screen,
@@ -17,7 +18,7 @@ import { Extensions, useAppNavigation } from '@/core/features';
 import { useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { refetchTopics } from '@/core/queries';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowLayout } from '@/theme';
 
 import { SeasonGddCard } from '../components/detail/SeasonGddCard';
 import { StageCard } from '../components/detail/StageCard';
@@ -39,6 +40,7 @@ export function PlotDetailScreen() {
     <PlotLoader title={t('entities.plot')}>
       {(plot) => (
         <Screen
+          isWide
           title={plot.name}
           subtitle={describePlot(plot, formatter)}
           actions={<PlotMenu plot={plot} />}
@@ -73,20 +75,30 @@ function PlotSections({ plot }: { plot: Plot }) {
         />
       )}
       <Extensions point="plotNotice" props={{ plot }} />
-      <StageCard plot={plot} record={currentRecord} />
-      {hasWeather && <WeatherCard plot={plot} />}
-      {hasWeather && <Extensions point="plotAdvice" props={{ plot }} />}
-      {records.length > 0 && (
-        <StageTimeline
-          plotId={plot.id}
-          records={records}
-          seasonStart={getSeasonStart(plot.seasonStart, today)}
-        />
-      )}
-      {hasWeather && <SeasonGddCard plotId={plot.id} />}
-      <Extensions point="plotDetail" props={{ plot }} />
-      <SectionTitle title={t('plotLocation.title')} />
-      <LocationPreview location={plot} color={getStageColor(currentRecord?.bbch)} />
+      <Columns
+        start={
+          <>
+            <StageCard plot={plot} record={currentRecord} />
+            {hasWeather && <WeatherCard plot={plot} />}
+            {hasWeather && <Extensions point="plotAdvice" props={{ plot }} />}
+            {records.length > 0 && (
+              <StageTimeline
+                plotId={plot.id}
+                records={records}
+                seasonStart={getSeasonStart(plot.seasonStart, today)}
+              />
+            )}
+            {hasWeather && <SeasonGddCard plotId={plot.id} />}
+          </>
+        }
+        end={
+          <>
+            <Extensions point="plotDetail" props={{ plot }} />
+            <SectionTitle title={t('plotLocation.title')} />
+            <LocationPreview location={plot} color={getStageColor(currentRecord?.bbch)} />
+          </>
+        }
+      />
     </ScrollContent>
   );
 }
@@ -122,20 +134,23 @@ function PlotFooter({ plot }: { plot: Plot }) {
   const navigation = useAppNavigation();
   const { restorePlot } = usePlotArchive(plot);
   const [isRecording, setIsRecording] = useState(false);
+  const isUnsent = useIsUnsentPlot(plot.id);
+  const isNarrow = useIsNarrowLayout();
+  const mainIcon = plot.archived ? 'arrow-undo-outline' : 'add';
 
   return (
     <ScreenFooter>
       <Inline gap="sm" align="stretch">
         <Button
           variant="secondary"
-          icon="analytics-outline"
+          icon={isNarrow ? undefined : 'analytics-outline'}
           label={t('analysis.title')}
-          isDisabled={useIsUnsentPlot(plot.id)}
+          isDisabled={isUnsent}
           onPress={() => navigation.navigate('PlotAnalysis', { plotId: plot.id })}
           style={styles.secondaryAction}
         />
         <Button
-          icon={plot.archived ? 'arrow-undo-outline' : 'add'}
+          icon={isNarrow ? undefined : mainIcon}
           label={t(plot.archived ? 'vineyard.restore' : 'phenology.recordStage')}
           onPress={plot.archived ? restorePlot : () => setIsRecording(true)}
           style={styles.mainAction}

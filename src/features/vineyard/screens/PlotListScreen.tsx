@@ -13,11 +13,12 @@ import {
   Stack,
 } from '@/components';
 import type { Plot } from '@/core/api';
-import { useAppNavigation } from '@/core/features';
+import { Extensions, useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { sizes, spacing } from '@/theme';
 
+import { AllPlotsContext } from '../components/list/all-plots-context';
 import { NoPlotsState } from '../components/list/NoPlotsState';
 import { PlotCard } from '../components/list/PlotCard';
 import { PlotMap } from '../components/list/PlotMap';
@@ -86,21 +87,28 @@ export function PlotListScreen() {
         )
       }
     >
-      <Inline fills gap="none" align="stretch">
-        {(isTablet || !showsMap) && (
-          <View style={showsMap ? styles.sideList : styles.list}>
-            <RecordList
-              variant="cards"
-              result={result}
-              items={matchingPlots}
-              activeFilter={hasPlots && activeFilter}
-              renderItem={(plot) => <PlotCard plot={plot} />}
-              emptyState={<NoPlotsState />}
-            />
-          </View>
-        )}
-        {showsMap && <PlotMap plots={matchingPlots} filterKey={filterKey} />}
-      </Inline>
+      <AllPlotsContext value={plots}>
+        <Inline fills gap="none" align="stretch">
+          {(isTablet || !showsMap) && (
+            <View style={showsMap ? styles.sideList : styles.list}>
+              <RecordList
+                variant="cards"
+                result={result}
+                items={matchingPlots}
+                header={
+                  matchingPlots.length > 0 && (
+                    <Extensions point="plotListHeader" props={{ plots }} />
+                  )
+                }
+                activeFilter={hasPlots && activeFilter}
+                renderItem={(plot) => <PlotCard plot={plot} />}
+                emptyState={<NoPlotsState />}
+              />
+            </View>
+          )}
+          {showsMap && <PlotMap plots={matchingPlots} filterKey={filterKey} />}
+        </Inline>
+      </AllPlotsContext>
     </Screen>
   );
 }

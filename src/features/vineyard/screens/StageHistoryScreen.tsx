@@ -68,7 +68,8 @@ function StageHistory({ plot }: { plot: Plot }) {
             leading={<StageCode bbch={bbch} />}
             title={getStageName(bbch, t)}
             subtitle={joinDetails(t('phenology.percentOfPlants', { percent }), note)}
-            trailing={
+            trailing={null}
+            badge={
               <SyncBadge recordId={id}>
                 <Text variant="captionStrong" color="textMuted">
                   {formatter.formatDate(date)}

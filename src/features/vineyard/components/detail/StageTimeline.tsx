@@ -5,7 +5,7 @@ import type { PhenologyRecord } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { createStyles, sizes, spacing } from '@/theme';
+import { createStyles, sizes, spacing, useIsNarrowLayout } from '@/theme';
 
 import { getStageName } from '../../stages';
 import { StageCode } from '../StageCode';
@@ -25,6 +25,7 @@ export function StageTimeline({ plotId, records, seasonStart }: StageTimelinePro
   const styles = useStyles();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   const latestRecords = records.slice(0, RECORD_COUNT);
 
   return (
@@ -50,15 +51,17 @@ export function StageTimeline({ plotId, records, seasonStart }: StageTimelinePro
             <StageCode bbch={bbch} />
             <View style={[styles.connector, index === latestRecords.length - 1 && styles.hidden]} />
           </Stack>
-          <Text style={styles.name}>{getStageName(bbch, t)}</Text>
-          <SyncBadge recordId={id}>
-            <Text variant="caption" color="textSubtle">
-              {joinDetails(
-                formatter.formatDate(date, date < seasonStart ? 'medium' : 'short'),
-                `${percent}%`,
-              )}
-            </Text>
-          </SyncBadge>
+          <Inline wraps justify="space-between" style={styles.text}>
+            <Text style={isNarrow && styles.fullLine}>{getStageName(bbch, t)}</Text>
+            <SyncBadge recordId={id}>
+              <Text variant="caption" color="textSubtle">
+                {joinDetails(
+                  formatter.formatDate(date, date < seasonStart ? 'medium' : 'short'),
+                  `${percent}%`,
+                )}
+              </Text>
+            </SyncBadge>
+          </Inline>
         </Touchable>
       ))}
     </Card>
@@ -77,4 +80,6 @@ const useStyles = createStyles((colors) => ({
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   hidden: { opacity: 0 },
   name: { flex: 1 },
+  text: { flex: 1, rowGap: 0, paddingVertical: spacing.xs },
+  fullLine: { width: '100%' },
 }));

@@ -7,12 +7,12 @@ import {
   Button,
   confirmDiscard,
   DateField,
+  FieldPair,
   Inline,
   Notice,
   NumberField,
   SegmentedControl,
   Sheet,
-  Stack,
   Text,
   TextField,
 } from '@/components';
@@ -94,21 +94,17 @@ export function RecordStageSheet({ plot, record, onClose }: RecordStageSheetProp
           />
         )}
       />
-      <Inline gap="sm" align="flex-start">
-        <Stack style={styles.date}>
-          <DateField control={control} name="date" label={t('fields.phenology.date')} />
-        </Stack>
-        <Stack style={styles.percent}>
-          <NumberField
-            control={control}
-            name="percent"
-            label={t('phenology.exactPercent')}
-            suffix="%"
-            keyboardType="number-pad"
-            selectTextOnFocus
-          />
-        </Stack>
-      </Inline>
+      <FieldPair minWidth={130}>
+        <DateField control={control} name="date" label={t('fields.phenology.date')} />
+        <NumberField
+          control={control}
+          name="percent"
+          label={t('phenology.exactPercent')}
+          suffix="%"
+          keyboardType="number-pad"
+          selectTextOnFocus
+        />
+      </FieldPair>
       <TextField
         control={control}
         name="note"
@@ -140,8 +136,4 @@ export function RecordStageSheet({ plot, record, onClose }: RecordStageSheetProp
   );
 }
 
-const styles = StyleSheet.create({
-  date: { flex: 3 },
-  percent: { flex: 2 },
-  button: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Inline, QueryView, Skeleton, Stack, Text, Touchable } from '@/components';
 import type { Plot, WeatherDay } from '@/core/api';
@@ -32,11 +32,13 @@ export function WeatherCard({ plot }: { plot: Plot }) {
             <Touchable onPress={() => navigation.navigate('PlotWeather', { plotId: plot.id })}>
               <Stack gap="sm">
                 <Inline gap="xs">
-                  <Text variant="rowTitle">{t('weather.title')}</Text>
-                  <Text variant="caption" color="textSubtle" align="right" style={styles.age}>
-                    {weather.fetchedAt !== null &&
-                      t('states.updated', { age: formatter.formatAge(weather.fetchedAt, now) })}
-                  </Text>
+                  <Inline wraps justify="space-between" style={styles.heading}>
+                    <Text variant="rowTitle">{t('weather.title')}</Text>
+                    <Text variant="caption" color="textSubtle">
+                      {weather.fetchedAt !== null &&
+                        t('states.updated', { age: formatter.formatAge(weather.fetchedAt, now) })}
+                    </Text>
+                  </Inline>
                   <Icon name="chevron-forward" size={16} color="textSubtle" />
                 </Inline>
                 {days.length > 0 ? (
@@ -64,13 +66,15 @@ export function WeatherCard({ plot }: { plot: Plot }) {
 function DayColumn({ day, isToday }: { day: WeatherDay; isToday: boolean }) {
   const t = useTranslate();
   const formatter = useFormatter();
-  const { icon, color } = getCondition(day);
+  const { id, icon, color } = getCondition(day);
   return (
     <Stack fills align="center" style={styles.column}>
       <Text variant="caption" color="textSubtle" maxFontSizeMultiplier={1.3}>
         {isToday ? t('weather.today') : formatter.formatDate(day.date, 'shortWeekday')}
       </Text>
-      <Icon name={icon} size={24} color={color} />
+      <View role="img" aria-label={id ? t(`weather.conditions.${id}`) : t('analysis.temperature')}>
+        <Icon name={icon} size={24} color={color} />
+      </View>
       <Text variant="caption" color="textSubtle" align="center" maxFontSizeMultiplier={1.3}>
         <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
           {formatWholeDegrees(day.tMax)}
@@ -89,4 +93,7 @@ function DayColumn({ day, isToday }: { day: WeatherDay; isToday: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ age: { flex: 1 }, column: { gap: 2, paddingHorizontal: 2 } });
+const styles = StyleSheet.create({
+  heading: { flex: 1, rowGap: 0 },
+  column: { gap: 2, paddingHorizontal: 2 },
+});
