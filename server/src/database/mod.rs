@@ -19,11 +19,13 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
 const STATEMENT_TIMEOUT: Duration = Duration::from_secs(20);
 /// Prepared statements per connection. The routes use more than sqlx's default of 100.
 const STATEMENT_CACHE_CAPACITY: usize = 300;
-const SESSION_SETTINGS: [(&str, &str); 3] = [
+const SESSION_SETTINGS: [(&str, &str); 4] = [
     // Releases the locks of a transaction whose instance has lost its network.
     ("idle_in_transaction_session_timeout", "60s"),
     // Compiling a plan takes longer than any of these statements runs.
     ("jit", "off"),
+    // Starting parallel workers takes longer than they save.
+    ("max_parallel_workers_per_gather", "0"),
     // The default assumes a rotating disk, and scans whole tables to fetch one page's references.
     ("random_page_cost", "1.1"),
 ];

@@ -73,6 +73,7 @@ pub async fn load_stop_details(
                 time_zone,
                 now: since,
                 plot_ids: Some(plot_ids),
+                product_id: None,
             };
             scope.load_treatments(database, since.to_date(time_zone)).await?
         }

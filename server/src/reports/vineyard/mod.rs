@@ -12,16 +12,19 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use self::records::{HarvestFigures, PeriodRecords, StageDate, TaskFigures};
-use self::weather::{MeanWeather, ReportDay, load_plot_weather};
+use self::weather::{MeanWeather, PlotWeather, ReportDay, load_plot_weather};
 use super::period::{ReportHeader, ReportPeriod, YEAR_DAY_COUNT, load_header};
 use crate::access::{Access, can};
 use crate::entities::traceability::sugar_settings::SugarUnit;
-use crate::entities::vineyard::plot::{Column, Entity as Plots};
+use crate::entities::vineyard::plot::{Column, Entity as Plots, Model as Plot};
 use crate::http::{ApiResult, ApiRouter, Query};
 use crate::records::select_in_company;
 use crate::state::AppState;
 use crate::vineyard::analysis::totals::WeatherTotals;
 use crate::vineyard::numbers::compute_sum;
+
+/// Bounds the memory that the weather days take.
+const WEATHER_BATCH_PLOT_COUNT: usize = 100;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(get_vineyard_report))
@@ -52,6 +55,23 @@ struct PlotReport {
     copper_kg_per_ha: f64,
     #[schema(required)]
     harvest: Option<HarvestFigures>,
+}
+
+fn build_plot_report(plot: &Plot, weather: PlotWeather, records: &PeriodRecords) -> PlotReport {
+    let plot_records = records.get_plot_records(plot.id);
+    PlotReport {
+        plot_id: plot.id,
+        name: plot.name.clone(),
+        variety: plot.variety.clone(),
+        area_ha: plot.area_ha,
+        weather: weather.totals,
+        gdd_difference: weather.gdd_difference,
+        stages: plot_records.stages.clone(),
+        tasks: plot_records.tasks.clone(),
+        spray_count: plot_records.copper_amounts.len(),
+        copper_kg_per_ha: plot_records.sum_copper(),
+        harvest: records.summarize_harvest(std::slice::from_ref(plot)),
+    }
 }
 
 /// Weather figures are area-weighted means over the plots that have them.
@@ -100,23 +120,12 @@ async fn get_vineyard_report(
 
     let mut mean_weather = MeanWeather::new(range);
     let mut plot_reports = Vec::new();
-    for plot in &plots {
-        let weather = load_plot_weather(&state, &access, plot, range).await?;
-        mean_weather.add_plot(&weather, plot.area_ha);
-        let plot_records = records.get_plot_records(plot.id);
-        plot_reports.push(PlotReport {
-            plot_id: plot.id,
-            name: plot.name.clone(),
-            variety: plot.variety.clone(),
-            area_ha: plot.area_ha,
-            weather: weather.totals,
-            gdd_difference: weather.gdd_difference,
-            stages: plot_records.stages.clone(),
-            tasks: plot_records.tasks.clone(),
-            spray_count: plot_records.copper_amounts.len(),
-            copper_kg_per_ha: plot_records.sum_copper(),
-            harvest: records.summarize_harvest(std::slice::from_ref(plot)),
-        });
+    for batch in plots.chunks(WEATHER_BATCH_PLOT_COUNT) {
+        let batch_weather = load_plot_weather(&state, &access, batch, range).await?;
+        for (plot, weather) in batch.iter().zip(batch_weather) {
+            mean_weather.add_plot(&weather, plot.area_ha);
+            plot_reports.push(build_plot_report(plot, weather, &records));
+        }
     }
 
     Ok(Json(VineyardReport {

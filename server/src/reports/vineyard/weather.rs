@@ -1,16 +1,38 @@
+use std::collections::HashMap;
+
 use chrono::{Datelike, NaiveDate};
+use futures_util::TryStreamExt;
+use sea_orm::FromQueryResult;
 use serde::Serialize;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use crate::access::Member;
+use crate::database::build_statement;
 use crate::entities::vineyard::plot::Model as Plot;
+use crate::entities::vineyard::weather_cache::Model as WeatherCache;
+use crate::entities::vineyard::weather_day::Model as WeatherDay;
 use crate::http::ApiResult;
 use crate::state::AppState;
 use crate::vineyard::analysis::accumulation::Accumulation;
 use crate::vineyard::analysis::totals::{WeatherTotals, compute_totals};
 use crate::vineyard::numbers::round_to_hundredths;
 use crate::vineyard::season::{DateRange, get_anniversary};
-use crate::vineyard::weather::{WeatherSeries, load_cache, load_series};
+use crate::vineyard::weather::{WeatherSeries, load_series};
+
+/// Returns one row for each plot id in `$1`, in the same order.
+const SOURCES_SQL: &str = "
+    SELECT weather_caches.*,
+           EXISTS (SELECT FROM devices WHERE link_id = requested.plot_id AND type = 'weather') AS has_device
+    FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (plot_id, index)
+    JOIN weather_caches USING (plot_id)
+    ORDER BY index";
+
+/// Selects the days of the plots `$1` from `$2` to `$3` and from `$4` to `$5`.
+const DAYS_SQL: &str = "
+    SELECT * FROM weather_days WHERE plot_id = ANY($1) AND date BETWEEN $2 AND $3
+    UNION ALL
+    SELECT * FROM weather_days WHERE plot_id = ANY($1) AND date BETWEEN $4 AND $5";
 
 /// A value is null on a day that is not observed, or not over yet.
 #[derive(Serialize, ToSchema)]
@@ -35,28 +57,77 @@ pub struct PlotWeather {
     previous: Accumulation,
 }
 
+impl PlotWeather {
+    fn new(series: WeatherSeries, range: DateRange) -> Self {
+        let current = Accumulation::new(&series, range);
+        let previous = Accumulation::new(&series, get_previous_range(range));
+        Self {
+            totals: compute_totals(&series, range),
+            gdd_difference: current.compare_with(&previous).gdd_difference,
+            series,
+            current,
+            previous,
+        }
+    }
+}
+
+/// Returns equally many days, starting a year earlier.
+fn get_previous_range(range: DateRange) -> DateRange {
+    let start = get_anniversary(range.start, range.start.year() - 1);
+    DateRange { start, end: start + (range.end - range.start) }
+}
+
+#[derive(FromQueryResult)]
+struct WeatherSources {
+    #[sea_orm(nested)]
+    cache: WeatherCache,
+    has_device: bool,
+}
+
+/// Returns the weather of each of `plots`, in the same order. Only a plot with a weather device
+/// takes queries of its own.
 pub async fn load_plot_weather(
     state: &AppState,
     member: &Member,
-    plot: &Plot,
+    plots: &[Plot],
     range: DateRange,
-) -> ApiResult<PlotWeather> {
-    let start = get_anniversary(range.start, range.start.year() - 1);
-    let previous_range = DateRange { start, end: start + (range.end - range.start) };
-    let both_ranges = DateRange { start, end: range.end };
-    let cache = load_cache(&state.database, plot.id).await?;
-    let series =
-        load_series(&state.database, plot, &cache, both_ranges, member.time_zone, state.now())
-            .await?;
-    let current = Accumulation::new(&series, range);
-    let previous = Accumulation::new(&series, previous_range);
-    Ok(PlotWeather {
-        totals: compute_totals(&series, range),
-        gdd_difference: current.compare_with(&previous).gdd_difference,
-        series,
-        current,
-        previous,
-    })
+) -> ApiResult<Vec<PlotWeather>> {
+    let (database, now) = (&state.database, state.now());
+    let plot_ids: Vec<_> = plots.iter().map(|plot| plot.id).collect();
+    let statement = build_statement(SOURCES_SQL, [plot_ids.clone().into()]);
+    let sources = WeatherSources::find_by_statement(statement).all(database).await?;
+    let mut stored_days = load_stored_days(state, plot_ids, range).await?;
+
+    let both_ranges = DateRange { start: get_previous_range(range).start, end: range.end };
+    let mut weather = Vec::new();
+    for (plot, WeatherSources { cache, has_device }) in plots.iter().zip(sources) {
+        let series = if has_device {
+            load_series(database, plot, &cache, both_ranges, member.time_zone, now).await?
+        } else {
+            let today = cache.get_local_time(now, member.time_zone).date();
+            WeatherSeries::new(stored_days.remove(&plot.id).unwrap_or_default(), today)
+        };
+        weather.push(PlotWeather::new(series, range));
+    }
+    Ok(weather)
+}
+
+/// Returns the days of `range` and of its previous range, by plot id.
+async fn load_stored_days(
+    state: &AppState,
+    plot_ids: Vec<Uuid>,
+    range: DateRange,
+) -> ApiResult<HashMap<Uuid, Vec<WeatherDay>>> {
+    let previous_range = get_previous_range(range);
+    let dates = [previous_range.start, previous_range.end, range.start, range.end];
+    let values = [plot_ids.into()].into_iter().chain(dates.map(Into::into));
+    let select = WeatherDay::find_by_statement(build_statement(DAYS_SQL, values));
+    let mut days = select.stream(&state.database).await?;
+    let mut days_by_plot = HashMap::<_, Vec<_>>::new();
+    while let Some(day) = days.try_next().await? {
+        days_by_plot.entry(day.plot_id).or_default().push(day);
+    }
+    Ok(days_by_plot)
 }
 
 #[derive(Default)]

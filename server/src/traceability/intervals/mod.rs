@@ -10,8 +10,8 @@ pub use handlers::build_routes;
 pub use harvest_check::{HarvestCheck, check_harvest};
 pub use propagation::apply_treatment_change;
 pub use queries::{
-    IS_UNRECORDED_SPRAY_SQL, PlotTreatments, TreatmentScope, list_plots_with_unrecorded_use,
-    select_sprays_of_plots,
+    IS_UNRECORDED_SPRAY_SQL, PlotTreatments, TreatmentScope, has_sprayed_product,
+    list_plots_with_unrecorded_use, select_sprays_of_plots,
 };
 pub use treatment::{
     Intervals, MAX_PRE_HARVEST_DAYS, MAX_RE_ENTRY_HOURS, Restriction, Treatment,

@@ -43,14 +43,21 @@ pub fn select_sprays_of_plots(
         })
 }
 
+pub fn has_sprayed_product(product_id: Uuid) -> Expr {
+    Expr::cust_with_values("product_ids @> $1", [vec![product_id]])
+}
+
+fn has_planned_product(product_id: Uuid) -> Expr {
+    Expr::cust_with_values("planned_products @> $1", [json!([{"productId": product_id}])])
+}
+
 /// Returns the plots whose intervals depend on the current values of the product.
 pub async fn list_plots_with_unrecorded_use(
     write: &Write,
     product_id: Uuid,
 ) -> ApiResult<Vec<Uuid>> {
-    let pattern = json!([{"productId": product_id}]);
     Ok(select_unrecorded_tasks(write.company_id)
-        .filter(Expr::cust_with_values("planned_products @> $1", [pattern]))
+        .filter(has_planned_product(product_id))
         .select_only()
         .column(task::Column::PlotId)
         .distinct()
@@ -82,11 +89,19 @@ pub struct TreatmentScope {
     pub now: Timestamp,
     /// `None` selects all plots.
     pub plot_ids: Option<Vec<Uuid>>,
+    /// `None` selects the treatments with any product.
+    pub product_id: Option<Uuid>,
 }
 
 impl TreatmentScope {
     pub fn new(member: &Member, now: Timestamp, plot_ids: Option<Vec<Uuid>>) -> Self {
-        Self { company_id: member.company_id, time_zone: member.time_zone, now, plot_ids }
+        Self {
+            company_id: member.company_id,
+            time_zone: member.time_zone,
+            now,
+            plot_ids,
+            product_id: None,
+        }
     }
 
     /// Returns at least the treatments that occur, or still restrict a plot, on `since` or later.
@@ -99,8 +114,9 @@ impl TreatmentScope {
         let is_recent = Condition::any()
             .add(spray::Column::HarvestFrom.gte(since))
             .add(spray::Column::NoEntryUntil.gte(since_instant));
-        let sprays =
-            select_sprays_of_plots(self.company_id, self.plot_ids.clone()).filter(is_recent);
+        let sprays = select_sprays_of_plots(self.company_id, self.plot_ids.clone())
+            .filter(is_recent)
+            .apply_if(self.product_id, |select, id| select.filter(has_sprayed_product(id)));
         let mut treatments = PlotTreatments::default();
         for spray in sprays.all(database).await? {
             for plot in &spray.plots.0 {
@@ -135,6 +151,7 @@ impl TreatmentScope {
             .apply_if(self.plot_ids.clone(), |select, ids| {
                 select.filter(task::Column::PlotId.eq_any(ids))
             })
+            .apply_if(self.product_id, |select, id| select.filter(has_planned_product(id)))
             .all(database)
             .await?)
     }

@@ -2,7 +2,6 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::NaiveDate;
-use sea_orm::sea_query::Expr;
 use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait, Select};
 use serde::Deserialize;
 use utoipa::IntoParams;
@@ -20,7 +19,7 @@ use crate::records::{find_record, lock_record, require_not_deleted};
 use crate::state::AppState;
 use crate::time::Timestamp;
 use crate::traceability::intervals::{
-    apply_treatment_change, lock_intervals, select_sprays_of_plots,
+    apply_treatment_change, has_sprayed_product, lock_intervals, select_sprays_of_plots,
 };
 use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
@@ -53,9 +52,7 @@ pub struct SprayFilter {
 impl SprayFilter {
     pub fn build_select(self, company_id: Uuid) -> Select<Sprays> {
         select_sprays_of_plots(company_id, self.plot_id.map(|id| vec![id]))
-            .apply_if(self.product_id, |select, id| {
-                select.filter(Expr::cust_with_values("product_ids @> $1", [vec![id]]))
-            })
+            .apply_if(self.product_id, |select, id| select.filter(has_sprayed_product(id)))
             .apply_if(self.from, |select, date| select.filter(Column::Date.gte(date)))
             .apply_if(self.to, |select, date| select.filter(Column::Date.lte(date)))
     }

@@ -132,14 +132,15 @@ async fn find_product_uses(
     let Some(earliest_start) = lots.iter().map(get_start).min() else {
         return Ok(uses);
     };
-    let scope =
-        TreatmentScope::new(member, state.now(), Some(plot_starts.keys().copied().collect()));
+    let plot_ids = plot_starts.keys().copied().collect();
+    let scope = TreatmentScope {
+        product_id: Some(product_id),
+        ..TreatmentScope::new(member, state.now(), Some(plot_ids))
+    };
     let treatments = scope.load_treatments(&state.database, earliest_start).await?;
     for lot in lots {
         for treatment in treatments.get_treatments(lot.plot_id) {
-            if treatment.product_ids.contains(&product_id)
-                && treatment.affects_harvest(get_start(lot), lot.date)
-            {
+            if treatment.affects_harvest(get_start(lot), lot.date) {
                 uses.entry(lot.id).or_default().push(treatment.clone());
             }
         }

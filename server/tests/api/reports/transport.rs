@@ -98,3 +98,21 @@ async fn completed_trip_without_positions_is_counted_as_untracked() {
 
     assert_eq!(report["totals"]["untrackedTripCount"], 1);
 }
+
+#[tokio::test]
+async fn customers_are_ordered_by_stop_count_and_then_by_name() {
+    let (_app, company, driver) = TestDriver::set_up().await;
+    let mut stops = vec![build_stop("Depot", json!({}))];
+    for (name, stop_count) in [("Store 10", 1), ("Taberna", 2), ("store 2", 1)] {
+        let customer = company.admin.create_record("/customers", json!({"name": name})).await;
+        stops.extend(vec![build_stop("Régua", json!({"customerId": customer["id"]})); stop_count]);
+    }
+    driver.plan_trip(json!({"stops": stops})).await;
+
+    let report = get_report(&company.admin, SEPTEMBER).await;
+
+    assert_eq!(
+        pick_rows(&report["customers"]["items"], &["name", "tripCount"]),
+        json!([["Taberna", 1], ["store 2", 1], ["Store 10", 1], [null, 1]])
+    );
+}

@@ -119,3 +119,15 @@ async fn temperature_without_a_unit_and_in_another_spelling_is_used() {
 
     assert_eq!(read_yesterday(&weather, &plot).await["tMax"], 25.0);
 }
+
+#[tokio::test]
+async fn season_report_uses_the_measured_day_only_for_the_devices_plot() {
+    let (weather, _, device) = start_with_device("weather").await;
+    send_hours(&device, LISBON_MIDNIGHT, "air_temperature", "°C", &[25.0; 24]).await;
+    read_yesterday(&weather, &weather.create_plot(json!({"name": "Zeta"})).await).await;
+
+    let path = "/reports/vineyard?from=2026-06-09&to=2026-06-09";
+    let report = weather.admin.get(path).await.expect_status(200);
+
+    assert_eq!([0, 1].map(|index| report["plots"][index]["weather"]["gdd"].clone()), [15.0, 4.0]);
+}
