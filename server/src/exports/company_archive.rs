@@ -25,11 +25,14 @@ use crate::http::{ApiError, ApiResult, ApiRouter};
 use crate::state::AppState;
 use crate::uploads::{ImageVariant, get_image_path};
 
+/// At the default of 6, compressing takes longer than reading the database.
+const DEFLATE_LEVEL: i64 = 2;
+
 /// The condition that selects the company `$1` in each table without a `company_id`.
 const INDIRECT_CONDITIONS: [(&str, &str); 5] = [
     ("companies", "id = $1"),
     ("positions", "trip_id IN (SELECT id FROM trips WHERE company_id = $1)"),
-    ("readings", "series_id = ANY(ARRAY(SELECT id FROM series WHERE company_id = $1))"),
+    ("readings", "series_id IN (SELECT id FROM series WHERE company_id = $1)"),
     ("users", "id IN (SELECT user_id FROM memberships WHERE company_id = $1)"),
     ("weather_days", "plot_id IN (SELECT id FROM plots WHERE company_id = $1)"),
 ];
@@ -111,7 +114,8 @@ struct CompanyArchive<'a, 'output> {
 
 impl<'a> CompanyArchive<'a, '_> {
     fn start_entry(&mut self, path: &str) -> ApiResult<()> {
-        let options = SimpleFileOptions::default().large_file(true);
+        let options =
+            SimpleFileOptions::default().compression_level(Some(DEFLATE_LEVEL)).large_file(true);
         self.zip.start_file(path, options).map(drop).map_err(ApiError::internal)
     }
 

@@ -1,28 +1,40 @@
-//! Reads query results in batches, from a blocking thread.
+//! Reads query results in batches, from a blocking thread. PostgreSQL produces the next batch
+//! while that thread writes the current one.
+
+use std::sync::Arc;
 
 use sea_orm::{
-    AccessMode, ConnectionTrait, DatabaseConnection, DatabaseTransaction, IsolationLevel,
+    AccessMode, ConnectionTrait, DatabaseConnection, DatabaseTransaction, DbErr, IsolationLevel,
     QueryResult, Statement, TransactionTrait,
 };
 use tokio::runtime::Handle;
+use tokio::task::JoinHandle;
+use tokio_util::sync::CancellationToken;
 
 use crate::database::build_statement;
-use crate::http::ApiResult;
+use crate::http::{ApiError, ApiResult};
 
 const BATCH_SIZE: usize = 500;
 
+type PendingBatch = JoinHandle<Result<Vec<QueryResult>, DbErr>>;
+
 /// A consistent, read-only view of the database.
 pub struct Snapshot {
-    transaction: DatabaseTransaction,
+    transaction: Arc<DatabaseTransaction>,
     runtime: Handle,
+    cancellation: CancellationToken,
 }
 
 impl Snapshot {
-    pub async fn begin(database: &DatabaseConnection) -> ApiResult<Self> {
+    /// Reads fail once `cancellation` is cancelled.
+    pub async fn begin(
+        database: &DatabaseConnection,
+        cancellation: CancellationToken,
+    ) -> ApiResult<Self> {
         let transaction = database
             .begin_with_config(Some(IsolationLevel::RepeatableRead), Some(AccessMode::ReadOnly))
             .await?;
-        Ok(Self { transaction, runtime: Handle::current() })
+        Ok(Self { transaction: Arc::new(transaction), runtime: Handle::current(), cancellation })
     }
 
     /// Runs `query` up to its first batch. Cursors of one `name` must have the same columns,
@@ -30,10 +42,16 @@ impl Snapshot {
     pub fn open_cursor(&self, name: &'static str, query: Statement) -> ApiResult<RowCursor<'_>> {
         let sql = format!("DECLARE {name} NO SCROLL CURSOR FOR {}", query.sql);
         self.runtime.block_on(self.transaction.execute_raw(Statement { sql, ..query }))?;
-        let mut cursor =
-            RowCursor { snapshot: self, name, batch: Default::default(), is_open: true };
-        cursor.fetch_batch()?;
+        let next_batch = Some(self.spawn_fetch(name));
+        let mut cursor = RowCursor { snapshot: self, name, batch: Default::default(), next_batch };
+        cursor.receive_batch()?;
         Ok(cursor)
+    }
+
+    fn spawn_fetch(&self, cursor_name: &str) -> PendingBatch {
+        let transaction = self.transaction.clone();
+        let fetch = build_statement(&format!("FETCH {BATCH_SIZE} FROM {cursor_name}"), []);
+        self.runtime.spawn(async move { transaction.query_all_raw(fetch).await })
     }
 }
 
@@ -41,24 +59,31 @@ pub struct RowCursor<'a> {
     snapshot: &'a Snapshot,
     name: &'static str,
     batch: std::vec::IntoIter<QueryResult>,
-    is_open: bool,
+    /// `None` once the cursor is closed.
+    next_batch: Option<PendingBatch>,
 }
 
 impl RowCursor<'_> {
     pub fn read_row(&mut self) -> ApiResult<Option<QueryResult>> {
-        if self.is_open && self.batch.len() == 0 {
-            self.fetch_batch()?;
+        if self.snapshot.cancellation.is_cancelled() {
+            return Err(ApiError::unavailable("cancelled", "the client cancelled the download"));
+        }
+        if self.batch.len() == 0 {
+            self.receive_batch()?;
         }
         Ok(self.batch.next())
     }
 
-    fn fetch_batch(&mut self) -> ApiResult<()> {
-        let Snapshot { transaction, runtime } = self.snapshot;
-        let fetch = build_statement(&format!("FETCH {BATCH_SIZE} FROM {}", self.name), []);
-        self.batch = runtime.block_on(transaction.query_all_raw(fetch))?.into_iter();
-        if self.batch.len() < BATCH_SIZE {
+    fn receive_batch(&mut self) -> ApiResult<()> {
+        let Some(next_batch) = self.next_batch.take() else {
+            return Ok(());
+        };
+        let Snapshot { transaction, runtime, .. } = self.snapshot;
+        self.batch = runtime.block_on(next_batch).map_err(ApiError::internal)??.into_iter();
+        if self.batch.len() == BATCH_SIZE {
+            self.next_batch = Some(self.snapshot.spawn_fetch(self.name));
+        } else {
             runtime.block_on(transaction.execute_unprepared(&format!("CLOSE {}", self.name)))?;
-            self.is_open = false;
         }
         Ok(())
     }

@@ -14,6 +14,7 @@ use tempfile::NamedTempFile;
 use tokio::io::AsyncReadExt;
 use tokio::sync::mpsc::{UnboundedReceiver, UnboundedSender, unbounded_channel};
 use tokio::sync::{Semaphore, SemaphorePermit};
+use tokio_util::sync::{CancellationToken, DropGuard};
 use uuid::Uuid;
 
 use super::cursor::Snapshot;
@@ -41,7 +42,8 @@ struct ChunkWriter {
 impl Write for ChunkWriter {
     fn write(&mut self, bytes: &[u8]) -> io::Result<usize> {
         let size = self.file.write(bytes)?;
-        self.progress.send(Ok(size)).map_err(|_| io::Error::other("the client disconnected"))?;
+        // Without a receiver the download is cancelled, and the next database read ends the export.
+        self.progress.send(Ok(size)).ok();
         Ok(size)
     }
 
@@ -54,6 +56,7 @@ struct ChunkReader {
     file: tokio::fs::File,
     progress: UnboundedReceiver<Progress>,
     _permit: SemaphorePermit<'static>,
+    _cancellation_guard: DropGuard,
 }
 
 impl ChunkReader {
@@ -68,7 +71,11 @@ impl ChunkReader {
 }
 
 /// The file is unlinked at once, so it disappears with its two handles, also after a crash.
-fn open_temporary_file(company_id: Uuid) -> ApiResult<(ChunkWriter, ChunkReader)> {
+/// Dropping the reader cancels `cancellation`.
+fn open_temporary_file(
+    company_id: Uuid,
+    cancellation: CancellationToken,
+) -> ApiResult<(ChunkWriter, ChunkReader)> {
     let shard_index = company_id.as_u128() as usize % FILE_PERMITS.len();
     let permit = FILE_PERMITS[shard_index]
         .try_acquire()
@@ -78,7 +85,12 @@ fn open_temporary_file(company_id: Uuid) -> ApiResult<(ChunkWriter, ChunkReader)
     let (sender, receiver) = unbounded_channel();
     Ok((
         ChunkWriter { file: file.into_file(), progress: sender },
-        ChunkReader { file: read_handle.into(), progress: receiver, _permit: permit },
+        ChunkReader {
+            file: read_handle.into(),
+            progress: receiver,
+            _permit: permit,
+            _cancellation_guard: cancellation.drop_guard(),
+        },
     ))
 }
 
@@ -90,9 +102,10 @@ pub async fn send_file(
     content_type: &'static str,
     write_content: impl FnOnce(&Snapshot, Output) -> ApiResult<()> + Send + 'static,
 ) -> ApiResult<Response> {
-    let (writer, mut reader) = open_temporary_file(company_id)?;
+    let cancellation = CancellationToken::new();
+    let (writer, mut reader) = open_temporary_file(company_id, cancellation.clone())?;
     let permit = WRITER_PERMITS.acquire().await.map_err(ApiError::internal)?;
-    let snapshot = Snapshot::begin(&state.database).await?;
+    let snapshot = Snapshot::begin(&state.database, cancellation).await?;
     let progress = writer.progress.clone();
     let task = tokio::task::spawn_blocking(move || {
         let mut output = BufWriter::with_capacity(CHUNK_BYTES, writer);

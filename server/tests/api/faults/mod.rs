@@ -4,6 +4,7 @@
 #[cfg(unix)]
 mod cluster;
 mod database;
+mod downloads;
 mod instances;
 mod load;
 mod overload;

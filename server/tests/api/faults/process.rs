@@ -4,6 +4,7 @@ use std::process::Stdio;
 use serde_json::Value;
 use tokio::io::{AsyncBufReadExt, BufReader};
 use tokio::process::{Child, Command};
+use tokio::task::JoinHandle;
 
 use crate::support::TestApp;
 
@@ -11,6 +12,7 @@ use crate::support::TestApp;
 pub struct ServerProcess {
     pub address: SocketAddr,
     child: Child,
+    error_lines: JoinHandle<Vec<String>>,
 }
 
 impl ServerProcess {
@@ -33,12 +35,21 @@ impl ServerProcess {
                 break address.parse().unwrap();
             }
         };
-        tokio::spawn(async move {
+        let error_lines = tokio::spawn(async move {
+            let mut lines = Vec::new();
             while let Ok(Some(line)) = log_lines.next_line().await {
                 println!("{line}");
+                lines.push(line);
             }
+            lines
         });
-        Self { address, child }
+        Self { address, child, error_lines }
+    }
+
+    /// Kills the process and returns what it logged at error level.
+    pub async fn collect_error_lines(mut self) -> Vec<String> {
+        self.kill().await;
+        self.error_lines.await.unwrap()
     }
 
     /// Sends SIGKILL and waits for the exit.
