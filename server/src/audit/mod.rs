@@ -14,9 +14,7 @@ use uuid::Uuid;
 
 use crate::access::{Access, Member, can};
 use crate::entities::audit_entry::{self, AuditAction, Column, EntityKind};
-use crate::http::{
-    ApiResult, ApiRouter, ListQuery, Paginated, Query, SearchQuery, SortKey, paginate,
-};
+use crate::http::{ApiResult, ApiRouter, ListQuery, Paginated, Query, SearchQuery, SortKey};
 use crate::records::select_in_company;
 use crate::state::AppState;
 use crate::time::{TimeBound, Timestamp};
@@ -81,8 +79,8 @@ async fn list_audit_entries(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<AuditFilter>,
 ) -> ApiResult<Json<Paginated<AuditEntry>>> {
-    let select = search.apply_to_text(filter.build_select(&access), "normalize_text(label)")?;
-    let page = paginate(&state.database, select, NEWEST_FIRST, &list).await?;
+    let select = filter.build_select(&access);
+    let page = search.paginate(&state.database, select, NEWEST_FIRST, &list).await?;
     let names = names::load_names(&state.database, access.company_id, &page.items).await?;
     Ok(Json(page.map_items(|fields| {
         AuditEntry {

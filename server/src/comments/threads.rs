@@ -7,8 +7,8 @@ use axum::extract::State;
 use chrono::NaiveDate;
 use sea_orm::sea_query::{Expr, OnConflict};
 use sea_orm::{
-    ColumnTrait, Condition, EntityTrait, FromQueryResult, IntoActiveModel, Order, QueryFilter,
-    QuerySelect, QueryTrait, Select,
+    ColumnTrait, EntityTrait, FromQueryResult, IntoActiveModel, Order, QueryFilter, QueryTrait,
+    Select,
 };
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -19,13 +19,9 @@ use super::read_markers::{UNREAD_COUNT_SQL, build_unread_condition};
 use super::view::{Comment, build_comments};
 use crate::access::{Access, Member, can};
 use crate::database::build_statement;
-use crate::entities::iot::device;
 use crate::entities::messaging::comment::{self, CommentTargetType};
 use crate::entities::messaging::thread::{self, Column, Entity as Threads, TargetModule};
-use crate::entities::task;
-use crate::http::{
-    ApiResult, ApiRouter, ListQuery, Paginated, Query, SearchQuery, SortKey, paginate,
-};
+use crate::http::{ApiResult, ApiRouter, ListQuery, Paginated, Query, SearchQuery, SortKey};
 use crate::notifications::build_visibility_condition;
 use crate::records::select_in_company;
 use crate::state::AppState;
@@ -46,6 +42,15 @@ const NEWEST_FIRST: SortKey<Threads, Timestamp> = SortKey {
 const LAST_COMMENT_ID_SQL: &str = "(
     SELECT comments.id FROM comments WHERE thread_id = threads.id AND NOT comments.deleted
     ORDER BY seq DESC LIMIT 1)";
+
+const TEXTS_SQL: &str = "
+    SELECT thread_id, company_id, search_text, search_text FROM comments WHERE NOT deleted
+    UNION ALL
+    SELECT threads.id, tasks.company_id, search_text, search_text FROM threads
+    JOIN tasks ON (tasks.company_id, 'task', tasks.id) = (threads.company_id, target_type, target_id)
+    UNION ALL
+    SELECT threads.id, devices.company_id, search_text, search_text FROM threads
+    JOIN devices ON (devices.company_id, 'device', devices.id) = (threads.company_id, target_type, target_id)";
 
 /// Creates or locks the target's thread and reserves its `last_seq` for a new comment. Comments
 /// therefore commit in the order of `seq`, and a read marker never passes an uncommitted one.
@@ -135,29 +140,11 @@ async fn list_threads(
     if filter.unread {
         select = select.filter(build_unread_condition(&access));
     }
-    if search.search.is_some() {
-        select = select.filter(build_search_condition(access.company_id, &search)?);
-    }
-    let page = paginate(&state.database, select, NEWEST_FIRST, &list).await?;
+    let matcher = search.build_related_matcher(access.company_id, "threads", TEXTS_SQL)?;
+    let page = matcher.paginate(&state.database, select, NEWEST_FIRST, &list).await?;
     let page = page.map_items(|thread| thread.id);
     let items = load_threads(&state, &access, page.items).await?;
     Ok(Json(Paginated { items, next_cursor: page.next_cursor }))
-}
-
-fn build_search_condition(company_id: Uuid, search: &SearchQuery) -> ApiResult<Condition> {
-    let thread_ids = search
-        .apply(select_in_company::<comment::Entity>(company_id))?
-        .filter(Expr::cust("NOT deleted"))
-        .select_only()
-        .column(comment::Column::ThreadId);
-    let tasks = search.apply(select_in_company::<task::Entity>(company_id))?;
-    let devices = search.apply(select_in_company::<device::Entity>(company_id))?;
-    let task_ids = tasks.select_only().column(task::Column::Id);
-    let device_ids = devices.select_only().column(device::Column::Id);
-    Ok(Condition::any()
-        .add(Column::Id.in_subquery(thread_ids.into_query()))
-        .add(Column::TargetId.in_subquery(task_ids.into_query()))
-        .add(Column::TargetId.in_subquery(device_ids.into_query())))
 }
 
 /// Returns the threads in the order of `ids`.

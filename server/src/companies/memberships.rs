@@ -27,7 +27,7 @@ use crate::records::{find_record, lock_record, require_not_deleted};
 use crate::state::AppState;
 use crate::write::{Audited, BeginOutcome, Write, WriteMetadata, WriteRequest};
 
-const SEARCH_TEXT_SQL: &str = "normalize_text(concat_ws(' ', email,
+pub const SEARCH_TEXT_SQL: &str = "normalize_text(concat_ws(' ', email,
     (SELECT display_name FROM users WHERE users.id = user_id)))";
 const MIN_RESEND_INTERVAL: TimeDelta = TimeDelta::minutes(1);
 

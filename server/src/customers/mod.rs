@@ -1,12 +1,13 @@
 //! Customers. Deletion is soft, so that old trips keep their customer's name.
 
 mod requests;
+mod search;
 
 use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use sea_orm::sea_query::Expr;
-use sea_orm::{ColumnTrait, ConnectionTrait, Order, QueryFilter, QueryTrait, Select};
+use sea_orm::{ColumnTrait, ConnectionTrait, QueryFilter, QueryTrait, Select};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
@@ -14,13 +15,12 @@ use uuid::Uuid;
 
 use self::requests::CustomerChanges;
 pub use self::requests::NewCustomer;
+use self::search::paginate_customers;
 use crate::access::{Access, Member, Permission, can};
 use crate::database::build_statement;
 use crate::entities::audit_entry::EntityKind;
 use crate::entities::customer::{Column, Entity as Customers, Model as Customer};
-use crate::http::{
-    ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
-};
+use crate::http::{ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery};
 use crate::live::Audience;
 use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
 use crate::state::AppState;
@@ -55,12 +55,6 @@ impl Audited for Customer {
     }
 }
 
-const BY_NAME: SortKey<Customers, String> = SortKey {
-    column: Column::Name,
-    order: Order::Asc,
-    get_position: |customer| (customer.name.clone(), customer.id),
-};
-
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
@@ -88,7 +82,8 @@ impl CustomerFilter {
     }
 }
 
-/// Lists customers by name. `search` covers name, tax id, e-mail, phone and address.
+/// Lists customers by name. `search` covers name, tax id, e-mail, phone and address; names that
+/// start with its first, second or third word come first, in that order.
 #[utoipa::path(get, path = "/customers", tag = "customers", params(ListQuery, SearchQuery, CustomerFilter), responses((status = 200, body = Paginated<Customer>)))]
 async fn list_customers(
     State(state): State<AppState>,
@@ -98,7 +93,7 @@ async fn list_customers(
     Query(filter): Query<CustomerFilter>,
 ) -> ApiResult<Json<Paginated<Customer>>> {
     let select = filter.build_select(access.company_id);
-    search.paginate(&state.database, select, BY_NAME, &list).await.map(Json)
+    paginate_customers(&state.database, select, &search, &list).await.map(Json)
 }
 
 #[utoipa::path(get, path = "/customers/{id}", tag = "customers", responses((status = 200, body = Customer)))]

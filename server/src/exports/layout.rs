@@ -9,6 +9,7 @@ use super::cursor::RowCursor;
 use crate::entities::vineyard::plot::PlotGeometry;
 use crate::http::ApiResult;
 use crate::time::Timestamp;
+use crate::write::Diff;
 
 #[derive(Clone, Copy, PartialEq)]
 pub enum ColumnKind {
@@ -20,6 +21,8 @@ pub enum ColumnKind {
     Date,
     Instant,
     Outline,
+    /// An audit entry's diff.
+    Diff,
 }
 
 /// The key of the header in `export.column`, the type, and the SQL expression.
@@ -74,6 +77,13 @@ fn convert_value<T: TryGetable>(
     Ok(row.try_get_by_index::<Option<T>>(index)?.map_or(Cell::Empty, convert))
 }
 
+/// One line per field, with its old and new value as JSON.
+fn format_diff(Diff(changes): Diff) -> Cell {
+    let lines =
+        changes.iter().map(|(field, change)| format!("{field}: {} → {}", change.old, change.new));
+    Cell::Text(lines.collect::<Vec<_>>().join("\n"))
+}
+
 impl ExportRows<'_> {
     pub fn translate_key(&self, prefix: &str, key: &str) -> String {
         t!(format!("export.{prefix}.{key}"), locale = self.locale).into_owned()
@@ -103,6 +113,7 @@ impl ExportRows<'_> {
                     Cell::Instant(instant.with_timezone(&self.time_zone))
                 }),
                 ColumnKind::Outline => convert_value(&row, index, Cell::Outline),
+                ColumnKind::Diff => convert_value(&row, index, format_diff),
             });
         cells.collect::<ApiResult<_>>().map(Some)
     }

@@ -7,6 +7,7 @@ mod extract;
 mod input;
 mod middleware;
 mod pagination;
+mod search;
 
 pub use client_address::ClientNetwork;
 pub use error::{ApiError, ApiResult, Problem};
@@ -16,7 +17,8 @@ pub use input::{
     require_unchanged_status, validate_date, validate_optional_email,
 };
 pub use middleware::apply_middleware;
-pub use pagination::{ListQuery, Paginated, SearchQuery, SortKey, paginate};
+pub use pagination::{ListQuery, Paginated, SortKey, paginate};
+pub use search::{Matcher, SearchQuery};
 
 pub type ApiRouter = utoipa_axum::router::OpenApiRouter<crate::state::AppState>;
 

@@ -51,6 +51,10 @@ pub fn build_routes() -> ApiRouter {
     ApiRouter::new().routes(routes!(list_metric_suggestions))
 }
 
+/// The searched text of a row that has a `metric` and a `device_id`.
+pub const METRIC_SEARCH_SQL: &str = "concat_ws(' ', normalize_text(metric),
+    (SELECT search_text FROM devices WHERE devices.id = device_id))";
+
 /// Ignores case and treats a space as an underscore, so `Soil moisture` is `soil_moisture`.
 pub fn is_same_metric(left: &str, right: &str) -> bool {
     fn normalize_characters(metric: &str) -> impl Iterator<Item = char> {

@@ -19,7 +19,7 @@ use crate::entities::website::page::{Column, Entity as Pages, Model as PageField
 use crate::entities::website::site;
 use crate::http::{
     ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
-    require_unchanged_status,
+    paginate, require_unchanged_status,
 };
 use crate::live::Audience;
 use crate::records::{find_record, lock_record, require_not_deleted, select_in_company};
@@ -137,7 +137,7 @@ async fn list_pages(
         .apply_if(filter.has_unpublished_changes, |select, expected| {
             select.filter(Column::HasUnpublishedChanges.eq(expected))
         });
-    let pages = search.paginate(&state.database, select, BY_TITLE, &list).await?;
+    let pages = paginate(&state.database, search.apply(select)?, BY_TITLE, &list).await?;
     let site_url = find_site_url(&state, access.company_id).await?;
     Ok(Json(pages.map_items(|fields| Page::new(fields, site_url.as_deref()))))
 }

@@ -6,7 +6,7 @@ pub async fn create_customer(client: &Client, name: &str) -> Value {
     client.create_record("/customers", json!({"name": name})).await
 }
 
-async fn search_names(client: &Client, search: &str) -> Vec<Value> {
+pub async fn search_names(client: &Client, search: &str) -> Vec<Value> {
     let encoded: String = url::form_urlencoded::byte_serialize(search.as_bytes()).collect();
     client.list_field(&format!("/customers?search={encoded}"), "name").await
 }

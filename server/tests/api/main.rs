@@ -21,6 +21,7 @@ mod migrations;
 mod notifications;
 mod permissions;
 mod reports;
+mod search;
 mod sessions;
 mod sign_in;
 mod storage;

@@ -26,6 +26,9 @@ pub struct Model {
     pub latest_value: f64,
     /// The timestamp of `latestValue`, capped at its time of receipt.
     pub latest_ts: Timestamp,
+    /// The greatest timestamp among the stored readings.
+    #[serde(skip)]
+    pub max_ts: Timestamp,
     /// A reading with an earlier timestamp is late.
     #[serde(skip)]
     pub late_before: Timestamp,

@@ -4,9 +4,9 @@ use utoipa_axum::routes;
 use super::{ExportFile, Exporter, FormatQuery, build_query};
 use crate::access::{Access, can};
 use crate::audit::AuditFilter;
-use crate::companies::memberships::MembershipFilter;
+use crate::companies::memberships::{self, MembershipFilter};
 use crate::customers::CustomerFilter;
-use crate::exports::layout::ColumnKind::{Boolean, Instant, Label, Text};
+use crate::exports::layout::ColumnKind::{Boolean, Diff, Instant, Label, Text};
 use crate::exports::layout::{Column, Layout};
 use crate::http::{ApiResult, ApiRouter, Query, SearchQuery};
 
@@ -61,22 +61,19 @@ const MEMBERS: Layout = Layout {
     get,
     path = "/exports/memberships",
     tag = "exports",
-    params(FormatQuery, MembershipFilter),
+    params(FormatQuery, SearchQuery, MembershipFilter),
     responses(ExportFile)
 )]
 async fn export_memberships(
     access: Access<can::ManageMembers>,
     exporter: Exporter,
+    Query(search): Query<SearchQuery>,
     Query(filter): Query<MembershipFilter>,
 ) -> ApiResult<Response> {
-    let query = build_query(filter.build_select(access.company_id));
+    let select = filter.build_select(access.company_id);
+    let query = build_query(search.apply_to_text(select, memberships::SEARCH_TEXT_SQL)?);
     exporter.send_table(&access, &MEMBERS, query).await
 }
-
-/// One line per field, with its old and new value as JSON.
-const CHANGES_SQL: &str = r"
-    SELECT string_agg(format('%s: %s → %s', key, value -> 'old', value -> 'new'), E'\n' ORDER BY key)
-    FROM jsonb_each(audit.diff)";
 
 const AUDIT: Layout = Layout {
     name: "audit",
@@ -90,7 +87,7 @@ const AUDIT: Layout = Layout {
         Column("record_id", Text, "audit.entity_id"),
         Column("occurred_at", Instant, "audit.occurred_at"),
         Column("made_offline", Boolean, "audit.made_offline"),
-        Column("changes", Text, CHANGES_SQL),
+        Column("changes", Diff, "audit.diff"),
     ],
     clauses: "LEFT JOIN users ON users.id = audit.user_id ORDER BY audit.at DESC, audit.id DESC",
 };
@@ -99,14 +96,15 @@ const AUDIT: Layout = Layout {
     get,
     path = "/exports/audit",
     tag = "exports",
-    params(FormatQuery, AuditFilter),
+    params(FormatQuery, SearchQuery, AuditFilter),
     responses(ExportFile)
 )]
 async fn export_audit_entries(
     access: Access<can::ReadAudit>,
     exporter: Exporter,
+    Query(search): Query<SearchQuery>,
     Query(filter): Query<AuditFilter>,
 ) -> ApiResult<Response> {
-    let query = build_query(filter.build_select(&access));
+    let query = build_query(search.apply(filter.build_select(&access))?);
     exporter.send_table(&access, &AUDIT, query).await
 }

@@ -11,6 +11,7 @@ use crate::exports::layout::{Column, Layout};
 use crate::http::{ApiResult, ApiRouter, Query, SearchQuery};
 use crate::iot::alerts::handlers::AlertFilter;
 use crate::iot::devices::queries::DeviceFilter;
+use crate::iot::metrics::METRIC_SEARCH_SQL;
 use crate::iot::readings::{ReadingFilter, list_series_ids};
 use crate::records::select_in_company;
 
@@ -77,16 +78,18 @@ const ALERTS: Layout = Layout {
     get,
     path = "/exports/alerts",
     tag = "exports",
-    params(FormatQuery, AlertFilter),
+    params(FormatQuery, SearchQuery, AlertFilter),
     responses(ExportFile)
 )]
 async fn export_alerts(
     access: Access<can::ReadDevices>,
     exporter: Exporter,
+    Query(search): Query<SearchQuery>,
     Query(filter): Query<AlertFilter>,
 ) -> ApiResult<Response> {
-    let select = select_in_company::<alert::Entity>(access.company_id);
-    let query = build_query(select.filter(filter.into_condition()));
+    let select =
+        select_in_company::<alert::Entity>(access.company_id).filter(filter.into_condition());
+    let query = build_query(search.apply_to_text(select, METRIC_SEARCH_SQL)?);
     exporter.send_table(&access, &ALERTS, query).await
 }
 
@@ -115,15 +118,16 @@ const READINGS: Layout = Layout {
     get,
     path = "/exports/readings",
     tag = "exports",
-    params(FormatQuery, ReadingFilter),
+    params(FormatQuery, SearchQuery, ReadingFilter),
     responses(ExportFile)
 )]
 async fn export_readings(
     access: Access<can::ReadDevices>,
     exporter: Exporter,
+    Query(search): Query<SearchQuery>,
     Query(filter): Query<ReadingFilter>,
 ) -> ApiResult<Response> {
-    let series_ids = list_series_ids(&exporter.state, access.company_id, &filter).await?;
+    let series_ids = list_series_ids(&exporter.state, access.company_id, &search, &filter).await?;
     let from = filter.from.map(|bound| bound.to_first_instant(access.time_zone));
     let to = filter.to.map(|bound| bound.to_last_instant(access.time_zone));
     let query = build_statement(READINGS_SQL, [series_ids.into(), from.into(), to.into()]);

@@ -14,7 +14,7 @@ use crate::http::{ApiResult, ApiRouter, Query, SearchQuery};
 use crate::transport::fleet::FleetFilter;
 use crate::transport::positions::handlers::select_track;
 use crate::transport::stops::queries::StopFilter;
-use crate::transport::trips::filter::{TripFilter, apply_search};
+use crate::transport::trips::filter::{TripFilter, build_trip_matcher};
 use crate::transport::visibility::find_visible_trip;
 
 pub fn build_routes() -> ApiRouter {
@@ -129,7 +129,8 @@ async fn export_trips(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<TripFilter>,
 ) -> ApiResult<Response> {
-    let query = build_query(apply_search(filter.build_select(&access), &access, &search)?);
+    let query =
+        build_query(build_trip_matcher(&access, &search)?.apply(filter.build_select(&access)));
     exporter.send_table(&access, &TRIPS, query).await
 }
 

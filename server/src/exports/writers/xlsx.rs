@@ -61,8 +61,10 @@ fn write_header(sheet: &mut Worksheet, rows: &ExportRows) -> Result<(), XlsxErro
         if *kind == ColumnKind::Instant {
             header = format!("{header} ({})", rows.time_zone);
         }
-        let min_width =
-            if *kind == ColumnKind::Text { TEXT_COLUMN_WIDTH } else { VALUE_COLUMN_WIDTH };
+        let min_width = match kind {
+            ColumnKind::Text | ColumnKind::Diff => TEXT_COLUMN_WIDTH,
+            _ => VALUE_COLUMN_WIDTH,
+        };
         let width = min_width.max(header.chars().count() + FILTER_BUTTON_WIDTH);
         sheet.set_column_width(column_index, width as f64)?;
         sheet.write_string_with_format(0, column_index, header, &Format::new().set_bold())?;

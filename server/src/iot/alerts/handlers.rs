@@ -21,13 +21,11 @@ use crate::http::{
     ApiError, ApiResult, ApiRouter, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
     paginate,
 };
+use crate::iot::metrics::METRIC_SEARCH_SQL;
 use crate::records::{find_record, lock_record, select_in_company};
 use crate::state::AppState;
 use crate::time::Timestamp;
 use crate::write::{BeginOutcome, Write, WriteRequest};
-
-const SEARCH_TEXT_SQL: &str = "concat_ws(' ', normalize_text(metric),
-    (SELECT search_text FROM devices WHERE devices.id = device_id))";
 
 const NEWEST_FIRST: SortKey<Alerts, Timestamp> = SortKey {
     column: Column::OpenedAt,
@@ -126,7 +124,7 @@ async fn list_alerts(
     Query(filter): Query<AlertFilter>,
 ) -> ApiResult<Json<Paginated<AlertView>>> {
     let select = select_in_company(access.company_id).filter(filter.into_condition());
-    let select = search.apply_to_text(select, SEARCH_TEXT_SQL)?;
+    let select = search.apply_to_text(select, METRIC_SEARCH_SQL)?;
     let page = paginate(&state.database, select, NEWEST_FIRST, &list).await?;
     let items = build_alert_views(&state, page.items).await?;
     Ok(Json(Paginated { items, next_cursor: page.next_cursor }))

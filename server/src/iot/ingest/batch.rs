@@ -65,6 +65,10 @@ impl<'a> SeriesBatch<'a> {
         self.samples.dedup_by_key(|sample| sample.ts);
     }
 
+    pub fn get_max_ts(&self) -> Timestamp {
+        self.samples.iter().map(|sample| sample.ts).fold(self.series.max_ts, Ord::max)
+    }
+
     pub fn affects_alerts(&self) -> bool {
         self.samples.iter().any(|sample| {
             self.has_unresolved_alert || self.limits.find_violation(sample.value).is_some()
@@ -161,6 +165,7 @@ fn build_series(device: &LockedDevice, first_reading: &ValidReading) -> Series {
         kind: kind.unwrap_or_else(|| get_default_kind(metric)),
         latest_value: first_reading.value,
         latest_ts: EPOCH,
+        max_ts: EPOCH,
         late_before: EPOCH,
         last_assigned_ts: EPOCH,
     }

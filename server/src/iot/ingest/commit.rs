@@ -45,9 +45,11 @@ const STORE_SQL: &str = "
             max_value = greatest(stored.max_value, excluded.max_value)
     ), updated AS (
         UPDATE series SET unit = new.unit, latest_value = new.latest_value, latest_ts = new.latest_ts,
-                          late_before = new.late_before, last_assigned_ts = new.last_assigned_ts
-        FROM unnest($4::bigint[], $5::text[], $6::float8[], $7::timestamptz[], $8::timestamptz[], $9::timestamptz[])
-            AS new (id, unit, latest_value, latest_ts, late_before, last_assigned_ts)
+                          late_before = new.late_before, last_assigned_ts = new.last_assigned_ts,
+                          max_ts = new.max_ts
+        FROM unnest($4::bigint[], $5::text[], $6::float8[], $7::timestamptz[], $8::timestamptz[],
+                    $9::timestamptz[], $10::timestamptz[])
+            AS new (id, unit, latest_value, latest_ts, late_before, last_assigned_ts, max_ts)
         WHERE series.id = new.id AND series.id = ANY($4)
     )
     SELECT series_id, ts
@@ -205,7 +207,7 @@ async fn store_batches(
 async fn execute_store(
     write: &Write,
     reading_arrays: [Value; 3],
-    series_arrays: [Value; 6],
+    series_arrays: [Value; 7],
 ) -> ApiResult<HashSet<ReadingKey>> {
     let statement = build_statement(STORE_SQL, reading_arrays.into_iter().chain(series_arrays));
     let duplicates = ReadingKey::find_by_statement(statement).all(&write.transaction).await?;
@@ -231,7 +233,7 @@ fn build_reading_arrays(batches: &[SeriesBatch]) -> [Value; 3] {
     ]
 }
 
-fn build_series_arrays(batches: &[SeriesBatch], now: Timestamp) -> [Value; 6] {
+fn build_series_arrays(batches: &[SeriesBatch], now: Timestamp) -> [Value; 7] {
     let rows: Vec<_> = batches
         .iter()
         .map(|batch| batch.advance_series(now).unwrap_or_else(|| batch.series.clone()))
@@ -243,5 +245,6 @@ fn build_series_arrays(batches: &[SeriesBatch], now: Timestamp) -> [Value; 6] {
         build_array(&rows, |series| series.latest_ts.0),
         build_array(&rows, |series| series.late_before.0),
         build_array(&rows, |series| series.last_assigned_ts.0),
+        build_array(batches, |batch| batch.get_max_ts().0),
     ]
 }

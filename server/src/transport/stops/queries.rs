@@ -4,7 +4,8 @@ use axum::Json;
 use axum::extract::State;
 use sea_orm::sea_query::Expr;
 use sea_orm::{
-    ColumnTrait, Condition, Order, QueryFilter, QueryOrder, QuerySelect, QueryTrait, Select,
+    ColumnTrait, Condition, FromQueryResult, Order, QueryFilter, QueryOrder, QuerySelect,
+    QueryTrait, Select,
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
@@ -26,7 +27,7 @@ use crate::transport::visibility::select_visible_trips;
 use crate::write::Write;
 
 /// Suggestions are drawn from this many of the latest matching stops.
-const SUGGESTION_SCAN_LIMIT: u64 = 2000;
+const SUGGESTION_SCAN_LIMIT: usize = 2000;
 const MAX_SUGGESTION_COUNT: usize = 50;
 
 pub fn build_routes() -> ApiRouter {
@@ -122,6 +123,12 @@ struct SuggestionFilter {
     customer_id: Option<Uuid>,
 }
 
+#[derive(FromQueryResult)]
+struct StopLocation {
+    id: Uuid,
+    key: String,
+}
+
 /// Lists up to 50 earlier stops for reuse: the latest one for each address and pin, the newest
 /// first. `search` covers the address.
 #[utoipa::path(get, path = "/stop-suggestions", tag = "stops", params(SearchQuery, SuggestionFilter), responses((status = 200, body = Paginated<Stop>)))]
@@ -145,22 +152,19 @@ async fn list_stop_suggestions(
     // Pins that agree to three decimals, about 100 m, count as one location.
     let location_key =
         Expr::cust("concat_ws(' ', search_text, round(lat * 1000), round(lon * 1000))");
-    let rows: Vec<(Uuid, String)> = search
-        .apply(select)?
+    let select = select
         .select_only()
-        .column(Column::Id)
-        .expr(location_key)
-        .order_by_desc(Column::CreatedAt)
-        .order_by_asc(Column::Seq)
-        .limit(SUGGESTION_SCAN_LIMIT)
-        .into_tuple()
-        .all(&state.database)
+        .columns([Column::Id, Column::CreatedAt, Column::Seq])
+        .expr_as(location_key, "key");
+    let rows: Vec<StopLocation> = search
+        .build_matcher()?
+        .fetch_rows(&state.database, select, "created_at DESC, seq", SUGGESTION_SCAN_LIMIT)
         .await?;
 
     let mut seen_keys = HashSet::new();
     let ids = rows
         .into_iter()
-        .filter_map(|(id, key)| seen_keys.insert(key).then_some(id))
+        .filter_map(|StopLocation { id, key }| seen_keys.insert(key).then_some(id))
         .take(MAX_SUGGESTION_COUNT)
         .collect();
     let items = load_stops(&state.database, access.company_id, ids).await?;

@@ -8,11 +8,9 @@ use utoipa::IntoParams;
 use uuid::Uuid;
 
 use crate::access::{Member, Permission};
-use crate::entities::customer;
+use crate::entities::transport::stop;
 use crate::entities::transport::trip::{Column, Entity as Trips, TripStatus};
-use crate::entities::transport::{driver, stop, vehicle};
-use crate::http::{ApiResult, SearchQuery, SortKey};
-use crate::records::select_in_company;
+use crate::http::{ApiResult, Matcher, SearchQuery, SortKey};
 use crate::transport::stops::select_stops;
 use crate::transport::visibility::select_visible_trips;
 
@@ -104,35 +102,29 @@ pub fn has_customer(company_id: Uuid, customer_id: Uuid) -> Expr {
     Column::Id.in_subquery(trip_ids)
 }
 
-/// Keeps the trips whose vehicle, driver, customer or one of whose stops matches `search`.
+/// Matches the trips whose vehicle, driver, customer or one of whose stops matches `search`.
 /// For a member who may not read customers, a customer matches by name only.
-pub fn apply_search(
-    select: Select<Trips>,
-    member: &Member,
-    search: &SearchQuery,
-) -> ApiResult<Select<Trips>> {
-    if search.search.as_deref().is_none_or(|text| text.trim().is_empty()) {
-        return Ok(select);
-    }
-    let company_id = member.company_id;
-    let vehicles = search.apply(select_in_company::<vehicle::Entity>(company_id))?;
-    let drivers = search.apply(select_in_company::<driver::Entity>(company_id))?;
-    let customers = select_in_company::<customer::Entity>(company_id);
-    let mut customers = search.apply(customers)?;
-    if !member.has_permission(Permission::ManageCustomers) {
-        customers = search.apply_to_text(customers, r#"normalize_text(name COLLATE "default")"#)?;
-    }
-    let customer_ids =
-        select_column(customers.filter(Expr::cust("NOT deleted")), customer::Column::Id);
-    let stops = search.apply(select_stops(company_id))?;
-    let customer_stops =
-        select_stops(company_id).filter(stop::Column::CustomerId.in_subquery(customer_ids.clone()));
-    Ok(select.filter(
-        Condition::any()
-            .add(Column::VehicleId.in_subquery(select_column(vehicles, vehicle::Column::Id)))
-            .add(Column::DriverId.in_subquery(select_column(drivers, driver::Column::Id)))
-            .add(Column::CustomerId.in_subquery(customer_ids))
-            .add(Column::Id.in_subquery(select_column(stops, stop::Column::TripId)))
-            .add(Column::Id.in_subquery(select_column(customer_stops, stop::Column::TripId))),
-    ))
+pub fn build_trip_matcher(member: &Member, search: &SearchQuery) -> ApiResult<Matcher> {
+    let customer_text = if member.has_permission(Permission::ManageCustomers) {
+        "customers.search_text"
+    } else {
+        r#"normalize_text(customers.name COLLATE "default")"#
+    };
+    let texts_sql = format!(
+        "SELECT trip_id, company_id, search_text, search_text FROM stops WHERE NOT deleted
+         UNION ALL
+         SELECT trips.id, customers.company_id, search_text, {customer_text}
+         FROM trips JOIN customers ON customers.id = customer_id WHERE NOT deleted
+         UNION ALL
+         SELECT trip_id, customers.company_id, customers.search_text, {customer_text}
+         FROM stops JOIN customers ON customers.id = customer_id
+         WHERE NOT stops.deleted AND NOT customers.deleted
+         UNION ALL
+         SELECT trips.id, vehicles.company_id, search_text, search_text
+         FROM trips JOIN vehicles ON vehicles.id = vehicle_id
+         UNION ALL
+         SELECT trips.id, drivers.company_id, search_text, search_text
+         FROM trips JOIN drivers ON drivers.id = driver_id"
+    );
+    search.build_related_matcher(member.company_id, "trips", &texts_sql)
 }

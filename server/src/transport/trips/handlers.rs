@@ -6,14 +6,14 @@ use uuid::Uuid;
 use super::assignment::{
     assign_driver, build_label, require_active_driver, require_active_vehicle,
 };
-use super::filter::{TripFilter, apply_search};
+use super::filter::{TripFilter, build_trip_matcher};
 use super::requests::{NewTrip, TripChanges};
 use super::view::{Trip, build_trips, commit_trip, find_trip};
 use crate::access::{Access, Permission, can};
 use crate::entities::transport::trip::{self, TripStatus};
 use crate::entities::transport::vehicle;
 use crate::http::{
-    ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, paginate,
+    ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery,
     require_unchanged_status,
 };
 use crate::records::find_reference;
@@ -39,8 +39,9 @@ async fn list_trips(
     Query(search): Query<SearchQuery>,
     Query(filter): Query<TripFilter>,
 ) -> ApiResult<Json<Paginated<Trip>>> {
-    let select = apply_search(filter.build_select(&access), &access, &search)?;
-    let page = paginate(&state.database, select, filter.get_sort_key(), &list).await?;
+    let page = build_trip_matcher(&access, &search)?
+        .paginate(&state.database, filter.build_select(&access), filter.get_sort_key(), &list)
+        .await?;
     let items = build_trips(&state.database, page.items).await?;
     Ok(Json(Paginated { items, next_cursor: page.next_cursor }))
 }

@@ -19,6 +19,17 @@ async fn export_follows_the_search_of_its_list() {
 }
 
 #[tokio::test]
+async fn member_and_audit_exports_follow_their_search() {
+    let (_app, company) = TestApp::start_with_company().await;
+    company.invite_member("ines@example.com", "field").await;
+
+    for list in ["memberships", "audit"] {
+        let rows = read_columns(&company.admin, &format!("{list}?search=ines"), &[]).await;
+        assert_eq!(rows.as_array().unwrap().len(), 1, "{list}");
+    }
+}
+
+#[tokio::test]
 async fn export_has_every_row_across_batches() {
     let (_app, company) = TestApp::start_with_company().await;
     let plates: Vec<_> = (1..=1000).map(|number| [format!("P{number}")]).collect();

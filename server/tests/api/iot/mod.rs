@@ -4,6 +4,7 @@ mod devices;
 mod formats;
 mod ingest;
 mod lorawan;
+mod readings;
 mod rollup;
 mod series;
 mod status;
