@@ -1,45 +1,17 @@
 import { Button, Text } from '@/components';
-import type { NewStopReport } from '@/core/api';
 import { describeError, useTranslate } from '@/core/i18n';
-import {
-  discardWrite,
-  enqueueWrite,
-  generateId,
-  getOwnWrites,
-  type QueuedWrite,
-  useOwnWrites,
-} from '@/core/offline';
+import { type QueuedWrite, useOwnWrites } from '@/core/offline';
 import { announceSuccess, requestConfirmation, showSnackbar } from '@/store';
 
-import { buildStopReport, isDrivingWrite, listReplacedWrites } from './build-report';
-import { stopReportMutation } from './stop-reports.api';
-import { stopTripSharing } from '../sharing/location-sharing';
-
-/** Queues `report` first, so that a crash in between loses no result. */
-async function replaceWritesWithReport(
-  refusedWrite: QueuedWrite,
-  report: NewStopReport,
-): Promise<void> {
-  const { recordId: tripId, label } = refusedWrite;
-  await enqueueWrite(
-    stopReportMutation,
-    { recordId: generateId(), input: report, label },
-    refusedWrite,
-  );
-  await stopTripSharing(tripId);
-  const tripWrites = getOwnWrites().filter(({ recordId }) => recordId === tripId);
-  // Newest first, so that no waiting write becomes sendable in between.
-  for (const write of listReplacedWrites(tripWrites).reverse()) {
-    await discardWrite(write);
-  }
-}
+import { collectResults, isDrivingWrite } from './build-report';
+import { replaceWritesWithReport } from './send-report';
 
 /** Offers, on a driver's refused write, to send the trip's unsent results to the managers. */
 export function SendReportAction({ write }: { write: QueuedWrite }) {
   const t = useTranslate();
   const tripWrites = useOwnWrites(({ recordId }) => recordId === write.recordId);
-  const report = isDrivingWrite(write) && buildStopReport(write, tripWrites);
-  if (!report) {
+  const resultCount = collectResults(tripWrites).length;
+  if (!isDrivingWrite(write) || resultCount === 0) {
     return null;
   }
 
@@ -50,7 +22,7 @@ export function SendReportAction({ write }: { write: QueuedWrite }) {
       confirmLabel: t('stopReports.sendConfirm'),
     });
     if (isConfirmed) {
-      await replaceWritesWithReport(write, report).then(
+      await replaceWritesWithReport(write).then(
         () => announceSuccess(t('stopReports.sent')),
         (error) => showSnackbar(describeError(error)),
       );
@@ -59,9 +31,7 @@ export function SendReportAction({ write }: { write: QueuedWrite }) {
 
   return (
     <>
-      <Text color="textMuted">
-        {t('stopReports.keptResults', { count: report.results.length })}
-      </Text>
+      <Text color="textMuted">{t('stopReports.keptResults', { count: resultCount })}</Text>
       <Button icon="paper-plane-outline" label={t('stopReports.send')} onPress={handleSend} />
     </>
   );

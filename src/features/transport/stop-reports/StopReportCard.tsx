@@ -1,4 +1,14 @@
-import { Avatar, Badge, Button, Card, Inline, OfflineNotice, Stack, Text } from '@/components';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Card,
+  Inline,
+  Notice,
+  OfflineNotice,
+  Stack,
+  Text,
+} from '@/components';
 import {
   applyStopReport,
   dismissStopReport,
@@ -52,9 +62,7 @@ export function StopReportCard({
         />
       </Inline>
       <Text color="textMuted">
-        {[t('stopReports.drivenOffline'), isTranslationKey(causeKey) && t(causeKey), report.note]
-          .filter(Boolean)
-          .join(' ')}
+        {t('stopReports.drivenOffline')} {isTranslationKey(causeKey) && t(causeKey)}
       </Text>
       {report.results.map((result, index) => (
         <Inline key={result.stopId}>
@@ -70,6 +78,14 @@ export function StopReportCard({
           </Stack>
         </Inline>
       ))}
+      {report.note !== null && (
+        <Notice
+          color="transport"
+          icon="chatbubble-outline"
+          title={t('stopReports.driverComments')}
+          message={report.note}
+        />
+      )}
       <Extensions point="stopReportDetail" props={{ report }} />
       {isManager && report.status !== 'applied' && <DecisionButtons report={report} />}
       {isManager && linksToTrip && (

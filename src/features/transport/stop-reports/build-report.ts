@@ -1,4 +1,4 @@
-import type { NewStopReport, NewStopResult, Trip } from '@/core/api';
+import type { NewPosition, NewStopReport, NewStopResult, Trip } from '@/core/api';
 import type { QueuedWrite } from '@/core/offline';
 import { findCachedRecord } from '@/core/queries';
 
@@ -9,6 +9,9 @@ import {
   type StopProgress,
 } from '../trips/trip-state';
 import { stopMutations, type StopResultInput, tripMutations } from '../trips/trips.mutations';
+
+/** The server's limit for one report. */
+const MAX_POSITION_COUNT = 5000;
 
 const { start, finish, reportLocation, sendPositions } = tripMutations;
 const DRIVING_MUTATION_NAMES = [start, stopMutations.recordResult, reportLocation, finish].map(
@@ -47,7 +50,8 @@ function getAcceptedProgress(tripId: string, stopId: string): StopProgress {
   };
 }
 
-function collectResults(tripWrites: QueuedWrite[]): NewStopResult[] {
+/** Returns the stops to which `tripWrites` give a result. */
+export function collectResults(tripWrites: QueuedWrite[]): NewStopResult[] {
   const progressByStopId = new Map<string, StopProgress>();
   for (const { mutationName, recordId, input, occurredAt } of tripWrites) {
     if (mutationName === stopMutations.recordResult.name) {
@@ -61,18 +65,20 @@ function collectResults(tripWrites: QueuedWrite[]): NewStopResult[] {
   );
 }
 
-/**
- * Builds a report of the stops in `tripWrites`, also when a reassigned trip has left the cache.
- * Returns `null` when no stop has a result.
- */
+/** A longer track is downsampled evenly. */
+function collectPositions(tripWrites: QueuedWrite[]): NewPosition[] {
+  const positions = listReplacedWrites(tripWrites)
+    .filter(({ mutationName }) => mutationName === sendPositions.name)
+    .flatMap(({ input }) => input as NewPosition[]);
+  const stride = Math.ceil(positions.length / MAX_POSITION_COUNT);
+  return positions.filter((_, index) => index % stride === 0);
+}
+
+/** Builds a report from `tripWrites` alone, since a reassigned trip has left the cache. */
 export function buildStopReport(
   refusedWrite: QueuedWrite,
   tripWrites: QueuedWrite[],
-): NewStopReport | null {
-  const results = collectResults(tripWrites);
-  if (results.length === 0) {
-    return null;
-  }
+): NewStopReport {
   const findInstant = (name: string) =>
     tripWrites.find(({ mutationName }) => mutationName === name)?.occurredAt;
   return {
@@ -80,6 +86,7 @@ export function buildStopReport(
     refusalCode: refusedWrite.refusal?.code,
     startedAt: findInstant(start.name),
     endedAt: findInstant(finish.name),
-    results,
+    results: collectResults(tripWrites),
+    positions: collectPositions(tripWrites),
   };
 }

@@ -28,7 +28,7 @@ export type PlannedStop = NewTripStop & Identified;
 export type PlannedTrip = Omit<NewTrip, 'stops'> & { stops: PlannedStop[] };
 
 /** Returns the cached record with its pending writes applied. */
-function findLocalRecord<Item extends Identified>(
+export function findLocalRecord<Item extends Identified>(
   entity: EntityKind,
   id: string | null | undefined,
 ): Item | undefined {
