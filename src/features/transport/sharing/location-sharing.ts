@@ -199,12 +199,13 @@ async function handleRejectedPositions(tripId: string): Promise<void> {
 
 /** Shares this device's location until `trip` ends. */
 export function shareTripLocation(location: LocationService, trip: Trip): Promise<void> {
-  const scope = getScope();
+  const userId = getSession()?.user.id;
   return runExclusively(async () => {
-    if (scope && getOwnTrackedTrip()?.recordId !== trip.id) {
+    if (userId && getOwnTrackedTrip()?.recordId !== trip.id) {
       await flushSamples();
       await storeTrackedTrip({
-        ...scope,
+        userId,
+        companyId: trip.companyId,
         ...getWriteTarget(trip),
         trackedSince: Date.now(),
         locationAvailable: trip.locationAvailable === true,

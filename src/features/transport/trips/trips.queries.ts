@@ -18,7 +18,7 @@ import {
   defineRecordQuery,
   defineValueQuery,
 } from '@/core/queries';
-import { getSelectedCompany } from '@/store';
+import { getSelectedCompany, useCompanyStore } from '@/store';
 
 import { compareTrips, isTripOpen } from './trip-state';
 
@@ -71,6 +71,12 @@ export const tripsQuery = definePagedQuery<Trip, TripFilter>({
   includesRecord: matchesFilter,
 });
 
+/** Uses the trip's own company, because a queued write can be acknowledged in another one. */
+export function isOwnTrip({ companyId, driverMembershipId }: Trip): boolean {
+  const company = useCompanyStore.getState().companies?.find(({ id }) => id === companyId);
+  return driverMembershipId === company?.membershipId;
+}
+
 /** The trips that the signed-in member drives, cached whole for use offline. */
 export const ownTripsQuery = defineCollectionQuery<Trip>({
   name: 'ownTrips',
@@ -86,7 +92,7 @@ export const ownTripsQuery = defineCollectionQuery<Trip>({
       },
       options,
     ),
-  includesRecord: (trip) => trip.driverMembershipId === getSelectedCompany()?.membershipId,
+  includesRecord: isOwnTrip,
   compareRecords: compareTrips,
 });
 
