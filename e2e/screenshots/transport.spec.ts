@@ -46,7 +46,33 @@ captureScreen('trips', {
   states: ['loading', 'empty', 'error', 'offline'],
 });
 
-captureScreen('trip-in-progress', { path: activeTripPath });
+captureScreen('trips-filter', {
+  path: '/trips?view=list',
+  prepare: (page) => getButton(page, 'Status').click(),
+});
+
+captureScreen('trip-in-progress', {
+  path: activeTripPath,
+  states: ['loading', 'error', 'offline'],
+});
+
+captureScreen('trip-menu', {
+  path: activeTripPath,
+  prepare: (page) => getButton(page, 'More actions').click(),
+});
+
+captureScreen('trip-abort', {
+  path: activeTripPath,
+  async prepare(page) {
+    await getButton(page, 'More actions').click();
+    await getButton(page, /^End trip early/).click();
+  },
+});
+
+captureScreen('trip-map', {
+  path: async (demo) => `${await activeTripPath(demo)}/map`,
+  states: ['loading', 'error', 'offline'],
+});
 
 captureScreen('trip-pending-stop', {
   path: activeTripPath,
@@ -66,6 +92,22 @@ captureScreen('trip-completed', {
 
 captureScreen('trip-form', {
   path: buildTripPath('/trips/form?copyOfTripId=', { status: 'planned' }),
+  states: ['loading', 'error', 'offline'],
+});
+
+captureScreen('trip-form-new', { path: '/trips/form', states: ['empty'] });
+
+captureScreen('trip-form-vehicle', {
+  path: '/trips/form',
+  prepare: (page) => getButton(page, /^Vehicle/).click(),
+});
+
+captureScreen('stop-form-earlier-stops', {
+  path: '/trips/form',
+  async prepare(page) {
+    await getButton(page, 'Add a stop').click();
+    await getButton(page, 'Earlier stop').click();
+  },
 });
 
 captureScreen('stop-form', {
@@ -80,12 +122,25 @@ captureScreen('stop-form', {
   },
 });
 
-captureScreen('stop-reports', { path: '/stop-reports', states: ['empty'] });
+captureScreen('stop-reports', {
+  path: '/stop-reports',
+  states: ['loading', 'empty', 'error', 'offline'],
+});
 
 captureScreen('driver-planned-trip', {
   role: 'driver',
   path: '/',
-  states: ['loading', 'empty', 'offline'],
+  states: ['loading', 'empty', 'error', 'offline'],
+});
+
+captureScreen('driver-location-prompt', {
+  role: 'driver',
+  path: '/',
+  async prepare(page) {
+    await page.route(`${API_URL}/trips/*/start`, () => undefined);
+    await getButton(page, 'Start trip').click();
+    await getButton(page, 'Start without location').waitFor();
+  },
 });
 
 captureScreen('driver-trip', {
@@ -107,7 +162,7 @@ captureScreen('driver-failed-stop', {
   },
 });
 
-captureScreen('fleet', { path: '/fleet', states: ['empty'] });
+captureScreen('fleet', { path: '/fleet', states: ['loading', 'empty', 'error', 'offline'] });
 
 captureScreen('fleet-drivers', {
   path: '/trips?view=fleet',
@@ -117,9 +172,13 @@ captureScreen('fleet-drivers', {
 captureScreen('vehicle-form', {
   path: async ({ members }) =>
     `/vehicles/form?vehicleId=${(await listVehicles({ onTrip: true }, members.admin.api)).items[0]?.id}`,
+  states: ['loading', 'error', 'offline'],
 });
 
 captureScreen('driver-form', {
   path: async ({ members }) =>
     `/drivers/form?driverId=${(await listDrivers({}, members.admin.api)).items[0]?.id}`,
+  states: ['loading', 'error', 'offline'],
 });
+
+captureScreen('driver-form-new', { path: '/drivers/form' });

@@ -1,8 +1,12 @@
 import type { Customer } from '@/core/api';
 
+export function formatAddressLine(address: string): string {
+  return address.replace(/,?\s*\n\s*/g, ', ');
+}
+
 /** Returns one line that distinguishes customers with similar names. */
 export function summarizeCustomer({ address, email, phone, taxId }: Customer): string | undefined {
-  return address?.replace(/,?\s*\n\s*/g, ', ') ?? email ?? phone ?? taxId ?? undefined;
+  return address ? formatAddressLine(address) : (email ?? phone ?? taxId ?? undefined);
 }
 
 /**

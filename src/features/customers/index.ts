@@ -9,7 +9,7 @@ import { CustomerListScreen } from './screens/CustomerListScreen';
 import { DeletedCustomersScreen } from './screens/DeletedCustomersScreen';
 
 export { CustomerField } from './components/CustomerField';
-export { buildEmailUrl, buildPhoneUrl } from './contact-details';
+export { buildEmailUrl, buildPhoneUrl, formatAddressLine } from './contact-details';
 export { customerQuery } from './customers.api';
 
 declare module '@/core/features/registry' {

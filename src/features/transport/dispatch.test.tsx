@@ -36,7 +36,7 @@ async function launchAsManager(path: string, records: Records = {}) {
   api.addResource('/drivers', buildDriver, [{ id: 'driver-1', membershipId: 'other' }]);
   api.addResource('/stops', buildStop, [{ id: 'stop-1' }]);
   api.addResource('/stop-reports', buildStopReport, records.stopReports);
-  api.addResource('/customers', buildCustomer, [{ id: 'customer-1' }]);
+  api.addResource('/customers', buildCustomer, [{ id: 'customer-1', address: 'Cais da Foz 5' }]);
   api.addResource('/stop-suggestions', buildStop, [
     { address: 'Cais da Foz 5', lat: 41.2, lon: -7.4 },
   ]);
@@ -115,6 +115,22 @@ describe('planning', () => {
     await pressControl(/Cais da Foz 5/, 'radio');
 
     expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('41.2, -7.4');
+  });
+
+  test('the only vehicle and the only driver are preselected', async () => {
+    await launchAsManager('trips/form');
+
+    expect(await screen.findByLabelText('Vehicle: AA-41-BT')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Driver: Nuno Alves')).toBeOnTheScreen();
+  });
+
+  test('the first stop starts from the customer’s address and earlier pin', async () => {
+    await launchAsManager('trips/form?customerId=customer-1');
+
+    await pressControl('Add a stop');
+
+    expect(await screen.findByDisplayValue('41.2, -7.4')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('Cais da Foz 5');
   });
 
   test('the form warns about a load above the capacity', async () => {
@@ -246,6 +262,16 @@ describe('fleet', () => {
     await pressControl('Undo');
 
     expect(await waitForBody('PATCH /vehicles/vehicle-1')).toEqual({ archived: false });
+  });
+
+  test('choosing a member keeps a typed name', async () => {
+    await launchAsManager('drivers/form');
+    await fillField('Name', 'Inês');
+
+    await pressControl(/^Member/);
+    await pressControl(/Inês Faria/, 'radio');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Inês');
   });
 
   test('choosing a member fills in the driver’s name', async () => {

@@ -57,7 +57,7 @@ declare module '@/core/features/registry' {
     tripHeaderAction: { trip: Trip };
     /** A warning in the card of a stop, also while the card is collapsed. */
     stopNotice: { stop: Stop; isExpanded: boolean };
-    /** A part of the expanded card of a stop, above its buttons. */
+    /** A part of the expanded card of a stop, above its result buttons. */
     stopDetail: { trip: Trip; stop: Stop };
     /** A part of the card of a stop report, below its results. */
     stopReportDetail: { report: StopReport };

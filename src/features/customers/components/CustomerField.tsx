@@ -9,7 +9,9 @@ import {
   type Option,
   OptionSheet,
   PickerButton,
+  Text,
 } from '@/components';
+import { normalizeText } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { generateId, useWrite } from '@/core/offline';
 import { useRecord } from '@/core/queries';
@@ -86,7 +88,7 @@ function CustomerSheet({ title, noneLabel, selectedId, onSelect, onClose }: Cust
     leading: <Avatar name={customer.name} />,
   }));
   const isNewName =
-    search !== '' && !customers.some(({ name }) => name.toLowerCase() === search.toLowerCase());
+    search !== '' && !customers.some(({ name }) => normalizeText(name) === normalizeText(search));
 
   const addCustomer = async () => {
     onClose();
@@ -109,6 +111,11 @@ function CustomerSheet({ title, noneLabel, selectedId, onSelect, onClose }: Cust
       footer={
         <>
           {isPartial && <OfflineNotice message={t('customers.partialSearch')} />}
+          {search === '' && (
+            <Text variant="caption" color="textSubtle" align="center">
+              {t('customers.addByTyping')}
+            </Text>
+          )}
           {isNewName && (
             <Button
               variant="secondary"

@@ -1,8 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import {
   ActionMenu,
   ActionMenuItem,
+  Columns,
   DetailRow,
   IconButton,
   QueryView,
@@ -13,11 +12,11 @@ import {
   Skeleton,
 } from '@/components';
 import type { Customer } from '@/core/api';
-import { Extensions, useAppNavigation, useRouteParams } from '@/core/features';
+import { copyText } from '@/core/copy-text';
+import { Extensions, useAppNavigation, useExtensions, useRouteParams } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
-import { useWrite } from '@/core/offline';
+import { useDeleteRecord } from '@/core/offline';
 import { useRecord } from '@/core/queries';
-import { announceSuccess } from '@/store';
 
 import { ContactCard } from '../components/ContactCard';
 import { customerMutations, customerQuery } from '../customers.api';
@@ -27,20 +26,26 @@ const DETAIL_FIELDS = ['phone', 'email', 'address', 'taxId'] as const;
 export function CustomerDetailScreen() {
   const t = useTranslate();
   const result = useRecord(customerQuery, useRouteParams<'CustomerDetail'>().customerId);
+  const hasSections = useExtensions('customerDetail').length > 0;
 
   return (
     <Screen
+      isWide={hasSections}
       title={t('entities.customer')}
       actions={result.data && <CustomerActions customer={result.data} />}
     >
       <ScrollContent onRefresh={result.refetch}>
         <QueryView result={result} skeleton={<Skeleton blockHeights={[160]} rowCount={3} />}>
           {(customer) => (
-            <>
-              <ContactCard customer={customer} />
-              <CustomerDetails customer={customer} />
-              <Extensions point="customerDetail" props={{ customer }} />
-            </>
+            <Columns
+              start={
+                <>
+                  <ContactCard customer={customer} />
+                  <CustomerDetails customer={customer} />
+                </>
+              }
+              end={<Extensions point="customerDetail" props={{ customer }} />}
+            />
           )}
         </QueryView>
       </ScrollContent>
@@ -56,11 +61,6 @@ function CustomerDetails({ customer }: { customer: Customer }) {
     return value ? [{ label: t(`fields.customer.${field}`), value }] : [];
   });
 
-  const copyValue = async (value: string) => {
-    await setStringAsync(value);
-    announceSuccess(t('customers.copied'));
-  };
-
   return (
     <RowGroup>
       {details.map(({ label, value }) => (
@@ -73,7 +73,7 @@ function CustomerDetails({ customer }: { customer: Customer }) {
               variant="plain"
               icon="copy-outline"
               label={t('customers.copy', { label })}
-              onPress={() => copyValue(value)}
+              onPress={() => copyText(value)}
             />
           }
         />
@@ -93,17 +93,7 @@ function CustomerDetails({ customer }: { customer: Customer }) {
 function CustomerActions({ customer }: { customer: Customer }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const removeCustomer = useWrite(customerMutations.remove);
-  const updateCustomer = useWrite(customerMutations.update);
-  const record = { recordId: customer.id, label: customer.name };
-
-  const deleteCustomer = async () => {
-    const onUndo = () => updateCustomer.enqueue({ ...record, input: { deleted: false } });
-    const message = t('customers.deleted');
-    if (await removeCustomer.enqueue({ ...record, input: null, message, onUndo })) {
-      navigation.goBack();
-    }
-  };
+  const deleteCustomer = useDeleteRecord(customerMutations, t('customers.deleted'));
 
   return (
     <>
@@ -117,7 +107,7 @@ function CustomerActions({ customer }: { customer: Customer }) {
           icon="trash-outline"
           label={t('actions.delete')}
           isDestructive
-          onPress={deleteCustomer}
+          onPress={() => deleteCustomer(customer.id, customer.name)}
         />
       </ActionMenu>
     </>

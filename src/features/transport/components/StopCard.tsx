@@ -23,11 +23,20 @@ export interface StopProps {
 interface StopCardProps extends StopProps {
   isExpanded: boolean;
   onToggle(): void;
-  /** The buttons of the expanded card. */
+  /** The buttons of the expanded card that precede its proofs. */
+  leadingActions?: ReactNode;
+  /** The buttons at the end of the expanded card. */
   children: ReactNode;
 }
 
-export function StopCard({ trip, stop, isExpanded, onToggle, children }: StopCardProps) {
+export function StopCard({
+  trip,
+  stop,
+  isExpanded,
+  onToggle,
+  leadingActions,
+  children,
+}: StopCardProps) {
   const t = useTranslate();
   const styles = useStyles();
   const formatter = useFormatter();
@@ -60,7 +69,10 @@ export function StopCard({ trip, stop, isExpanded, onToggle, children }: StopCar
     stop.completedAt !== null &&
       stop.arrivedAt !== null &&
       t('stops.arrivedAt', { time: formatter.formatTime(stop.arrivedAt) }),
-    stop.recipientName && t('stops.receivedBy', { name: stop.recipientName }),
+    stop.recipientName &&
+      t(stop.kind === 'pickup' ? 'stops.handedOverBy' : 'stops.receivedBy', {
+        name: stop.recipientName,
+      }),
   );
   return (
     <Card style={styles.expanded}>
@@ -86,6 +98,7 @@ export function StopCard({ trip, stop, isExpanded, onToggle, children }: StopCar
           {stop.note !== null && <Text selectable>{stop.note}</Text>}
         </Stack>
       )}
+      {leadingActions}
       <Extensions point="stopDetail" props={{ trip, stop }} />
       {children}
     </Card>

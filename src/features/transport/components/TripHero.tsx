@@ -83,7 +83,10 @@ function TripSummary({ trip }: { trip: Trip }) {
         </Inline>
       ) : (
         <Inline wraps style={styles.figures}>
-          <Figure label={t('fields.trip.stops')} value={formatter.formatNumber(stops.length)} />
+          <Figure
+            label={t(stops.length === 1 ? 'entities.stop' : 'fields.trip.stops')}
+            value={formatter.formatNumber(stops.length)}
+          />
           {peakLoadKg > 0 && (
             <Figure label={t('trips.peakLoad')} value={formatLoad(formatter, peakLoadKg)} />
           )}

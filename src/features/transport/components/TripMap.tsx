@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { fitRegion, IconButton, MapView, Stack } from '@/components';
+import { fitRegion, IconButton, MapView, Row, RowGroup, Stack } from '@/components';
 import type { Trip } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
@@ -39,6 +39,21 @@ export function TripMapPreview({ trip }: { trip: Trip }) {
         onPress={() => navigation.navigate('TripMap', { tripId: trip.id })}
       />
     </View>
+  );
+}
+
+export function TripMapRow({ trip }: { trip: Trip }) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  return (
+    <RowGroup>
+      <Row
+        icon="map-outline"
+        iconColor="transport"
+        title={t('trips.routeMap')}
+        onPress={() => navigation.navigate('TripMap', { tripId: trip.id })}
+      />
+    </RowGroup>
   );
 }
 

@@ -6,7 +6,6 @@ import { Extensions, useAppNavigation, useEntityPresentation } from '@/core/feat
 import { joinDetails, useFormatter, useToday } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { usePagedList } from '@/core/queries';
-import { useCompany } from '@/core/session';
 
 import { ManagerStopActions } from './ManagerStopActions';
 import { StopCard } from '../components/StopCard';
@@ -19,6 +18,7 @@ import { StopReportCard } from '../stop-reports/StopReportCard';
 import { callPhone } from '../trips/external-links';
 import { formatDistance, formatTimeRange } from '../trips/trip-appearance';
 import { isTripOpen, needsRetry } from '../trips/trip-state';
+import { isOwnTrip } from '../trips/trips.queries';
 
 interface ManagerTripProps {
   trip: Trip;
@@ -29,13 +29,12 @@ interface ManagerTripProps {
 export function ManagerTrip({ trip, initialStopId, showsMap }: ManagerTripProps) {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const isOwnTrip = useCompany().membershipId === trip.driverMembershipId;
   const reports = usePagedList(stopReportsQuery, { tripId: trip.id }).data;
 
   return (
     <>
       <ManagerHero trip={trip} />
-      {isOwnTrip && isTripOpen(trip) && (
+      {isOwnTrip(trip) && isTripOpen(trip) && (
         <Button
           icon="mdi:steering"
           label={t('driving.driveThisTrip')}

@@ -21,42 +21,59 @@ const QUICK_REASONS = {
   pickup: ['nobodyThere', 'closed', 'notReady', 'wrongAddress', 'noSpace', 'noAccess'],
 } as const;
 
-interface DriverStopActionsProps extends StopProps {
-  /** Called when the stop has been delivered or has failed. */
-  onCompleted(): void;
-}
-
-export function DriverStopActions({ trip, stop, onCompleted }: DriverStopActionsProps) {
+/** What the driver needs on the way to a stop. */
+export function ApproachButtons({ trip, stop }: StopProps) {
   const t = useTranslate();
+  const recordResult = useWrite(stopMutations.recordResult);
   const phone = stop.customerId ? stop.customerPhone : trip.customerPhone;
+  const buildRequest = (status: 'pending' | 'arrived') => ({
+    ...getWriteTarget(trip),
+    input: { stopId: stop.id, status },
+  });
+  const recordArrival = () =>
+    recordResult.enqueue({
+      ...buildRequest('arrived'),
+      message: t('driving.arrived', { seq: stop.seq }),
+      onUndo: () => recordResult.enqueue(buildRequest('pending')),
+    });
+
   return (
     <>
-      {isTripOpen(trip) && (
-        <ButtonRow>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="navigate-outline"
+          label={t('driving.navigate')}
+          onPress={() => openNavigation(stop)}
+        />
+        {phone !== null && (
           <Button
             variant="secondary"
-            icon="navigate-outline"
-            label={t('driving.navigate')}
-            onPress={() => openNavigation(stop)}
+            icon="call-outline"
+            label={t('driving.call')}
+            onPress={() => callPhone(phone)}
           />
-          {phone !== null && (
-            <Button
-              variant="secondary"
-              icon="call-outline"
-              label={t('driving.call')}
-              onPress={() => callPhone(phone)}
-            />
-          )}
-        </ButtonRow>
-      )}
-      {trip.status === 'in_progress' && (
-        <ResultButtons trip={trip} stop={stop} onCompleted={onCompleted} />
+        )}
+      </ButtonRow>{' '}
+      {trip.status === 'in_progress' && stop.status === 'pending' && (
+        <Button
+          isLarge
+          variant="secondary"
+          icon="location-outline"
+          label={t('driving.arrive')}
+          onPress={recordArrival}
+        />
       )}
     </>
   );
 }
 
-function ResultButtons({ trip, stop, onCompleted }: DriverStopActionsProps) {
+interface ResultButtonsProps extends StopProps {
+  /** Called when the stop has been delivered or has failed. */
+  onCompleted(): void;
+}
+
+export function ResultButtons({ trip, stop, onCompleted }: ResultButtonsProps) {
   const t = useTranslate();
   const recordResult = useWrite(stopMutations.recordResult);
   const [isFailing, setIsFailing] = useState(false);
@@ -99,22 +116,6 @@ function ResultButtons({ trip, stop, onCompleted }: DriverStopActionsProps) {
   }
   return (
     <>
-      {stop.status === 'pending' && (
-        <Button
-          isLarge
-          variant="secondary"
-          icon="location-outline"
-          label={t('driving.arrive')}
-          onPress={() =>
-            recordResult.enqueue({
-              ...target,
-              input: { stopId, status: 'arrived' },
-              message: t('driving.arrived', { seq }),
-              onUndo: () => setStatus('pending'),
-            })
-          }
-        />
-      )}
       <ButtonRow>
         <Button
           isLarge

@@ -4,19 +4,19 @@ import { Icon, Row, RowGroup, Stack, useDebouncedValue } from '@/components';
 import type { Trip } from '@/core/api';
 import { useTranslate } from '@/core/i18n';
 
-import { DriverStopActions } from './DriverStopActions';
+import { ApproachButtons, ResultButtons } from './DriverStopActions';
 import { StopSymbol } from '../components/MapMarkers';
 import { StopCard } from '../components/StopCard';
-import { countStops, findNextStop, isStopCompleted } from '../trips/trip-state';
+import { countStops, findNextStop, isStopCompleted, isTripOpen } from '../trips/trip-state';
 
 /** A result moves other buttons under the thumb, where the second tap of a double tap would land. */
 const TAP_GUARD_MS = 400;
 
 /** The next stop is expanded, and several completed stops fold into one row to keep it in view. */
-export function DriverStopList({ trip }: { trip: Trip }) {
+export function DriverStopList({ trip, initialStopId }: { trip: Trip; initialStopId?: string }) {
   const t = useTranslate();
   /** `undefined` follows the next stop, and `null` collapses all. */
-  const [selectedStopId, setSelectedStopId] = useState<string | null>();
+  const [selectedStopId, setSelectedStopId] = useState<string | null | undefined>(initialStopId);
   const [showsCompleted, setShowsCompleted] = useState(false);
   const statuses = trip.stops.map(({ status }) => status).join();
   const ignoresTaps = useDebouncedValue(statuses, TAP_GUARD_MS) !== statuses;
@@ -55,12 +55,15 @@ export function DriverStopList({ trip }: { trip: Trip }) {
           stop={stop}
           isExpanded={stop.id === expandedStopId}
           onToggle={() => setSelectedStopId(stop.id === expandedStopId ? null : stop.id)}
+          leadingActions={isTripOpen(trip) && <ApproachButtons trip={trip} stop={stop} />}
         >
-          <DriverStopActions
-            trip={trip}
-            stop={stop}
-            onCompleted={() => setSelectedStopId(undefined)}
-          />
+          {isDriving && (
+            <ResultButtons
+              trip={trip}
+              stop={stop}
+              onCompleted={() => setSelectedStopId(undefined)}
+            />
+          )}
         </StopCard>
       ))}
     </Stack>

@@ -9,7 +9,7 @@ import { useWrite } from '@/core/offline';
 import { DriverStopList } from './DriverStopList';
 import { useStartTrip } from './use-start-trip';
 import { TripHero } from '../components/TripHero';
-import { TripMapPreview } from '../components/TripMap';
+import { TripMapPreview, TripMapRow } from '../components/TripMap';
 import { TripNotices } from '../components/TripNotices';
 import { useIsSharingLocation } from '../sharing/sharing.store';
 import { useLocationAccess } from '../sharing/use-location-access';
@@ -17,9 +17,9 @@ import { listOpenStops } from '../trips/trip-state';
 import { getWriteTarget, tripMutations } from '../trips/trips.mutations';
 
 /** A trip as its driver runs it. */
-export function DriverTrip({ trip }: { trip: Trip }) {
+export function DriverTrip({ trip, initialStopId }: { trip: Trip; initialStopId?: string }) {
   const t = useTranslate();
-  const { start, isStarting, refusal } = useStartTrip(trip);
+  const { startTrip, isStarting, refusal } = useStartTrip(trip);
   const { enableSharing } = useLocationAccess();
   const isSharing = useIsSharingLocation(trip.id);
   // The server can still refuse the Start, so its stops stay closed until it has answered.
@@ -66,12 +66,17 @@ export function DriverTrip({ trip }: { trip: Trip }) {
             icon="play"
             label={t('driving.start')}
             isBusy={isStarting}
-            onPress={start}
+            onPress={startTrip}
           />
         </>
       )}
-      <DriverStopList trip={shownTrip} />
-      {isDriving && <FinishButton trip={trip} />}
+      <DriverStopList trip={shownTrip} initialStopId={initialStopId} />
+      {isDriving && (
+        <>
+          <FinishButton trip={trip} />
+          <TripMapRow trip={trip} />
+        </>
+      )}
       <Extensions point="tripDetail" props={{ trip }} />
     </>
   );

@@ -13,7 +13,7 @@ import { useLocationAccess } from '../sharing/use-location-access';
 import { getWriteTarget, tripMutations } from '../trips/trips.mutations';
 import { ownTripsQuery } from '../trips/trips.queries';
 
-/** Online, `start` waits for the server, so that a refusal shows before the driver departs. */
+/** Online, `startTrip` waits for the server, so that a refusal shows before the driver departs. */
 export function useStartTrip(trip: Trip) {
   const t = useTranslate();
   const formatter = useFormatter();
@@ -21,7 +21,7 @@ export function useStartTrip(trip: Trip) {
   const { location } = usePlatform();
   const { requestAccess } = useLocationAccess();
   const ownTrips = useCollection(ownTripsQuery, undefined).data;
-  const startTrip = useWrite(tripMutations.start);
+  const startWriter = useWrite(tripMutations.start);
   const [isStarting, setIsStarting] = useState(false);
   const [refusal, setRefusal] = useState<string>();
   // State updates too late to stop the second tap of a double tap.
@@ -41,12 +41,12 @@ export function useStartTrip(trip: Trip) {
       setRefusal(t('driving.finishOtherTrip'));
     } else if (trip.plannedDate <= today || (await confirmEarlyStart())) {
       const input = { locationAvailable: await requestAccess() };
-      await startTrip.submit({ ...getWriteTarget(trip), input });
+      await startWriter.submit({ ...getWriteTarget(trip), input });
       await shareTripLocation(location, { ...trip, ...input });
     }
   }
 
-  async function start(): Promise<void> {
+  async function startTrip(): Promise<void> {
     if (isStartingRef.current) {
       return;
     }
@@ -58,5 +58,5 @@ export function useStartTrip(trip: Trip) {
     isStartingRef.current = false;
   }
 
-  return { start, isStarting, refusal };
+  return { startTrip, isStarting, refusal };
 }

@@ -27,6 +27,8 @@ import {
   useCollection,
 } from '@/core/queries';
 
+import { TRUCK_ICON } from '../trips/trip-appearance';
+
 interface FleetFilter {
   archived: boolean;
 }
@@ -129,7 +131,7 @@ export function toVehicleOption({ id, plate, kind }: Vehicle): Option<string> {
     value: id,
     label: plate,
     description: kind,
-    icon: 'mdi:truck-outline',
+    icon: TRUCK_ICON,
     color: 'transport',
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +16,7 @@ import {
   Text,
 } from '@/components';
 import type { ActiveTrip } from '@/core/api';
-import { useAppNavigation } from '@/core/features';
+import { useAppNavigation, useBackButton } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useCollection, useRecord } from '@/core/queries';
@@ -39,10 +40,12 @@ export function LiveMap() {
   const trips = result.data;
   const selection = trips?.find(({ id }) => id === selectedId);
   const selectedTrip = useRecord(tripQuery, selection?.id).data;
+  useBackButton(() => setSelectedId(null), useIsFocused() && selection !== undefined);
 
   if (trips?.length === 0) {
     return (
       <ScrollContent onRefresh={result.refetch}>
+        <OwnTripCard />
         <EmptyState
           icon="map-outline"
           color="transport"

@@ -1,12 +1,14 @@
-import { type Control, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { Avatar, Button, SelectField } from '@/components';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
+import type { AppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { useCollection, useValueQuery } from '@/core/queries';
 
 import type { TripInput, TripValues } from './planning.schema';
+import { usePrefill } from '../components/use-prefill';
 import {
   CURRENT_FLEET,
   currentTripIdsQuery,
@@ -16,21 +18,24 @@ import {
 } from '../fleet/fleet.api';
 import { formatLoad } from '../trips/trip-appearance';
 
-/** Offers the active vehicles and drivers, and always the selected ones. */
-export function AssignmentFields({
-  control,
-}: {
-  control: Control<TripInput, unknown, TripValues>;
-}) {
+function getSoleId([first, second]: { id: string }[] = []): string {
+  return first && !second ? first.id : '';
+}
+
+/** Offers the active vehicles and drivers, and always the selected ones. A sole one is preselected. */
+export function AssignmentFields({ form }: { form: AppForm<TripInput, TripValues> }) {
+  const { control } = form;
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const selectedIds = useWatch({ control, name: ['vehicleId', 'driverId'] });
+  const [vehicleId, driverId] = useWatch({ control, name: ['vehicleId', 'driverId'] });
   const tripIds = useValueQuery(currentTripIdsQuery, undefined).data ?? {};
   const isOffered = ({ id, active }: { id: string; active: boolean }) =>
-    active || selectedIds.includes(id);
+    active || id === vehicleId || id === driverId;
   const vehicles = useCollection(vehiclesQuery, CURRENT_FLEET).data?.filter(isOffered);
   const drivers = useCollection(driversQuery, CURRENT_FLEET).data?.filter(isOffered);
+  usePrefill(form, 'vehicleId', vehicleId || getSoleId(vehicles));
+  usePrefill(form, 'driverId', driverId || getSoleId(drivers));
   const describeAvailability = (id: string) =>
     id in tripIds ? t('trips.onTheRoadNow') : undefined;
 

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { type Control, useController, useWatch } from 'react-hook-form';
 
 import { Button, FieldMessage, Notice, RowGroup, SectionTitle } from '@/components';
 import { useAppNavigation } from '@/core/features';
@@ -29,6 +29,7 @@ export function DraftStopsField({ control }: { control: Control<TripInput, unkno
     fieldState,
     formState,
   } = useController({ control, name: 'stops' });
+  const customerId = useWatch({ control, name: 'customerId' });
   const suggestion = useMemo(() => suggestShorterOrder(stops), [stops]);
   const layers = useMemo(
     () => ({
@@ -43,7 +44,8 @@ export function DraftStopsField({ control }: { control: Control<TripInput, unkno
       onChange(
         stop ? stops.map((other) => (other.id === stop.id ? saved : other)) : [...stops, saved],
       );
-    useDraftStopStore.setState({ request: { stop, tripStops: stops, onSave } });
+    const defaultCustomerId = stops.length === 0 ? customerId : null;
+    useDraftStopStore.setState({ request: { stop, tripStops: stops, defaultCustomerId, onSave } });
     navigation.navigate('StopForm');
   };
   const changeWithUndo = (changedStops: PlannedStop[], message: string) => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -13,8 +13,8 @@ import { type NewTripStop, StopKind } from '@/core/api';
 import { getFormatter } from '@/core/format';
 import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
-import { useRecord, useValueQuery } from '@/core/queries';
-import { CustomerField, customerQuery } from '@/features/customers';
+import { useValueQuery } from '@/core/queries';
+import { CustomerField } from '@/features/customers';
 import { usePlotOptions, usePlots } from '@/features/vineyard';
 import type { Coordinate } from '@/platform';
 import { usePermission } from '@/store';
@@ -23,6 +23,8 @@ import { PinMap } from './PinMap';
 import { type StopInput, stopSchema, type StopValues } from './planning.schema';
 import { StopSources } from './StopSources';
 import { TimeRangeFields } from './TimeRangeFields';
+import { useCustomerLocation } from './use-customer-location';
+import { usePrefill } from '../components/use-prefill';
 import { formatCoordinate, parseCoordinate } from '../geo/coordinate-text';
 import { stopSuggestionsQuery } from '../trips/trips.queries';
 
@@ -56,10 +58,12 @@ function useSurroundings(tripStops: Coordinate[]): Coordinate[] {
 interface StopFormProps {
   stop?: NewTripStop;
   tripStops: Coordinate[];
+  /** The customer whose address fills the form while the stop names none of its own. */
+  defaultCustomerId?: string | null;
   onSubmit(fields: StopFields, changes: Partial<StopFields>): Promise<unknown>;
 }
 
-export function StopForm({ stop, tripStops, onSubmit }: StopFormProps) {
+export function StopForm({ stop, tripStops, defaultCustomerId, onSubmit }: StopFormProps) {
   const t = useTranslate();
   const hasCustomers = usePermission('manage_customers');
   const plotOptions = usePlotOptions();
@@ -82,13 +86,9 @@ export function StopForm({ stop, tripStops, onSubmit }: StopFormProps) {
     );
   };
 
-  const customerAddress = useRecord(customerQuery, values.customerId).data?.address;
-  const prefillAddress = useEffectEvent(() => {
-    if (customerAddress && !form.getValues('address')) {
-      setField('address', customerAddress);
-    }
-  });
-  useEffect(() => prefillAddress(), [customerAddress]);
+  const { address, pin } = useCustomerLocation(values.customerId ?? defaultCustomerId);
+  usePrefill(form, 'address', address);
+  usePrefill(form, 'coordinate', pin && values.address === address ? formatCoordinate(pin) : '');
 
   return (
     <FormScreen

@@ -35,15 +35,21 @@ export function StopSources({ onSelect }: { onSelect(stop: NewTripStop): void })
     );
   };
 
+  const hasEarlierStops = earlierStops.length > 0 || openSheet === 'stops';
+  if (!hasEarlierStops && plots.size === 0) {
+    return null;
+  }
   return (
     <>
       <ChipBar>
-        <Chip
-          hasOptions
-          icon="time-outline"
-          label={t('stops.earlierStop')}
-          onPress={() => setOpenSheet('stops')}
-        />
+        {hasEarlierStops && (
+          <Chip
+            hasOptions
+            icon="time-outline"
+            label={t('stops.earlierStop')}
+            onPress={() => setOpenSheet('stops')}
+          />
+        )}
         {plots.size > 0 && (
           <Chip
             hasOptions

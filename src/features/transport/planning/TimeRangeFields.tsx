@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 
-import { DateField, type FieldProps, Inline, Stack } from '@/components';
+import { DateField, FieldPair, type FieldProps } from '@/components';
 
 interface TimeRangeFieldsProps<Input extends FieldValues, Output> {
   control: FieldProps<Input, Output>['control'];
@@ -14,12 +14,9 @@ export function TimeRangeFields<Input extends FieldValues, Output>({
   end,
 }: TimeRangeFieldsProps<Input, Output>) {
   return (
-    <Inline align="flex-start">
-      {[start, end].map((field) => (
-        <Stack key={field.name} fills>
-          <DateField isOptional mode="time" control={control} {...field} />
-        </Stack>
-      ))}
-    </Inline>
+    <FieldPair minWidth={136}>
+      <DateField isOptional mode="time" control={control} {...start} />
+      <DateField isOptional mode="time" control={control} {...end} />
+    </FieldPair>
   );
 }

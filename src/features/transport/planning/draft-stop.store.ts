@@ -9,6 +9,8 @@ export interface DraftStopRequest {
   stop?: PlannedStop;
   /** The trip's stops, near which the map opens. */
   tripStops: Coordinate[];
+  /** The trip's customer, for its first stop. */
+  defaultCustomerId: string | null;
   onSave(stop: PlannedStop): void;
 }
 

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
+  Button,
   DateField,
   FormLoader,
   FormScreen,
@@ -10,13 +10,14 @@ import {
   TextField,
 } from '@/components';
 import type { Driver } from '@/core/api';
-import { useRouteParams } from '@/core/features';
+import { useAppNavigation, useRouteParams } from '@/core/features';
 import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { generateId, useWrite } from '@/core/offline';
 import { useCollection, useRecord } from '@/core/queries';
 import { useMemberOptions } from '@/features/members';
 
+import { usePrefill } from '../components/use-prefill';
 import { CURRENT_FLEET, driverMutations, driverQuery, driversQuery } from '../fleet/fleet.api';
 import { driverSchema } from '../fleet/fleet.schema';
 import { FleetRecordMenu, FleetRecordNotices } from '../fleet/FleetRecordParts';
@@ -47,6 +48,8 @@ function useLinkableMembers(driver: Driver | undefined) {
 
 function DriverForm({ driver }: { driver?: Driver }) {
   const t = useTranslate();
+  const navigation = useAppNavigation();
+  const canInvite = navigation.canNavigate('InviteMember');
   const memberOptions = useLinkableMembers(driver);
   const createDriver = useWrite(driverMutations.create);
   const updateDriver = useWrite(driverMutations.update);
@@ -70,15 +73,9 @@ function DriverForm({ driver }: { driver?: Driver }) {
   const { control } = form;
 
   const membershipId = useWatch({ control, name: 'membershipId' });
-  const prefillName = useEffectEvent(() => {
-    const name = form.getValues('name');
-    const memberName = memberOptions.find(({ value }) => value === membershipId)?.label;
-    const isTyped = name !== '' && !memberOptions.some(({ label }) => label === name);
-    if (memberName && !isTyped && !driver) {
-      form.setValue('name', memberName, { shouldValidate: true });
-    }
-  });
-  useEffect(() => prefillName(), [membershipId]);
+  const memberName = memberOptions.find(({ value }) => value === membershipId)?.label ?? '';
+  // An invited member is listed by e-mail address until the first sign-in.
+  usePrefill(form, 'name', memberName.includes('@') ? '' : memberName);
 
   return (
     <FormScreen
@@ -93,8 +90,16 @@ function DriverForm({ driver }: { driver?: Driver }) {
         name="membershipId"
         label={t('fields.driver.membershipId')}
         options={memberOptions}
-        hint={t('fleet.driver.memberHint')}
+        hint={canInvite ? undefined : t('fleet.driver.memberHint')}
       />
+      {canInvite && !driver && (
+        <Button
+          variant="text"
+          icon="person-add-outline"
+          label={t('fleet.driver.invite')}
+          onPress={() => navigation.navigate('InviteMember')}
+        />
+      )}
       <TextField
         control={control}
         name="name"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Screen } from '@/components';
+import { ActionMenu, ImportAction, Screen } from '@/components';
 import { joinDetails } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useCollection } from '@/core/queries';
@@ -20,7 +20,16 @@ export function FleetScreen() {
         vehicles && t('fleet.vehicle.count', { count: vehicles.length }),
         drivers && t('fleet.driver.count', { count: drivers.length }),
       )}
-      actions={<AddToFleetButton kind={kind} />}
+      actions={
+        <>
+          {kind === 'vehicle' && (
+            <ActionMenu title={t('fleet.vehicle.title')}>
+              <ImportAction variant="menuItem" resource="vehicles" />
+            </ActionMenu>
+          )}
+          <AddToFleetButton kind={kind} />
+        </>
+      }
     >
       <FleetLists kind={kind} onKindChange={setKind} />
     </Screen>

@@ -66,6 +66,7 @@ function DraftStopForm() {
       <StopForm
         stop={request.stop}
         tripStops={request.tripStops}
+        defaultCustomerId={request.defaultCustomerId}
         onSubmit={async (fields) =>
           request.onSave({ id: generateId(), ...request.stop, ...fields })
         }

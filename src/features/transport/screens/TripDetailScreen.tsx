@@ -13,7 +13,6 @@ import { Extensions, useRouteParams } from '@/core/features';
 import { joinDetails } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 import { useRecord } from '@/core/queries';
-import { useCompany } from '@/core/session';
 import { usePermission } from '@/store';
 import { radius, sizes, spacing } from '@/theme';
 
@@ -22,7 +21,7 @@ import { ManagerTrip } from '../dispatch/ManagerTrip';
 import { TripMenu } from '../dispatch/TripMenu';
 import { DriverTrip } from '../driving/DriverTrip';
 import { getTripTitle } from '../trips/trip-state';
-import { stopQuery, tripQuery } from '../trips/trips.queries';
+import { isOwnTrip, stopQuery, tripQuery } from '../trips/trips.queries';
 
 export function TripDetailScreen() {
   return <TripScreen {...useRouteParams<'TripDetail'>()} />;
@@ -52,16 +51,15 @@ interface TripScreenProps {
 
 function TripScreen({ tripId, stopId, prefersDriverView }: TripScreenProps) {
   const t = useTranslate();
-  const { membershipId } = useCompany();
   const isManager = usePermission('manage_transport');
   const result = useRecord(tripQuery, tripId);
   const trip = result.data;
-  const isDriverView =
-    !isManager || (prefersDriverView && trip?.driverMembershipId === membershipId);
+  const isDriverView = !isManager || (prefersDriverView && trip && isOwnTrip(trip));
   const hasSideMap = useWindowDimensions().width >= sizes.tabletWidth && !isDriverView;
 
   return (
     <Screen
+      isWide={hasSideMap}
       title={trip ? getTripTitle(trip) : t('entities.trip')}
       subtitle={trip && joinDetails(trip.vehiclePlate, !isDriverView && trip.driverName)}
       actions={
@@ -82,7 +80,7 @@ function TripScreen({ tripId, stopId, prefersDriverView }: TripScreenProps) {
             >
               {(loadedTrip) =>
                 isDriverView ? (
-                  <DriverTrip trip={loadedTrip} />
+                  <DriverTrip trip={loadedTrip} initialStopId={stopId} />
                 ) : (
                   <ManagerTrip trip={loadedTrip} initialStopId={stopId} showsMap={!hasSideMap} />
                 )
@@ -101,7 +99,7 @@ function TripScreen({ tripId, stopId, prefersDriverView }: TripScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  columns: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
+  columns: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxWideContentWidth },
   sideMap: {
     overflow: 'hidden',
     marginRight: spacing.lg,

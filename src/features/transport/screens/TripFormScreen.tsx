@@ -98,7 +98,7 @@ function TripForm({ trip, draft }: { trip?: Trip; draft: TripInput }) {
           fallbackName={trip?.customerName}
         />
       )}
-      {trip?.status !== 'in_progress' && <AssignmentFields control={control} />}
+      {trip?.status !== 'in_progress' && <AssignmentFields form={form} />}
       <DateField control={control} name="plannedDate" label={t('fields.trip.plannedDate')} />
       <TimeRangeFields
         control={control}
