@@ -32,6 +32,15 @@ test('a search finds a customer that only the server has', async () => {
   expect(await screen.findByText('Zamora Wines')).toBeOnTheScreen();
 });
 
+test('names that start with the search come first', async () => {
+  await launchWithCustomers('customers', [{ name: 'Adega da Quinta' }, { name: 'Quinta Nova' }]);
+
+  await fillField('Search customers', 'qu');
+
+  const [firstMatch] = await screen.findAllByText(/Quinta/);
+  expect(firstMatch).toHaveTextContent('Quinta Nova');
+});
+
 test('offline, a search filters the cached customers without regard to accents', async () => {
   const { app } = await launchWithCustomers('customers', [{}, { name: 'São Gonçalo' }]);
   await screen.findByText('Adega Central');

@@ -47,7 +47,17 @@ export function PhotoViewer({ photos, photoId, onChange, isReadOnly, getTitle }:
       <ThemeContext value={themes.dark}>
         {/* On Android a modal is outside the app's gesture root. */}
         <GestureHandlerRootView style={styles.root}>
-          <View style={[styles.root, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+          <View
+            style={[
+              styles.root,
+              {
+                paddingTop: insets.top,
+                paddingBottom: insets.bottom,
+                paddingLeft: insets.left,
+                paddingRight: insets.right,
+              },
+            ]}
+          >
             <ViewerHeader
               photo={photo}
               title={getTitle?.(photo) ?? t(`values.attachment.kind.${photo.kind}`)}
@@ -110,7 +120,7 @@ function ViewerHeader({ photo, title, isReadOnly, onClose }: ViewerHeaderProps) 
     <Inline style={styles.bar}>
       <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
       <Stack gap="none" align="flex-start" fills>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={2}>

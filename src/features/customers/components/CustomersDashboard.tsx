@@ -1,9 +1,9 @@
-import { Chip, StatTile } from '@/components';
+import { StatTile } from '@/components';
 import type { CustomerSummary } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { type DashboardProps, HeroFigure } from '@/features/dashboard';
+import { ActionTile, type DashboardProps, HeroFigure } from '@/features/dashboard';
 
 function useCustomerFigure(summary: CustomerSummary | null) {
   const t = useTranslate();
@@ -41,7 +41,8 @@ export function AddCustomerAction() {
   const t = useTranslate();
   const navigation = useAppNavigation();
   return (
-    <Chip
+    <ActionTile
+      color="warning"
       icon="people-outline"
       label={t('customers.newCustomer')}
       onPress={() => navigation.navigate('CustomerForm')}

@@ -50,7 +50,7 @@ export function DeletedCustomersScreen() {
             title={customer.name}
             subtitle={summarizeCustomer(customer)}
             leading={<Avatar name={customer.name} />}
-            trailing={
+            badge={
               <Button
                 variant="text"
                 label={t('customers.restore')}

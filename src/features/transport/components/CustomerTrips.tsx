@@ -25,9 +25,6 @@ export function CustomerTrips({ customer }: { customer: Customer }) {
       <QueryView isCompact result={result} skeleton={<Skeleton rowCount={2} />}>
         {(trips) => (
           <RowGroup>
-            {(isTruncated ? trips.slice(0, PREVIEW_COUNT) : trips).map((trip) => (
-              <TripRow key={trip.id} trip={trip} showsDate />
-            ))}
             <Row
               icon="add"
               title={t('planning.planTrip')}
@@ -35,6 +32,9 @@ export function CustomerTrips({ customer }: { customer: Customer }) {
               isDisabled={customer.deleted}
               onPress={() => navigation.navigate('TripForm', { customerId: customer.id })}
             />
+            {(isTruncated ? trips.slice(0, PREVIEW_COUNT) : trips).map((trip) => (
+              <TripRow key={trip.id} trip={trip} showsDate />
+            ))}
           </RowGroup>
         )}
       </QueryView>

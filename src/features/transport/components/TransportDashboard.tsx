@@ -1,9 +1,9 @@
-import { Chip, StatTile } from '@/components';
+import { StatTile } from '@/components';
 import type { TransportSummary } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { useFormatter } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
-import { type DashboardProps, HeroFigure } from '@/features/dashboard';
+import { ActionTile, type DashboardProps, HeroFigure } from '@/features/dashboard';
 
 import { TRUCK_ICON } from '../trips/trip-appearance';
 
@@ -64,7 +64,8 @@ export function PlanTripAction() {
   const t = useTranslate();
   const navigation = useAppNavigation();
   return (
-    <Chip
+    <ActionTile
+      color="transport"
       icon={TRUCK_ICON}
       label={t('planning.newTrip')}
       onPress={() => navigation.navigate('TripForm')}

@@ -36,8 +36,8 @@ export function TripRowLayout({
     <Touchable onPress={onPress} style={[styles.row, style]}>
       <IconBox name={TRUCK_ICON} color={color} />
       <Stack gap="none" fills>
-        <Inline wraps justify="space-between" style={styles.titleLine}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
+        <Inline wraps gap="xs" justify="space-between" style={styles.titleLine}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           {badge}
@@ -74,7 +74,7 @@ function StopProgressBar({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  titleLine: { rowGap: 0, columnGap: spacing.sm },
+  titleLine: { marginBottom: 2 },
   title: { flexShrink: 1 },
   progress: { marginTop: spacing.xs },
 });

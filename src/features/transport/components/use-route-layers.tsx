@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
 
 import type { Stop, Trip } from '@/core/api';
+import { useNow } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
 import { useValueQuery } from '@/core/queries';
 import type { MapMarker, MapPolyline } from '@/platform';
 import { useTheme } from '@/theme';
 
 import { StopSymbol, TruckMarker } from './MapMarkers';
+import { hasCurrentPosition } from '../live-map/use-position-age';
 import { listOpenStops } from '../trips/trip-state';
 import { trackQuery } from '../trips/trips.queries';
 
@@ -35,6 +37,8 @@ export function buildStopMarkers(
 export function useRouteLayers(trip: Trip | undefined): RouteLayers {
   const t = useTranslate();
   const color = useTheme().colors.transport;
+  const now = useNow();
+  const truckColor = trip && hasCurrentPosition(trip, now) ? 'transport' : 'warning';
   const track = useValueQuery(trackQuery, trip?.id ?? '', {
     isEnabled: Boolean(trip?.lastPosition),
   }).data;
@@ -50,9 +54,7 @@ export function useRouteLayers(trip: Trip | undefined): RouteLayers {
         id: trip.id,
         coordinate: position,
         label: trip.vehiclePlate,
-        content: (
-          <TruckMarker isSelected color={trip.locationAvailable ? 'transport' : 'warning'} />
-        ),
+        content: <TruckMarker isSelected color={truckColor} />,
       });
     }
     const plannedPath = trip.lastPosition ? [] : trip.stops;
@@ -66,5 +68,5 @@ export function useRouteLayers(trip: Trip | undefined): RouteLayers {
       { id: 'track', color, coordinates: track?.points ?? [] },
     ];
     return { markers, polylines: polylines.filter(({ coordinates }) => coordinates.length > 1) };
-  }, [t, color, trip, track]);
+  }, [t, color, truckColor, trip, track]);
 }

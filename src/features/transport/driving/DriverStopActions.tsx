@@ -54,7 +54,7 @@ export function ApproachButtons({ trip, stop }: StopProps) {
             onPress={() => callPhone(phone)}
           />
         )}
-      </ButtonRow>{' '}
+      </ButtonRow>
       {trip.status === 'in_progress' && stop.status === 'pending' && (
         <Button
           isLarge

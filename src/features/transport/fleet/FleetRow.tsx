@@ -5,7 +5,7 @@ import type { Driver, Vehicle } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowLayout } from '@/theme';
 
 import { describeExpiry } from './document-expiry';
 import { formatLoad, TRUCK_ICON } from '../trips/trip-appearance';
@@ -20,6 +20,7 @@ export function FleetRow({ record, isOnTheRoad, today }: FleetRowProps) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   const isVehicle = 'plate' in record;
   const expiry = !record.archived && describeExpiry(t, formatter, record, today);
   const details = isVehicle
@@ -29,6 +30,12 @@ export function FleetRow({ record, isOnTheRoad, today }: FleetRowProps) {
     isVehicle
       ? navigation.navigate('VehicleForm', { vehicleId: record.id })
       : navigation.navigate('DriverForm', { driverId: record.id });
+  const badge = (
+    <SyncBadge recordId={record.id}>
+      {isOnTheRoad && <Badge color="transport" label={t('fleet.onTheRoad')} />}
+      {!isOnTheRoad && !record.active && <Badge color="textMuted" label={t('fleet.inactive')} />}
+    </SyncBadge>
+  );
 
   return (
     <Touchable onPress={openForm} style={styles.row}>
@@ -37,7 +44,7 @@ export function FleetRow({ record, isOnTheRoad, today }: FleetRowProps) {
       ) : (
         <Avatar name={record.name} />
       )}
-      <Stack gap="none" fills>
+      <Stack gap="none" align="flex-start" fills>
         <Text variant="rowTitle" numberOfLines={2}>
           {isVehicle ? record.plate : record.name}
         </Text>
@@ -51,14 +58,10 @@ export function FleetRow({ record, isOnTheRoad, today }: FleetRowProps) {
             {expiry.message}
           </Text>
         )}
+        {isNarrow && badge}
       </Stack>
-      <SyncBadge recordId={record.id}>
-        {isOnTheRoad && <Badge color="transport" label={t('fleet.onTheRoad')} />}
-        {!isOnTheRoad && !record.active && <Badge color="textMuted" label={t('fleet.inactive')} />}
-        {!isOnTheRoad && record.active && (
-          <Icon name="chevron-forward" size={18} color="textMuted" />
-        )}
-      </SyncBadge>
+      {!isNarrow && badge}
+      <Icon name="chevron-forward" size={18} color="textMuted" />
     </Touchable>
   );
 }

@@ -40,12 +40,12 @@ export function LiveMap() {
   const trips = result.data;
   const selection = trips?.find(({ id }) => id === selectedId);
   const selectedTrip = useRecord(tripQuery, selection?.id).data;
-  useBackButton(() => setSelectedId(null), useIsFocused() && selection !== undefined);
+  const clearSelection = () => setSelectedId(null);
+  useBackButton(clearSelection, useIsFocused() && selection !== undefined);
 
   if (trips?.length === 0) {
     return (
       <ScrollContent onRefresh={result.refetch}>
-        <OwnTripCard />
         <EmptyState
           icon="map-outline"
           color="transport"
@@ -57,6 +57,7 @@ export function LiveMap() {
             label={t('planning.planTrip')}
             onPress={() => navigation.navigate('TripForm')}
           />
+          <OwnTripCard />
         </EmptyState>
       </ScrollContent>
     );
@@ -70,11 +71,16 @@ export function LiveMap() {
           <Text role="heading" variant="heading" style={styles.fill}>
             {trips ? t('liveMap.activeCount', { count: trips.length }) : t('trips.activeTrips')}
           </Text>
-          <Badge
-            hasDot
-            color={isLive ? 'success' : 'textMuted'}
-            label={t(isLive ? 'liveMap.live' : 'liveMap.notLive')}
-          />
+          {trips && (
+            <Badge
+              hasDot
+              color={isLive ? 'success' : 'textMuted'}
+              label={t(isLive ? 'liveMap.live' : 'liveMap.notLive')}
+            />
+          )}
+          {selection && (
+            <IconButton icon="close" label={t('liveMap.showAll')} onPress={clearSelection} />
+          )}
         </Inline>
       }
       list={{
@@ -84,11 +90,7 @@ export function LiveMap() {
           <Stack>
             <CacheAge result={result} />
             {selection ? (
-              <SelectedTrip
-                trip={selection}
-                driverPhone={selectedTrip?.driverPhone}
-                onClose={() => setSelectedId(null)}
-              />
+              <SelectedTrip trip={selection} driverPhone={selectedTrip?.driverPhone} />
             ) : (
               <OwnTripCard />
             )}
@@ -108,10 +110,9 @@ export function LiveMap() {
 interface SelectedTripProps {
   trip: ActiveTrip;
   driverPhone: string | null | undefined;
-  onClose(): void;
 }
 
-function SelectedTrip({ trip, driverPhone, onClose }: SelectedTripProps) {
+function SelectedTrip({ trip, driverPhone }: SelectedTripProps) {
   const t = useTranslate();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
@@ -137,7 +138,6 @@ function SelectedTrip({ trip, driverPhone, onClose }: SelectedTripProps) {
               onPress={() => callPhone(driverPhone)}
             />
           ) : null}
-          <IconButton icon="close" label={t('liveMap.showAll')} onPress={onClose} />
         </Inline>
       </Stack>
     </Stack>

@@ -6,7 +6,7 @@ import { joinDetails, useNow } from '@/core/format';
 import { type Translate, useTranslate } from '@/core/i18n';
 import type { Coordinate, MapMarker, MapRegion } from '@/platform';
 
-import { isPositionStale } from './use-position-age';
+import { hasCurrentPosition } from './use-position-age';
 import { ClusterMarker, TruckMarker } from '../components/MapMarkers';
 
 type TripPosition = TrackPoint & { trip: ActiveTrip };
@@ -23,12 +23,11 @@ function getClusterContent(count: number): React.ReactElement {
 }
 
 function buildTruckMarker({ trip, ...position }: TripPosition, now: number): MapMarker {
-  const isCurrent = trip.locationAvailable && !isPositionStale(position, now);
   return {
     id: trip.id,
     coordinate: position,
     label: joinDetails(trip.vehiclePlate, trip.driverName),
-    content: isCurrent ? CURRENT_TRUCK : OUTDATED_TRUCK,
+    content: hasCurrentPosition(trip, now) ? CURRENT_TRUCK : OUTDATED_TRUCK,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { TrackPoint } from '@/core/api';
+import type { TrackPoint, Trip } from '@/core/api';
 import { useFormatter, useNow } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
 
@@ -7,8 +7,15 @@ const MINUTE_MS = 60_000;
 /** Ten missed reports: the vehicle is probably out of coverage. */
 const STALE_AGE_MS = 5 * MINUTE_MS;
 
-export function isPositionStale(position: TrackPoint, now: number): boolean {
+function isPositionStale(position: TrackPoint, now: number): boolean {
   return now - position.ts >= STALE_AGE_MS;
+}
+
+export function hasCurrentPosition(
+  { locationAvailable, lastPosition }: Pick<Trip, 'locationAvailable' | 'lastPosition'>,
+  now: number,
+): boolean {
+  return Boolean(locationAvailable && lastPosition && !isPositionStale(lastPosition, now));
 }
 
 /** Returns the age of `position` as a short text that keeps counting, such as "20 s ago". */

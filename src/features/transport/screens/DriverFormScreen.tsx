@@ -97,7 +97,7 @@ function DriverForm({ driver }: { driver?: Driver }) {
           variant="text"
           icon="person-add-outline"
           label={t('fleet.driver.invite')}
-          onPress={() => navigation.navigate('InviteMember')}
+          onPress={() => navigation.navigate('InviteMember', { role: 'driver' })}
         />
       )}
       <TextField
