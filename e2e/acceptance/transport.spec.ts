@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   cancelTrip,
   createVehicle,
@@ -11,6 +13,10 @@ import {
 import { API_URL } from '../support/environment';
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
 import { linkDriver, planSampleTrip, pressStopButton, WITH_LOCATION } from '../support/transport';
+
+async function waitUntilStored(page: Page, text: string): Promise<void> {
+  await page.waitForFunction((part) => JSON.stringify(localStorage).includes(part), text);
+}
 
 test('a trip finishes only when every stop is delivered, or failed with a reason', async ({
   admin,
@@ -103,19 +109,17 @@ test('a whole trip is driven offline, across a restart, and arrives with its tra
   const driver = await createMember('driver');
   const { id } = await planSampleTrip(admin, driver);
   const page = await openDevice(driver, '/', WITH_LOCATION);
-  const waitUntilStored = (text: string) =>
-    page.waitForFunction((part) => JSON.stringify(localStorage).includes(part), text);
-  await waitUntilStored('Rua do Cais 12');
+  await waitUntilStored(page, 'Rua do Cais 12');
   await page.route(`${API_URL}/**`, (route) => route.abort());
 
   await getButton(page, 'Start trip').click();
   await pressStopButton(page, 'I’ve arrived');
   await pressStopButton(page, 'Delivered');
-  await waitUntilStored('trip.sendPositions');
+  await waitUntilStored(page, 'trip.sendPositions');
   await page.reload();
   await expect(getVisibleText(page, 'Sharing location')).toBeVisible();
   await page.context().setGeolocation({ latitude: 41.1615, longitude: -7.78 });
-  await waitUntilStored('41.1615');
+  await waitUntilStored(page, '41.1615');
   await pressStopButton(page, 'Delivered');
   await getButton(page, 'Finish trip').click();
   await expect(getVisibleText(page, 'All done for today')).toBeVisible();
@@ -141,6 +145,7 @@ for (const change of ['cancelled', 'reassigned'] as const) {
     await getButton(page, 'Start trip').waitFor();
     await page.context().setOffline(true);
     await getButton(page, 'Start trip').click();
+    await waitUntilStored(page, 'trip.sendPositions');
     await pressStopButton(page, 'Delivered');
     await pressStopButton(page, 'Delivered');
     await getButton(page, 'Finish trip').click();
@@ -161,6 +166,7 @@ for (const change of ['cancelled', 'reassigned'] as const) {
         status: 'completed',
         stops: [{ status: 'delivered' }, { status: 'delivered' }],
       });
+    expect((await getTripTrack(id, admin.api)).points).not.toEqual([]);
     await expect(getButton(page, /n’t accepted/)).toHaveCount(0);
   });
 }

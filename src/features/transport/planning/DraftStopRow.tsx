@@ -41,7 +41,7 @@ export function DraftStopRow({
       <Touchable onPress={onEdit} style={styles.content}>
         <StopSymbol seq={index + 1} />
         <Stack gap="none" fills>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={4}>
             {address}
           </Text>
           <Text
