@@ -128,6 +128,12 @@ test('the history of a record lists only its own entries', async () => {
   expect(screen.queryByText('Marta updated a customer')).not.toBeOnTheScreen();
 });
 
+test('the history of a record requests the entries of its parts', async () => {
+  const app = await launchWithEntries('audit/trip/trip-1', []);
+
+  expect(getLatestParams(app)).toEqual({ entityId: 'trip-1', includeChildren: true });
+});
+
 test('a manager has no history in the record menu', async () => {
   await launchWithEntries('customers/customer-1', [], { role: 'manager' });
 

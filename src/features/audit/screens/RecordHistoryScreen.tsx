@@ -12,11 +12,7 @@ export function RecordHistoryScreen() {
   const t = useTranslate();
   const formatter = useFormatter();
   const { entity, recordId } = useRouteParams<'RecordHistory'>();
-  const result = usePagedList(auditEntriesQuery, {
-    entity,
-    entityId: recordId,
-    includeChildren: true,
-  });
+  const result = usePagedList(auditEntriesQuery, { entityId: recordId, includeChildren: true });
   const latestEntry = result.data?.[0];
   const name =
     latestEntry &&
