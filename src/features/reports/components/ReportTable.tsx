@@ -9,9 +9,9 @@ import { ExpandableRows } from './ExpandableRows';
 import { type Cell, splitCell, type TableBlock } from '../content/report-content';
 import { MISSING_VALUE } from '../document/blocks';
 
+const TITLE_COLUMN_SPAN = 2;
 /** Widths at a font scale of 1. */
-const MIN_TITLE_WIDTH = 160;
-const MIN_NUMBER_WIDTH = 84;
+const MIN_COLUMN_WIDTH = 84;
 const MIN_WIDTH_FOR_THREE_CELLS = 320;
 
 interface TableRowProps {
@@ -25,7 +25,7 @@ export function ReportTable({ title, columns, rows }: TableBlock) {
   const valueColumns = columns.slice(1);
   const hasColumns =
     valueColumns.every(({ isNumeric }) => isNumeric) &&
-    unscaledWidth >= MIN_TITLE_WIDTH + valueColumns.length * MIN_NUMBER_WIDTH;
+    unscaledWidth >= (TITLE_COLUMN_SPAN + valueColumns.length) * MIN_COLUMN_WIDTH;
   const isNarrow = unscaledWidth < MIN_WIDTH_FOR_THREE_CELLS;
 
   return (
@@ -59,15 +59,10 @@ function CellText({ cell, ...textProps }: Pick<TextProps, 'variant' | 'align'> &
   );
 }
 
-function useColumnStyle() {
-  return { width: MIN_NUMBER_WIDTH * useFontScale(), paddingLeft: spacing.xs };
-}
-
 function HeaderRow({ title, columns }: Pick<TableBlock, 'title' | 'columns'>) {
-  const columnStyle = useColumnStyle();
   return (
     <Inline gap="none" align="flex-end" style={styles.header}>
-      <Stack fills>
+      <Stack style={styles.titleColumn}>
         <SectionTitle title={title} />
       </Stack>
       {columns.slice(1).map(({ label }) => (
@@ -77,7 +72,7 @@ function HeaderRow({ title, columns }: Pick<TableBlock, 'title' | 'columns'>) {
           variant="label"
           color="textSubtle"
           align="right"
-          style={columnStyle}
+          style={styles.numberColumn}
         >
           {label}
         </Text>
@@ -87,10 +82,9 @@ function HeaderRow({ title, columns }: Pick<TableBlock, 'title' | 'columns'>) {
 }
 
 function ColumnRow({ columns, cells: [titleCell, ...cells] }: TableRowProps) {
-  const columnStyle = useColumnStyle();
   return (
     <Inline gap="none" style={styles.row}>
-      <Stack accessible gap="none" fills>
+      <Stack accessible gap="none" style={styles.titleColumn}>
         <CellText cell={titleCell} variant="bodyStrong" />
       </Stack>
       {columns.slice(1).map(({ label }, index) => (
@@ -99,7 +93,7 @@ function ColumnRow({ columns, cells: [titleCell, ...cells] }: TableRowProps) {
           accessible
           role="group"
           aria-label={joinDetails(label, splitCell(cells[index]).text)}
-          style={columnStyle}
+          style={styles.numberColumn}
         >
           <CellText cell={cells[index]} variant="caption" align="right" />
         </Stack>
@@ -139,8 +133,10 @@ function StackedRow({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingRight: spacing.lg },
+  header: { paddingHorizontal: spacing.lg },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  titleColumn: { flex: TITLE_COLUMN_SPAN },
+  numberColumn: { flex: 1, paddingLeft: spacing.xs },
   thirdCell: { width: '31%' },
   halfCell: { flexGrow: 1, width: '47%' },
   fullCell: { width: '100%' },

@@ -45,10 +45,8 @@ function Ranking({ title, bars, color }: RankingBlock) {
       </Text>
       {bars.map((bar, index) => (
         <Stack key={index} accessible gap="xs">
-          <Inline>
-            <Stack fills>
-              <Text>{bar.label}</Text>
-            </Stack>
+          <Inline wraps justify="space-between" style={styles.barTexts}>
+            <Text>{bar.label}</Text>
             <Text variant="captionStrong">{bar.text}</Text>
           </Inline>
           <ProgressBar fraction={getBarFraction(bar, bars)} color={color} />
@@ -96,6 +94,7 @@ export function ReportView({ headline, figures, blocks, notes }: ReportContent) 
 }
 
 const styles = StyleSheet.create({
+  barTexts: { rowGap: 0 },
   halfCard: { flexGrow: 1, width: '45%' },
   fullCard: { width: '100%' },
 });

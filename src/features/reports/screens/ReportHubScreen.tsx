@@ -4,6 +4,7 @@ import {
   Card,
   EmptyState,
   Icon,
+  IconBox,
   Inline,
   Screen,
   ScrollContent,
@@ -12,7 +13,7 @@ import {
 } from '@/components';
 import { useAppNavigation } from '@/core/features';
 import { useTranslate } from '@/core/i18n';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowLayout } from '@/theme';
 
 import { ReportThumbnail } from '../components/ReportThumbnail';
 import { type ReportKind, REPORTS } from '../content/report-kinds';
@@ -51,12 +52,13 @@ export function ReportHubScreen() {
 function ReportCard({ kind }: { kind: ReportKind }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const { route, color, exportList } = REPORTS[kind];
+  const isNarrow = useIsNarrowLayout();
+  const { route, icon, color, exportList } = REPORTS[kind];
   const formats = exportList ? ['PDF', 'Excel', 'CSV'] : ['PDF'];
   return (
     <Card onPress={() => navigation.navigate(route)} style={{ padding: spacing.md }}>
       <Inline>
-        <ReportThumbnail kind={kind} />
+        {isNarrow ? <IconBox name={icon} color={color} /> : <ReportThumbnail kind={kind} />}
         <Stack fills gap="xs">
           <Text variant="heading">{t(`reports.${kind}.title`)}</Text>
           <Text variant="caption" color="textSubtle">
