@@ -4,29 +4,23 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::NaiveDate;
-use rust_i18n::t;
-use sea_orm::{ActiveEnum, Order};
+use sea_orm::Order;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::get_task_permission;
-use super::intervals::{
-    check_harvest_task, check_offline_deletion, involves_intervals, list_affected_plots,
-    prepare_spraying,
-};
+use super::intervals::check_offline_deletion;
 use super::queries::{TaskFilter, select_visible_tasks};
 use super::requests::{NewTask, TaskChanges};
-use crate::access::{Access, Member, Permission, can};
-use crate::companies::require_assignable_member;
-use crate::entities::task::{Column, Entity as Tasks, Model as Task, TaskStatus, TaskType};
-use crate::entities::vineyard::plot;
+use super::store::{insert_task, lock_task, store_task};
+use crate::access::{Access, Member, can};
+use crate::entities::task::{Column, Entity as Tasks, Model as Task};
 use crate::http::{
     ApiResult, ApiRouter, Created, ListQuery, Paginated, Path, Query, SearchQuery, SortKey,
 };
 use crate::notifications::notify_task_assignees;
-use crate::records::{find_record, find_reference, lock_record, require_not_deleted};
+use crate::records::{find_record, require_not_deleted};
 use crate::state::AppState;
-use crate::traceability::{apply_treatment_change, lock_intervals};
 use crate::write::{BeginOutcome, Write, WriteMetadata, WriteRequest};
 
 pub fn build_routes() -> ApiRouter {
@@ -47,89 +41,6 @@ async fn find_task(state: &AppState, member: &Member, id: Uuid) -> ApiResult<Tas
     let task = find_record::<Tasks>(&state.database, member.company_id, id).await?;
     member.require_permission(get_task_permission(task.device_id))?;
     Ok(task)
-}
-
-/// Takes the company's interval lock too, when the task's type or `new_type` requires it.
-async fn lock_task(
-    write: &Write,
-    member: &Member,
-    id: Uuid,
-    new_type: Option<TaskType>,
-) -> ApiResult<Task> {
-    let old_type = find_record::<Tasks>(&write.transaction, write.company_id, id).await?.r#type;
-    if involves_intervals(old_type) || new_type.is_some_and(involves_intervals) {
-        lock_intervals(write).await?;
-    }
-    let task = lock_record::<Tasks>(write, id).await?;
-    // A concurrent write changed the type. This lock order can deadlock, which gives a 503.
-    if task.r#type != old_type && involves_intervals(task.r#type) {
-        lock_intervals(write).await?;
-    }
-    member.require_permission(get_task_permission(task.device_id))?;
-    Ok(task)
-}
-
-pub(super) async fn insert_task(write: &mut Write, member: &Member, task: Task) -> ApiResult<Task> {
-    if involves_intervals(task.r#type) {
-        lock_intervals(write).await?;
-    }
-    store_task(write, member, None, task).await
-}
-
-/// `old` is `None` for a create.
-async fn store_task(
-    write: &mut Write,
-    member: &Member,
-    old: Option<&Task>,
-    task: Task,
-) -> ApiResult<Task> {
-    let mut task = prepare_task(write, member, old, task).await?;
-    prepare_spraying(write, old, &mut task).await?;
-    check_harvest_task(write, member, old, &mut task).await?;
-    let task = match old {
-        Some(old) => write.update(old, task).await?,
-        None => write.insert(task).await?,
-    };
-    apply_treatment_change(write, member, list_affected_plots(old, &task)).await?;
-    Ok(task)
-}
-
-/// Checks a changed assignee and derives `done_at` and a default title.
-async fn prepare_task(
-    write: &Write,
-    member: &Member,
-    old: Option<&Task>,
-    mut task: Task,
-) -> ApiResult<Task> {
-    if let Some(assignee_id) = task.assignee_id
-        && old.is_none_or(|old| old.assignee_id != task.assignee_id)
-    {
-        require_assignable_member(write, "assigneeId", assignee_id, Permission::UseTasks).await?;
-    }
-    task.done_at = match task.status {
-        TaskStatus::Done => task.done_at.or(Some(write.occurred_at)),
-        _ => None,
-    };
-    let locale = &member.user.locale;
-    if let Some(old) = old
-        && (old.r#type, old.plot_id) != (task.r#type, task.plot_id)
-        && task.title == build_default_title(write, old, locale).await?
-    {
-        task.title.clear();
-    }
-    if task.title.is_empty() {
-        task.title = build_default_title(write, &task, locale).await?;
-    }
-    Ok(task)
-}
-
-async fn build_default_title(write: &Write, task: &Task, locale: &str) -> ApiResult<String> {
-    let type_name = t!(format!("task_type.{}", task.r#type.to_value()), locale = locale);
-    let Some(plot_id) = task.plot_id else {
-        return Ok(type_name.into());
-    };
-    let plot = find_reference::<plot::Entity>(write, "plotId", plot_id).await?;
-    Ok(format!("{type_name} · {}", plot.name))
 }
 
 /// Lists tasks by due date, earliest first. `search` covers the title.

@@ -5,6 +5,7 @@ mod intervals;
 pub mod queries;
 mod requests;
 mod series;
+mod store;
 mod summary;
 
 pub use queries::{IS_OPEN_SQL, select_visible_tasks};

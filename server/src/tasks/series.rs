@@ -13,9 +13,9 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::get_task_permission;
-use super::handlers::insert_task;
 use super::queries::select_visible_tasks;
 use super::requests::NewTask;
+use super::store::insert_task;
 use crate::access::{Access, Member, can};
 use crate::entities::task::{Column, Entity as Tasks, Model as Task, TaskStatus};
 use crate::http::{ApiError, ApiResult, ApiRouter, Created, Path, Query};

@@ -172,6 +172,32 @@ async fn default_title_follows_a_changed_type() {
 }
 
 #[tokio::test]
+async fn default_title_in_another_language_follows_a_changed_plot() {
+    let (app, company) = TestApp::start_with_company().await;
+    let manager = app.add_member(&company, "manager").await;
+    manager.patch("/me", json!({"locale": "es"})).await.expect_status(200);
+    let north = create_plot(&company.admin, json!({"name": "North"})).await;
+    let south = create_plot(&company.admin, json!({"name": "South"})).await;
+    let task = create_task(&manager, json!({"plotId": north["id"]})).await;
+
+    let path = format!("/tasks/{}", get_id(&task));
+    let task = company.admin.patch(&path, json!({"plotId": south["id"]})).await.expect_status(200);
+
+    assert_eq!(task["title"], "Pruning · South");
+}
+
+#[tokio::test]
+async fn due_date_is_unchanged_by_a_change_of_the_time_zone() {
+    let (_app, company) = TestApp::start_with_company().await;
+    create_task(&company.admin, json!({"dueDate": "2026-02-01"})).await;
+
+    let changes = json!({"timeZone": "Pacific/Auckland"});
+    company.admin.patch(&format!("/companies/{}", company.id), changes).await.expect_status(200);
+
+    assert_eq!(company.admin.list_field("/tasks", "dueDate").await, ["2026-02-01"]);
+}
+
+#[tokio::test]
 async fn series_keeps_client_ids_and_names_each_task_after_its_plot() {
     let (_app, company) = TestApp::start_with_company().await;
     let north = create_plot(&company.admin, json!({"name": "North"})).await;
