@@ -68,7 +68,7 @@ pub fn is_same_metric(left: &str, right: &str) -> bool {
 
 /// A diagnostic metric describes the device, not what it measures.
 pub fn is_diagnostic_metric(metric: &str) -> bool {
-    metric.starts_with("battery")
+    metric.to_lowercase().starts_with("battery")
 }
 
 /// Returns the index of `metric` in `KNOWN_METRICS`, which lists the more important ones first.

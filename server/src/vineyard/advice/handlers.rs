@@ -27,7 +27,7 @@ const SOIL_MOISTURE_SQL: &str = "
            latest_value AS value, latest_ts AS ts
     FROM devices JOIN series ON series.device_id = devices.id
     WHERE link_id = $1 AND devices.company_id = $2 AND NOT archived
-      AND type IN ('soil', 'weather') AND metric ~ '^(soil_)?moisture'
+      AND type IN ('soil', 'weather') AND metric ~* '^(soil[_ ])?moisture'
     ORDER BY devices.name, metric";
 
 pub fn build_routes() -> ApiRouter {

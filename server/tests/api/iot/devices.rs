@@ -181,3 +181,12 @@ async fn every_suggested_metric_has_a_translated_label() {
     assert_eq!(labels[0], "Humedad del suelo");
     assert!(labels.iter().all(|label| !label.to_string().contains("metric.")));
 }
+
+#[tokio::test]
+async fn capitalized_battery_metric_is_not_the_main_series() {
+    let (_app, _, device) = start_with_device(json!({"thresholds": []})).await;
+    device.send_samples("Battery", &[(START, 90.0)]).await;
+    device.send_samples("Depth", &[(START, 2.0)]).await;
+
+    assert_eq!(device.get_record().await["series"][0]["metric"], "Depth");
+}

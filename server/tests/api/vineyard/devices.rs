@@ -113,6 +113,14 @@ async fn advice_shows_the_latest_soil_moisture() {
 }
 
 #[tokio::test]
+async fn advice_shows_soil_moisture_in_another_spelling() {
+    let (weather, plot, device) = start_with_device("soil").await;
+    send_hours(&device, LISBON_MIDNIGHT, "Soil moisture", "%", &[29.5]).await;
+
+    assert_eq!(weather.read_plot(&plot, "/advice").await["soilMoisture"][0]["value"], 29.5);
+}
+
+#[tokio::test]
 async fn temperature_without_a_unit_and_in_another_spelling_is_used() {
     let (weather, plot, device) = start_with_device("weather").await;
     send_hours(&device, LISBON_MIDNIGHT, "Air temperature", "", &[25.0; 24]).await;
