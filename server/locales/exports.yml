@@ -982,6 +982,18 @@ export.archive_readme:
 
     data/   Un archivo por cada tipo de registro, con un objeto JSON por línea. Los registros se relacionan mediante "id".
     files/  Fotos, firmas e imágenes del sitio web. Cada registro indica su archivo en "storage_key".
-  pt: Este arquivo contém todos os dados da sua empresa no Headland, incluindo os registos eliminados e arquivados.\n\ndata/   Um ficheiro por tipo de registo, com um objeto JSON por linha. Os registos relacionam-se por "id".\nfiles/  Fotos, assinaturas e imagens do site. Cada registo indica o seu ficheiro em "storage_key".\n
-  it: Questo archivio contiene tutti i dati della tua azienda in Headland, compresi gli elementi eliminati e archiviati.\n\ndata/   Un file per ogni tipo di elemento, con un oggetto JSON per riga. Gli elementi sono collegati tramite "id".\nfiles/  Foto, firme e immagini del sito. Ogni elemento indica il suo file in "storage_key".\n
-  fr: Cette archive contient toutes les données de votre entreprise dans Headland, y compris les éléments supprimés et archivés.\n\ndata/   Un fichier par type d’élément, avec un objet JSON par ligne. Les éléments sont reliés par "id".\nfiles/  Photos, signatures et images du site. Chaque élément désigne son fichier dans "storage_key".\n
+  pt: |
+    Este arquivo contém todos os dados da sua empresa no Headland, incluindo os registos eliminados e arquivados.
+
+    data/   Um ficheiro por tipo de registo, com um objeto JSON por linha. Os registos relacionam-se por "id".
+    files/  Fotos, assinaturas e imagens do site. Cada registo indica o seu ficheiro em "storage_key".
+  it: |
+    Questo archivio contiene tutti i dati della tua azienda in Headland, compresi gli elementi eliminati e archiviati.
+
+    data/   Un file per ogni tipo di elemento, con un oggetto JSON per riga. Gli elementi sono collegati tramite "id".
+    files/  Foto, firme e immagini del sito. Ogni elemento indica il suo file in "storage_key".
+  fr: |
+    Cette archive contient toutes les données de votre entreprise dans Headland, y compris les éléments supprimés et archivés.
+
+    data/   Un fichier par type d’élément, avec un objet JSON par ligne. Les éléments sont reliés par "id".
+    files/  Photos, signatures et images du site. Chaque élément désigne son fichier dans "storage_key".

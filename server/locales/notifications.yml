@@ -6,12 +6,6 @@ notification_mail.date_format:
   pt: '%d/%m/%Y'
   it: '%d/%m/%Y'
   fr: '%d/%m/%Y'
-notification_mail.decimal_separator:
-  en: '.'
-  es: ','
-  pt: ','
-  it: ','
-  fr: ','
 notification_mail.open_record:
   en: Open in Headland
   es: Abrir en Headland

@@ -60,16 +60,3 @@ risk.pressure_index:
   pt: As temperaturas recentes colocam a pressão da doença em %{index} numa escala de 100.
   it: Le temperature recenti portano la pressione della malattia a %{index} su 100.
   fr: Les températures récentes portent la pression de la maladie à %{index} sur 100.
-
-risk.decimal_separator:
-  en: "."
-  es: ","
-  pt: ','
-  it: ','
-  fr: ','
-risk.month_names:
-  en: Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec
-  es: ene feb mar abr may jun jul ago sept oct nov dic
-  pt: jan fev mar abr mai jun jul ago set out nov dez
-  it: gen feb mar apr mag giu lug ago set ott nov dic
-  fr: janvier février mars avril mai juin juillet août septembre octobre novembre décembre

@@ -35,6 +35,7 @@ mod transport;
 mod uploads;
 mod vineyard;
 mod website;
+mod words;
 mod write;
 
 pub use config::Config;

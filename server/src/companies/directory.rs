@@ -11,7 +11,7 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use crate::access::{Access, Permission, can};
+use crate::access::{Access, Member, Permission, can};
 use crate::entities::membership::{self, MembershipStatus, Role};
 use crate::entities::user;
 use crate::http::{
@@ -60,6 +60,12 @@ pub fn get_display_name(display_name: &str, email: &str) -> String {
         "" => email.split('@').next().unwrap_or(email).to_owned(),
         name => name.to_owned(),
     }
+}
+
+pub async fn load_user_name(write: &Write, member: &Member) -> ApiResult<String> {
+    let user = user::Entity::find_by_id(member.user.id).one(&write.transaction).await?;
+    let display_name = user.map(|user| user.display_name).unwrap_or_default();
+    Ok(get_display_name(&display_name, &member.user.email))
 }
 
 /// Display names by user id.

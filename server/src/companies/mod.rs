@@ -5,7 +5,9 @@ mod invitations;
 pub mod memberships;
 mod profile;
 
-pub use directory::{find_active_memberships, get_display_name, require_assignable_member};
+pub use directory::{
+    find_active_memberships, get_display_name, load_user_name, require_assignable_member,
+};
 pub use invitations::accept_all_invitations;
 pub use profile::{find_company, lock_company};
 

@@ -5,8 +5,8 @@ use super::headers::{
     ADDRESS_PART_HEADERS, CITY_HEADERS, FILLER_WORDS, FieldHeaders, NAME_PART_HEADERS,
 };
 use super::table::{Cell, Row, Table, TableSource};
-use super::words::{contains_word, split_words};
 use crate::http::{ApiError, ApiResult};
+use crate::words::{contains_word, split_words};
 
 /// The header is one of this many first rows that are not empty.
 pub const HEADER_SEARCH_ROW_COUNT: usize = 30;

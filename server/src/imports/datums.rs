@@ -11,7 +11,7 @@ use geo::Coord;
 use proj4wkt::builder::{Builder, Node};
 use serde::Deserialize;
 
-use super::words::fold_text;
+use crate::words::fold_text;
 
 /// Bounds the recursion of the WKT parser.
 const MAX_WKT_NODE_COUNT: usize = 100;

@@ -20,7 +20,6 @@ mod resources;
 mod result;
 mod table;
 mod values;
-mod words;
 
 use axum::Json;
 use axum::extract::State;

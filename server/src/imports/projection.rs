@@ -9,8 +9,8 @@ use super::limits::VERTEX_LIMIT;
 use super::read_error::{ReadError, ReadResult};
 use super::result::{ImportParameter, ImportQuestion, build_excerpt};
 use super::table::{Shape, Table};
-use super::words::fold_text;
 use crate::http::ApiError;
+use crate::words::fold_text;
 
 pub const WGS84_CODE: u32 = 4326;
 /// Eight decimals of a degree are about one millimetre.

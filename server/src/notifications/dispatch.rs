@@ -13,10 +13,7 @@ use crate::entities::messaging::notification::{
 };
 use crate::entities::messaging::thread::TargetModule;
 use crate::http::ApiResult;
-use crate::write::Write;
-
-/// Keeps an insert below PostgreSQL's limit of 65,535 parameters.
-const INSERT_BATCH_SIZE: usize = 1000;
+use crate::write::{INSERT_BATCH_SIZE, Write};
 
 const MERGED_TARGET_IDS_SQL: &str =
     "ARRAY(SELECT DISTINCT unnest(notifications.group_target_ids || excluded.group_target_ids))";

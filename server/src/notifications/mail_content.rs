@@ -13,6 +13,7 @@ use crate::entities::messaging::notification::{
 };
 use crate::http::ApiResult;
 use crate::iot::get_metric_label;
+use crate::locale::localize_number;
 use crate::mail::{Mail, MailContent, MailItem, MailLink};
 
 const MAX_LISTED_ITEMS: usize = 20;
@@ -40,22 +41,22 @@ pub fn build_notification_mail(
         MailItem { title, detail, url: build_url(&build_app_path(notification)) }
     };
 
-    let (heading, paragraph, link, items) = if let [notification] = notifications {
+    let (title, paragraph, link, items) = if let [notification] = notifications {
         let MailItem { title, detail, url } = build_item(notification);
         (title, detail, MailLink { label: translate!(locale, "open_record"), url }, Vec::new())
     } else {
         let items: Vec<_> = notifications.iter().take(MAX_LISTED_ITEMS).map(build_item).collect();
         let count = notifications.len();
-        let heading = translate!(locale, "digest.title", title = items[0].title, count = count - 1);
+        let title = translate!(locale, "digest.title", title = items[0].title, count = count - 1);
         let key = if count > items.len() { "digest.truncated" } else { "digest.detail" };
         let paragraph = translate!(locale, key, count = count, listed_count = items.len());
         let link = MailLink { label: translate!(locale, "open_inbox"), url: build_url(INBOX_PATH) };
-        (heading, paragraph, link, items)
+        (title, paragraph, link, items)
     };
     let content = MailContent {
         locale: locale.to_owned(),
-        subject: format!("{heading} · {}", recipient.company_name),
-        heading,
+        subject: format!("{title} · {}", recipient.company_name),
+        heading: if items.is_empty() { title } else { recipient.company_name.clone() },
         paragraphs: vec![paragraph],
         code: None,
         link,
@@ -150,11 +151,9 @@ fn format_date(date: NaiveDate, locale: &str) -> String {
 
 /// Rounds to three decimals, which removes the noise of a unit conversion.
 fn format_quantity(value: f64, unit: &str, locale: &str) -> String {
-    let number = format!("{value:.3}")
-        .trim_end_matches('0')
-        .trim_end_matches('.')
-        .replace('.', &translate!(locale, "decimal_separator"));
-    format!("{number} {unit}").trim_end().to_owned()
+    let rounded = format!("{value:.3}");
+    let number = localize_number(rounded.trim_end_matches('0').trim_end_matches('.'), locale);
+    format!("{number}\u{a0}{unit}").trim_end().to_owned()
 }
 
 fn format_trip(trip: &NotifiedTrip, locale: &str) -> String {

@@ -12,7 +12,7 @@ use super::risks::{assess_risks, save_assessment};
 use super::season::{DateRange, add_days, get_comparison_range, get_previous_season, get_season};
 use super::vintage::Vintage;
 use super::weather::{FORECAST_DAY_COUNT, WeatherSeries, load_cache, load_series, request_history};
-use crate::entities::company;
+use crate::companies::find_company;
 use crate::entities::vineyard::phenology_record::Model as PhenologyRecord;
 use crate::entities::vineyard::plot::Model as Plot;
 use crate::entities::vineyard::plot_outlook::{Column, Entity as Outlooks, Model as Outlook};
@@ -43,8 +43,7 @@ pub fn get_outlook_range(plot: &Plot, records: &[PhenologyRecord], now: Timestam
 pub async fn update_outlook(write: &mut Write, plot: &Plot) -> ApiResult<bool> {
     let database = &write.transaction;
     let now = write.state.now();
-    let company = company::Entity::find_by_id(plot.company_id).one(database).await?;
-    let company = company.ok_or_else(|| ApiError::not_found("company", plot.company_id))?;
+    let company = find_company(database, plot.company_id).await?;
     let time_zone = company.time_zone.parse().map_err(ApiError::internal)?;
     let cache = load_cache(database, plot.id).await?;
     let records = load_plot_records(database, plot.id).await?;

@@ -10,8 +10,7 @@ use super::markdown::list_image_ids;
 use super::pages::{Page, load_page};
 use super::settings::reserve_site;
 use crate::access::{Access, Member, can};
-use crate::companies::get_display_name;
-use crate::entities::user;
+use crate::companies::load_user_name;
 use crate::entities::website::page::{Entity as Pages, Model as PageFields, PageStatus};
 use crate::entities::website::page_version::{
     Column, Entity as PageVersions, Model as PageVersion,
@@ -178,8 +177,6 @@ async fn insert_version(
     page: &PageFields,
 ) -> ApiResult<PageVersion> {
     let latest_version = find_latest_version(write, page).await?;
-    let publisher = user::Entity::find_by_id(member.user.id).one(&write.transaction).await?;
-    let display_name = publisher.map(|user| user.display_name).unwrap_or_default();
     let version = PageVersion {
         id: Uuid::now_v7(),
         company_id: page.company_id,
@@ -191,7 +188,7 @@ async fn insert_version(
         cover_image_id: page.cover_image_id,
         body_md: page.body_md.clone(),
         image_ids: list_image_ids(&page.body_md).into_iter().chain(page.cover_image_id).collect(),
-        publisher_name: get_display_name(&display_name, &member.user.email),
+        publisher_name: load_user_name(write, member).await?,
         published_at: write.state.now(),
     };
     PageVersions::insert(version.clone().into_active_model())

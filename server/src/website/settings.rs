@@ -2,10 +2,8 @@
 
 use axum::Json;
 use axum::extract::State;
-use sea_orm::sea_query::LockType;
 use sea_orm::{
     ColumnTrait, ConnectionTrait, EntityTrait, IntoActiveModel, PaginatorTrait, QueryFilter,
-    QuerySelect,
 };
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -16,9 +14,10 @@ use super::AUDIENCE;
 use super::settings_requests::SiteChanges;
 use super::slugs::{claim_site_slug, release_site_slug, require_site_slug, suggest_site_slug};
 use crate::access::{Access, Member, can};
+use crate::companies::{find_company, lock_company};
 use crate::config::Config;
 use crate::entities::audit_entry::EntityKind;
-use crate::entities::company::{self, Sector};
+use crate::entities::company::Sector;
 use crate::entities::website::page;
 use crate::entities::website::site::{Entity as Sites, Model as SiteSettings, SiteTheme};
 use crate::http::{ApiError, ApiResult, ApiRouter};
@@ -139,10 +138,7 @@ pub async fn reserve_site(write: &mut Write, member: &Member) -> ApiResult<SiteS
 /// Stores the defaults when the row is absent. That changes no setting, so it is not audited.
 async fn lock_settings(write: &Write, member: &Member) -> ApiResult<SiteSettings> {
     // The lock is on the company row, because the site row may not exist yet.
-    company::Entity::find_by_id(member.company_id)
-        .lock(LockType::NoKeyUpdate)
-        .one(&write.transaction)
-        .await?;
+    lock_company(write).await?;
     if let Some(settings) = Sites::find_by_id(member.company_id).one(&write.transaction).await? {
         return Ok(settings);
     }
@@ -162,10 +158,7 @@ async fn build_default_settings(
     database: &impl ConnectionTrait,
     member: &Member,
 ) -> ApiResult<SiteSettings> {
-    let company = company::Entity::find_by_id(member.company_id)
-        .one(database)
-        .await?
-        .ok_or_else(|| ApiError::not_found("company", member.company_id))?;
+    let company = find_company(database, member.company_id).await?;
     let (theme, accent_color) = match company.sector {
         Sector::Agriculture => (SiteTheme::Classic, DEFAULT_ACCENT_COLOR),
         Sector::Logistics => (SiteTheme::Modern, "#1B5FA8"),

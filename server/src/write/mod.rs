@@ -7,4 +7,4 @@ mod transaction;
 
 pub use audited::{Audited, Change, Diff, FieldChange, Units};
 pub use request::{WriteMetadata, WriteRequest};
-pub use transaction::{BeginOutcome, Write};
+pub use transaction::{BeginOutcome, INSERT_BATCH_SIZE, Write};

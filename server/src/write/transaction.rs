@@ -16,7 +16,7 @@ use crate::state::AppState;
 use crate::time::Timestamp;
 
 /// Keeps an insert of many rows below PostgreSQL's limit of 65,535 parameters.
-const INSERT_BATCH_SIZE: usize = 1000;
+pub const INSERT_BATCH_SIZE: usize = 1000;
 
 type ActiveModelOf<M> = <<M as ModelTrait>::Entity as EntityTrait>::ActiveModel;
 

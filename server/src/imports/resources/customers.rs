@@ -13,9 +13,9 @@ use crate::imports::fields::ImportField;
 use crate::imports::headers::{CUSTOMER_HEADERS, FieldHeaders};
 use crate::imports::result::ImportRowStatus;
 use crate::imports::values::RequestBody;
-use crate::imports::words::fold_text;
 use crate::records::select_in_company;
 use crate::time::Timestamp;
+use crate::words::fold_text;
 use crate::write::Write;
 
 #[derive(Default)]

@@ -17,12 +17,12 @@ use crate::imports::fields::ImportField;
 use crate::imports::headers::{FieldHeaders, PHENOLOGY_HEADERS};
 use crate::imports::result::ImportRowStatus;
 use crate::imports::values::RequestBody;
-use crate::imports::words::split_words;
 use crate::records::{lock_record, select_in_company};
 use crate::state::AppState;
 use crate::time::Timestamp;
 use crate::vineyard::outlook::update_outlook;
 use crate::vineyard::phenology::requests::NewPhenologyRecord;
+use crate::words::split_words;
 use crate::write::Write;
 
 /// By convention, a plot has reached a stage when half of its plants have.

@@ -12,10 +12,10 @@ use crate::imports::headers::{FieldHeaders, PLOT_HEADERS};
 use crate::imports::limits::{Limit, PLOT_LIMIT};
 use crate::imports::result::ImportRowStatus;
 use crate::imports::values::RequestBody;
-use crate::imports::words::split_words;
 use crate::records::select_in_company;
 use crate::time::Timestamp;
 use crate::vineyard::plots::requests::NewPlot;
+use crate::words::split_words;
 use crate::write::Write;
 
 /// Five decimals of a degree are about one metre.

@@ -10,7 +10,7 @@ use crate::imports::options::DecimalSeparator::{self, Comma, Point};
 use crate::imports::options::ImportOptions;
 use crate::imports::result::{ImportChoice, ImportParameter, ImportQuestion, build_excerpt};
 use crate::imports::table::{Cell, Table};
-use crate::imports::words::{contains_word, fold_text, split_words};
+use crate::words::{contains_word, fold_text, split_words};
 
 /// What people and programs write for "no value". Free text keeps these as typed.
 const PLACEHOLDERS: &str = "- -- – — ? n/a na n.a. #n/a n/d s/d null none nan";

@@ -3,7 +3,7 @@
 use chrono::NaiveDate;
 
 use crate::imports::options::DateOrder;
-use crate::imports::words::{contains_word, split_words};
+use crate::words::{contains_word, split_words};
 
 /// In English, Spanish, Portuguese, Italian and French.
 const MONTH_NAMES: [&str; 12] = [

@@ -15,9 +15,9 @@ use super::fields::{ImportField, ValueKind};
 use super::options::ImportOptions;
 use super::result::{ImportError, ImportQuestion, build_excerpt};
 use super::table::{Cell, Row, Table};
-use super::words::{contains_word, fold_text};
 use crate::entities::vineyard::plot::PlotGeometry;
 use crate::http::{ApiError, ApiResult, parse_valid_json};
+use crate::words::{contains_word, fold_text};
 
 const TOTAL_LABELS: &str = "total totals grandtotal totales totalgeneral totais totale totaux";
 

@@ -2,7 +2,7 @@
 
 use crate::imports::fields::ImportField;
 use crate::imports::options::DecimalSeparator;
-use crate::imports::words::split_words;
+use crate::words::split_words;
 
 /// Thousands separators that are never a decimal separator.
 const GROUP_SEPARATORS: [char; 6] = [' ', '\u{a0}', '\u{202f}', '\u{2009}', '\'', '’'];

@@ -15,10 +15,7 @@ use crate::http::ApiResult;
 use crate::iot::ingest::SeriesBatch;
 use crate::notifications::notify_opened_alerts;
 use crate::time::Timestamp;
-use crate::write::{Change, Write};
-
-/// Keeps an upsert below PostgreSQL's limit of 65,535 parameters.
-const UPSERT_BATCH_SIZE: usize = 1000;
+use crate::write::{Change, INSERT_BATCH_SIZE, Write};
 
 const NEWEST_ALERTS_SQL: &str = "
     SELECT newest.* FROM unnest($1::uuid[], $2::text[]) AS requested (device_id, metric)
@@ -113,7 +110,7 @@ pub async fn store_transitions(
     write: &mut Write,
     transitions: &[AlertTransition<'_>],
 ) -> ApiResult<()> {
-    for chunk in transitions.chunks(UPSERT_BATCH_SIZE) {
+    for chunk in transitions.chunks(INSERT_BATCH_SIZE) {
         upsert_alerts(write, chunk).await?;
     }
     let mut opened_alerts = Vec::new();

@@ -8,6 +8,7 @@ use rust_i18n::t;
 use crate::entities::traceability::lot::{Model as Lot, OriginFact};
 use crate::entities::traceability::sugar_settings::SugarUnit;
 use crate::entities::vineyard::plot::Model as Plot;
+use crate::locale::{get_month_name, localize_number};
 use crate::traceability::trace::LotGrowth;
 
 /// Text keys, each with the BBCH codes that count as an observation of the stage.
@@ -132,13 +133,12 @@ impl OriginPage<'_> {
     }
 
     fn format_date(&self, date: NaiveDate) -> String {
-        let month_names = self.get_text("month_names");
-        let month = month_names.split(' ').nth(date.month0() as usize).unwrap_or_default();
+        let month = get_month_name(date, self.locale);
         format!("{}\u{a0}{month}\u{a0}{}", date.day(), date.year())
     }
 
     fn format_number(&self, value: f64) -> String {
-        value.to_string().replace('.', &self.get_text("decimal_separator"))
+        localize_number(&value.to_string(), self.locale)
     }
 
     fn format_quantity(&self, value: f64, unit: &str) -> String {

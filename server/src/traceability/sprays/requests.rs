@@ -4,8 +4,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
-use super::snapshot::{copy_plots, copy_products, derive_fields, load_user_name};
+use super::snapshot::{copy_plots, copy_products, derive_fields};
 use crate::access::Member;
+use crate::companies::load_user_name;
 use crate::entities::traceability::spray::Model as Spray;
 use crate::http::{ApiResult, Text, apply_change, apply_text_change, convert_optional_text};
 use crate::time::Timestamp;

@@ -3,18 +3,15 @@
 use std::collections::HashMap;
 
 use chrono::{NaiveDate, TimeDelta};
-use sea_orm::{ColumnTrait, EntityTrait, FromQueryResult, QueryFilter};
+use sea_orm::{ColumnTrait, FromQueryResult, QueryFilter};
 use uuid::Uuid;
 
 use super::copper::compute_copper_kg_per_ha;
 use super::requests::{NewSprayedPlot, NewSprayedProduct};
-use crate::access::Member;
-use crate::companies::get_display_name;
 use crate::database::build_statement;
 use crate::entities::traceability::spray::{
     Model as Spray, SprayedPlot, SprayedPlots, SprayedProduct, SprayedProducts,
 };
-use crate::entities::user;
 use crate::entities::vineyard::plot;
 use crate::http::{ApiError, ApiResult, convert_optional_text};
 use crate::records::select_in_company;
@@ -125,12 +122,6 @@ pub async fn copy_products(
         });
     }
     Ok(SprayedProducts(copies))
-}
-
-pub async fn load_user_name(write: &Write, member: &Member) -> ApiResult<String> {
-    let user = user::Entity::find_by_id(member.user.id).one(&write.transaction).await?;
-    let display_name = user.map(|user| user.display_name).unwrap_or_default();
-    Ok(get_display_name(&display_name, &member.user.email))
 }
 
 /// Computes the columns that follow from the time, the plots and the products.

@@ -2,6 +2,7 @@
 
 use super::budburst::BudburstSums;
 use super::{FLOWERING, HARVEST, VERAISON};
+use crate::words::split_words;
 
 /// GFV model (Parker et al. 2013): degree days from the forcing start.
 const FLOWERING_SUMS: &[(&str, f64)] = &[
@@ -116,16 +117,8 @@ fn find_value<T: Copy>(table: &[(&str, T)], name: &str) -> Option<T> {
     table.iter().find(|(key, _)| *key == name).map(|(_, value)| *value)
 }
 
-/// Removes case, punctuation and the accents that occur in the listed names; resolves synonyms.
+/// Removes case, accents and punctuation, and resolves synonyms.
 fn normalize_name(variety: &str) -> String {
-    let unaccented = variety
-        .to_lowercase()
-        .replace(['à', 'ä'], "a")
-        .replace(['é', 'è'], "e")
-        .replace('ñ', "n")
-        .replace('ó', "o")
-        .replace('ü', "u");
-    let words = unaccented.split(|character: char| !character.is_alphanumeric());
-    let name = words.filter(|word| !word.is_empty()).collect::<Vec<_>>().join(" ");
+    let name = split_words(variety).join(" ");
     find_value(SYNONYMS, &name).map_or(name, str::to_owned)
 }

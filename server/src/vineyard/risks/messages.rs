@@ -2,19 +2,13 @@ use chrono::{Datelike, NaiveDate};
 use rust_i18n::t;
 
 use super::risk::RiskReason;
+use crate::locale::{get_month_name, localize_number};
 
 /// Returns one sentence in `locale` that explains a risk.
 pub fn describe_risk(reason: RiskReason, locale: &str) -> String {
-    let format_date = |date: NaiveDate| {
-        let month_names = t!("risk.month_names", locale = locale);
-        let month_name = month_names.split(' ').nth(date.month0() as usize).unwrap_or_default();
-        format!("{} {month_name}", date.day())
-    };
-    let format_temperature = |value: f64| {
-        format!("{value:.1}")
-            .replace('.', &t!("risk.decimal_separator", locale = locale))
-            .replace('-', "−")
-    };
+    let format_date = |date: NaiveDate| format!("{} {}", date.day(), get_month_name(date, locale));
+    let format_temperature =
+        |value: f64| localize_number(&format!("{value:.1}"), locale).replace('-', "−");
     let message = match reason {
         RiskReason::NoWeather => t!("risk.no_weather", locale = locale),
         RiskReason::NoStage => t!("risk.no_stage", locale = locale),

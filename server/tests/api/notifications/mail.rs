@@ -1,10 +1,9 @@
 use chrono::TimeDelta;
-use sea_orm::ConnectionTrait;
 use serde_json::json;
 
 use super::{open_alert, set_preference};
 use crate::comments::TestTarget;
-use crate::support::{Client, TestApp, wait_until};
+use crate::support::{Client, TestApp};
 use crate::transport::TestDriver;
 use crate::website::fixtures::{assert_contains, fetch_text};
 
@@ -14,28 +13,19 @@ async fn fetch_email(client: &Client) -> String {
     client.get("/me").await.expect_status(200)["email"].as_str().unwrap().to_owned()
 }
 
-async fn wait_for_row(app: &TestApp, sql: &str) {
-    let database = app.database.connect().await;
-    let find_row = async || {
-        let row_count = database.execute_unprepared(sql).await.unwrap().rows_affected();
-        (row_count > 0).then_some(())
-    };
-    wait_until(sql, find_row).await;
-}
-
 /// Ends the interval between e-mails and waits until nothing is pending or queued.
 async fn flush_mail(app: &TestApp) {
     app.clock.advance(TimeDelta::seconds(61));
     let sql = "SELECT WHERE NOT EXISTS (SELECT FROM notifications WHERE mail_pending)
                         AND NOT EXISTS (SELECT FROM queued_mails)";
-    wait_for_row(app, sql).await;
+    app.database.wait_for_row(sql).await;
 }
 
 /// Takes the next mail to `email` once its outbox row is gone, so that a clock change cannot
 /// expire the row's lease.
 async fn take_subject(app: &TestApp, email: &str) -> String {
     let subject = app.inbox.take_mail(email).await.subject;
-    wait_for_row(app, "SELECT WHERE NOT EXISTS (SELECT FROM queued_mails)").await;
+    app.database.wait_for_row("SELECT WHERE NOT EXISTS (SELECT FROM queued_mails)").await;
     subject
 }
 
@@ -49,7 +39,7 @@ async fn alert_sends_one_mail_to_each_subscriber_and_none_to_a_driver() {
 
     for member in [&company.admin, &manager] {
         let subject = take_subject(&app, &fetch_email(member).await).await;
-        assert_eq!(subject, "Tank 3 is at 45.5 % · Test Agro");
+        assert_eq!(subject, "Tank 3 is at 45.5\u{a0}% · Test Agro");
     }
     flush_mail(&app).await;
     for member in [&company.admin, &manager, &driver] {
@@ -76,7 +66,7 @@ async fn mail_is_in_the_language_of_the_recipient() {
     open_alert(&company, "Tank 3").await;
 
     let subject = take_subject(&app, &fetch_email(&company.admin).await).await;
-    assert_eq!(subject, "Tank 3 marca 45,5 % · Test Agro");
+    assert_eq!(subject, "Tank 3 marca 45,5\u{a0}% · Test Agro");
 }
 
 #[tokio::test]
@@ -108,8 +98,22 @@ async fn burst_after_the_first_mail_becomes_one_mail() {
 
     assert_eq!(app.inbox.count_mails(&email), 1);
     let mail = app.inbox.take_mail(&email).await;
-    assert_eq!(mail.subject, "Tank 2 is at 45.5 %, and 2 more · Test Agro");
+    assert_eq!(mail.subject, "Tank 2 is at 45.5\u{a0}%, and 2 more · Test Agro");
     assert_eq!(mail.html.matches("/links/devices/").count(), 3);
+}
+
+#[tokio::test]
+async fn digest_has_the_company_name_as_its_heading() {
+    let (app, company) = TestApp::start_with_company().await;
+    let email = fetch_email(&company.admin).await;
+    open_alert(&company, "Tank 1").await;
+    take_subject(&app, &email).await;
+
+    open_alert(&company, "Tank 2").await;
+    open_alert(&company, "Tank 3").await;
+    flush_mail(&app).await;
+
+    assert_contains(&app.inbox.take_mail(&email).await.html, ">Test Agro</h1>");
 }
 
 #[tokio::test]
@@ -133,7 +137,7 @@ async fn mail_arrives_after_an_smtp_outage() {
     let (app, company) = TestApp::start_with_company().await;
     app.smtp_proxy.set_available(false);
     open_alert(&company, "Tank 3").await;
-    wait_for_row(&app, "SELECT FROM queued_mails WHERE attempt_count > 1").await;
+    app.database.wait_for_row("SELECT FROM queued_mails WHERE attempt_count > 1").await;
 
     app.smtp_proxy.set_available(true);
 

@@ -5,6 +5,8 @@ use sea_orm::{ConnectOptions, ConnectionTrait, Database, DatabaseConnection};
 use url::Url;
 use uuid::Uuid;
 
+use super::wait_until;
+
 const DEFAULT_DATABASE_URL: &str = "postgres://postgres@127.0.0.1:5432/postgres";
 
 /// A database on the server at `DATABASE_URL`, dropped with this value.
@@ -72,6 +74,24 @@ impl TestDatabase {
 
     pub async fn connect(&self) -> DatabaseConnection {
         connect_to(&self.name).await
+    }
+
+    /// Returns the number of rows that `sql` selected or changed.
+    pub async fn execute_sql(&self, sql: &str) -> u64 {
+        let connection = self.connect().await;
+        let row_count = connection.execute_unprepared(sql).await.unwrap().rows_affected();
+        connection.close().await.unwrap();
+        row_count
+    }
+
+    /// Waits until `sql` selects a row.
+    pub async fn wait_for_row(&self, sql: &str) {
+        let connection = self.connect().await;
+        let find_row = async || {
+            let row_count = connection.execute_unprepared(sql).await.unwrap().rows_affected();
+            (row_count > 0).then_some(())
+        };
+        wait_until(sql, find_row).await;
     }
 }
 
