@@ -1,7 +1,7 @@
 use serde_json::json;
 
 use crate::customers::create_customer;
-use crate::support::{TcpProxy, TestApp};
+use crate::support::{TcpProxy, TestApp, wait_until};
 use crate::tasks::create_task;
 
 #[tokio::test]
@@ -110,10 +110,14 @@ async fn instance_sends_resync_after_losing_its_listener() {
     let (app, company) = TestApp::start_with_company().await;
     let proxy = TcpProxy::start(&app.database.url).await;
     let instance = app.start_instance(&[("DATABASE_URL", proxy.url.as_str())]).await;
-    let mut socket = company.admin.with_address(instance.address).open_socket().await;
+    let admin = company.admin.with_address(instance.address);
+    let mut socket = admin.open_socket().await;
 
     proxy.set_available(false);
-    tokio::time::sleep(std::time::Duration::from_millis(1200)).await;
+    wait_until("the outage", async || {
+        (admin.get("/health/ready").await.status == 503).then_some(())
+    })
+    .await;
     proxy.set_available(true);
 
     assert_eq!(socket.receive_event().await, json!({"type": "resync"}));

@@ -1,7 +1,7 @@
 use chrono::TimeDelta;
 use serde_json::json;
 
-use crate::support::{TestApp, get_id};
+use crate::support::{TestApp, TestCompany, TestResponse, get_id};
 
 const EMAIL: &str = "rui@example.com";
 
@@ -52,8 +52,7 @@ async fn invitation_mail_survives_an_smtp_outage() {
     let (app, company) = TestApp::start_with_company().await;
     app.smtp_proxy.set_available(false);
     company.invite_member(EMAIL, "field").await;
-    tokio::time::sleep(std::time::Duration::from_millis(200)).await;
-    assert_eq!(app.inbox.count_mails(EMAIL), 0);
+    app.database.wait_for_row("SELECT FROM queued_mails WHERE attempt_count > 1").await;
 
     app.smtp_proxy.set_available(true);
 
@@ -108,8 +107,8 @@ async fn resend_is_limited_to_once_a_minute() {
     assert_eq!(app.inbox.take_mail(EMAIL).await.subject, "Join Test Agro on Headland");
 }
 
-#[tokio::test]
-async fn company_sends_at_most_500_invitations_a_day() {
+/// Sends 500 invitation e-mails, of which one is a resend and two are for a revoked invitation.
+async fn exhaust_invitation_limit() -> (TestApp, TestCompany) {
     let (app, company) = TestApp::start_with_company().await;
     let path = format!("/memberships/{}", get_id(&company.invite_member(EMAIL, "field").await));
     app.clock.advance(TimeDelta::minutes(1));
@@ -118,13 +117,28 @@ async fn company_sends_at_most_500_invitations_a_day() {
     for index in 2..500 {
         company.invite_member(&format!("picker{index}@example.com"), "field").await;
     }
+    (app, company)
+}
 
-    let body = json!({"email": EMAIL, "role": "field"});
-    company.admin.post("/memberships", body).await.expect_problem(429, "rate_limited");
+async fn send_invitation(company: &TestCompany) -> TestResponse {
+    company.admin.post("/memberships", json!({"email": EMAIL, "role": "field"})).await
+}
 
-    app.create_company().await.invite_member(EMAIL, "field").await;
+#[tokio::test]
+async fn company_sends_at_most_500_invitations_a_day() {
+    let (app, company) = exhaust_invitation_limit().await;
+    send_invitation(&company).await.expect_problem(429, "rate_limited");
+
     app.clock.advance(TimeDelta::days(1));
-    company.invite_member(EMAIL, "field").await;
+
+    send_invitation(&company).await.expect_status(201);
+}
+
+#[tokio::test]
+async fn invitation_limit_does_not_affect_another_company() {
+    let (app, _) = exhaust_invitation_limit().await;
+
+    send_invitation(&app.create_company().await).await.expect_status(201);
 }
 
 #[tokio::test]

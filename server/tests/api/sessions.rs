@@ -1,6 +1,5 @@
 use chrono::TimeDelta;
 use futures_util::future::join_all;
-use sea_orm::ConnectionTrait;
 use serde_json::json;
 
 use crate::support::{TestApp, get_id};
@@ -55,10 +54,9 @@ async fn cleanup_jobs_delete_only_expired_rows() {
     app.server.run_job("delete_expired_sessions").await.unwrap();
     app.server.run_job("delete_expired_challenges").await.unwrap();
 
-    let database = app.database.connect().await;
     for table in ["sessions", "sign_in_challenges"] {
-        let result = database.execute_unprepared(&format!("SELECT FROM {table}")).await.unwrap();
-        assert_eq!(result.rows_affected(), 1, "table {table}");
+        let row_count = app.database.execute_sql(&format!("SELECT FROM {table}")).await;
+        assert_eq!(row_count, 1, "table {table}");
     }
 }
 

@@ -185,3 +185,14 @@ async fn tokens_are_not_stored_in_clear_text() {
     assert!(!stored.contains(&link_token));
     assert!(!stored.contains(session["token"].as_str().unwrap()));
 }
+
+#[tokio::test]
+async fn code_request_does_not_reveal_whether_an_address_is_known() {
+    let app = TestApp::start().await;
+    app.sign_in(EMAIL).await;
+
+    let known = app.anonymous.post("/auth/request", json!({"email": EMAIL})).await;
+    let unknown = app.anonymous.post("/auth/request", json!({"email": "rui@example.com"})).await;
+
+    assert_eq!((known.status, known.get_text()), (unknown.status, unknown.get_text()));
+}

@@ -1,9 +1,7 @@
 use futures_util::future::join_all;
-use sea_orm::ConnectionTrait;
 use serde_json::{Value, json};
 
 use super::{HOUR, MINUTE, START, TestDevice, post_text, start_with_device};
-use crate::support::TestApp;
 
 fn build_batch(reading_count: i64) -> Value {
     let readings: Vec<_> = (0..reading_count)
@@ -206,19 +204,26 @@ async fn readings_are_filtered_by_metric_and_time() {
     assert_eq!(company.admin.list_field(&path, "value").await, [2.0]);
 }
 
-async fn execute_sql(app: &TestApp, sql: &str) {
-    app.database.connect().await.execute_unprepared(sql).await.unwrap();
-}
-
 #[tokio::test]
 async fn failed_commit_stores_nothing_and_the_writer_continues() {
     let (app, _, device) = start_with_device(json!({})).await;
     let violation = json!({"metric": "moisture", "value": 45, "ts": START});
-    execute_sql(&app, "ALTER TABLE audit_entries ADD CONSTRAINT fault CHECK (entity <> 'alert')")
+    app.database
+        .execute_sql("ALTER TABLE audit_entries ADD CONSTRAINT fault CHECK (entity <> 'alert')")
         .await;
     device.client.post("/ingest", violation.clone()).await.expect_status(500);
 
-    execute_sql(&app, "ALTER TABLE audit_entries DROP CONSTRAINT fault").await;
+    app.database.execute_sql("ALTER TABLE audit_entries DROP CONSTRAINT fault").await;
 
     assert_eq!(device.send_body(violation).await["acceptedCount"], 1);
+}
+
+#[tokio::test]
+async fn reading_writes_no_audit_entry() {
+    let (_app, company, device) = start_with_device(json!({})).await;
+    let expected_ids = company.admin.list_field("/audit", "id").await;
+
+    device.send_moisture(20.0, None).await;
+
+    assert_eq!(company.admin.list_field("/audit", "id").await, expected_ids);
 }

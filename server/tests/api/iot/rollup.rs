@@ -6,7 +6,6 @@ use std::collections::BTreeMap;
 use proptest::collection::vec;
 use proptest::strategy::Strategy;
 use proptest::test_runner::{Config, TestRunner};
-use sea_orm::ConnectionTrait;
 use serde_json::json;
 use tokio::runtime::Builder;
 
@@ -53,10 +52,7 @@ async fn count_rollup_mismatches(app: &TestApp, device_id: &str) -> u64 {
          SELECT FROM ((TABLE raw EXCEPT TABLE hourly_readings) UNION (TABLE hourly_readings EXCEPT TABLE raw)) AS mismatches
          WHERE series_id IN (SELECT id FROM series WHERE device_id = '{device_id}')"
     );
-    let connection = app.database.connect().await;
-    let row_count = connection.execute_unprepared(&sql).await.unwrap().rows_affected();
-    connection.close().await.unwrap();
-    row_count
+    app.database.execute_sql(&sql).await
 }
 
 #[test]

@@ -1,17 +1,10 @@
-use sea_orm::ConnectionTrait;
 use serde_json::json;
 
 use super::{START, TestDevice, start_with_device};
-use crate::support::TestApp;
 
 /// Deletes the device's main series, which is `moisture` once that has a reading.
 async fn delete_series(device: &TestDevice) {
     device.admin.delete(&device.get_series_path().await).await.expect_status(204);
-}
-
-async fn count_rows(app: &TestApp, table: &str) -> u64 {
-    let database = app.database.connect().await;
-    database.execute_unprepared(&format!("SELECT FROM {table}")).await.unwrap().rows_affected()
 }
 
 #[tokio::test]
@@ -82,6 +75,7 @@ async fn job_erases_the_rows_of_a_deleted_series_in_batches() {
     app.server.run_job("purge_deleted_series").await.unwrap();
 
     for (table, expected) in [("readings", 1), ("hourly_readings", 1), ("deleted_series", 0)] {
-        assert_eq!(count_rows(&app, table).await, expected, "{table}");
+        let row_count = app.database.execute_sql(&format!("SELECT FROM {table}")).await;
+        assert_eq!(row_count, expected, "{table}");
     }
 }

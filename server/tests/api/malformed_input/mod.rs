@@ -21,12 +21,12 @@ const MALFORMED_HEADERS: [(&str, &str); 5] = [
     ("x-occurred-at", "0"),
 ];
 
-struct Walk<'a> {
+struct Fuzzer<'a> {
     mutator: Mutator<'a>,
     failures: Vec<String>,
 }
 
-impl<'a> Walk<'a> {
+impl<'a> Fuzzer<'a> {
     fn new(document: &'a Value) -> Self {
         let seed = std::env::var("MALFORMED_INPUT_SEED")
             .map_or(1, |seed| seed.parse().expect("MALFORMED_INPUT_SEED is an integer"));
@@ -69,19 +69,19 @@ async fn no_operation_fails_on_malformed_input() {
     let app = TestApp::start().await;
     let document = app.anonymous.get("/openapi.json").await.expect_status(200);
     let (fixture, cases) = build_cases(&app, "admin").await;
-    let mut walk = Walk::new(&document);
+    let mut fuzzer = Fuzzer::new(&document);
 
     for case in &cases {
-        walk.send_mutations(&fixture.caller, case).await;
+        fuzzer.send_mutations(&fixture.caller, case).await;
         if case.operation_id == "update_company" {
             fixture.company.set_modules(&ALL_MODULES).await;
         }
     }
     for case in cases.iter().filter(|case| case.method == Method::GET) {
-        walk.send_case(&fixture.company.admin, case, "after the accepted extreme values").await;
+        fuzzer.send_case(&fixture.company.admin, case, "after the accepted extreme values").await;
     }
 
-    walk.expect_no_failures();
+    fuzzer.expect_no_failures();
 }
 
 fn build_form_case(operation_id: &'static str, path: &str, form: &str) -> Case {
@@ -145,7 +145,7 @@ async fn no_operation_with_its_own_credentials_fails_on_malformed_input() {
     let device = TestDevice::create(&company, json!({"devEui": dev_eui})).await;
     let integration =
         company.admin.post("/integration-token", Value::Null).await.expect_status(200);
-    let mut walk = Walk::new(&document);
+    let mut fuzzer = Fuzzer::new(&document);
 
     for (client, cases) in [
         (&device.client, build_device_cases(&device.token, app.clock.get_milliseconds())),
@@ -153,9 +153,9 @@ async fn no_operation_with_its_own_credentials_fails_on_malformed_input() {
         (&app.anonymous, build_sign_in_cases()),
     ] {
         for case in cases {
-            walk.send_mutations(client, &case).await;
+            fuzzer.send_mutations(client, &case).await;
         }
     }
 
-    walk.expect_no_failures();
+    fuzzer.expect_no_failures();
 }

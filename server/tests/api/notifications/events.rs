@@ -40,7 +40,7 @@ async fn excursion_that_ended_before_it_arrived_notifies_nobody() {
 }
 
 #[tokio::test]
-async fn silent_device_notifies_the_admin() {
+async fn offline_device_notifies_the_admin() {
     let (app, company) = TestApp::start_with_company().await;
     TestDevice::create(&company, json!({})).await.send_moisture(20.0, None).await;
     app.clock.advance(TimeDelta::minutes(16));

@@ -2,7 +2,9 @@ use serde_json::{Value, json};
 
 use super::case::{Case, Fixture, Scope};
 use crate::support::get_id;
-use crate::website::fixtures::{build_multipart, create_image, create_page, encode_png, get_path};
+use crate::website::fixtures::{
+    build_multipart, create_image, create_page, encode_png, get_page_path,
+};
 
 const WEBSITE: Scope =
     Scope::Company { roles: &["admin", "manager", "web"], modules: &["website"] };
@@ -12,7 +14,7 @@ pub async fn build_cases(fixture: &Fixture<'_>) -> Vec<Case> {
     let image_id = get_id(&create_image(admin).await);
     let unused_image_id = get_id(&create_image(admin).await);
     let page = create_page(admin, json!({})).await;
-    let (page_id, page_path) = (get_id(&page), get_path(&page));
+    let (page_id, page_path) = (get_id(&page), get_page_path(&page));
     let new_page = json!({"title": "Wines", "slug": "wines", "coverImageId": image_id});
     let settings = json!({"logoImageId": image_id, "homePageId": page_id, "menuPageIds": [page_id], "footerPageIds": [page_id]});
     vec![

@@ -1,6 +1,7 @@
 use serde_json::{Value, json};
 
 use super::TestDriver;
+use crate::support::TestApp;
 
 #[tokio::test]
 async fn trip_finishes_only_when_every_stop_has_a_result() {
@@ -187,4 +188,13 @@ async fn patch_of_the_status_is_refused() {
     let response = trip.admin.patch(&trip.path, json!({"status": "cancelled"})).await;
 
     response.expect_problem(409, "status_not_editable");
+}
+
+#[tokio::test]
+async fn manager_with_a_driver_record_starts_a_trip() {
+    let (app, company) = TestApp::start_with_company().await;
+    let manager = app.add_member(&company, "manager").await;
+    let trip = TestDriver::from_member(&company, &manager).await.plan_trip(json!({})).await;
+
+    assert_eq!(trip.send_start().await.expect_status(200)["status"], "in_progress");
 }

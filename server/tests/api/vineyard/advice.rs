@@ -37,7 +37,7 @@ async fn read_risk(weather: &WeatherApp, plot: &Value, index: usize) -> Value {
     weather.read_plot(plot, "/advice").await["risks"][index].clone()
 }
 
-fn get_verdict(risk: &Value) -> [&Value; 2] {
+fn get_level_and_reason(risk: &Value) -> [&Value; 2] {
     [&risk["level"], &risk["reason"]["code"]]
 }
 
@@ -48,7 +48,7 @@ async fn advice_without_weather_is_unknown_rather_than_low() {
     let advice = weather.read_plot(&weather.create_plot(json!({})).await, "/advice").await;
 
     for index in [FROST, DOWNY_MILDEW, POWDERY_MILDEW] {
-        assert_eq!(get_verdict(&advice["risks"][index]), ["unknown", "no_weather"]);
+        assert_eq!(get_level_and_reason(&advice["risks"][index]), ["unknown", "no_weather"]);
     }
     assert!(advice["sprayWindows"].is_null() && advice["waterBalance"].is_null());
 }
@@ -79,7 +79,10 @@ async fn winter_frost_is_no_risk() {
     weather.set_days("2026-01-01", "2026-01-31", Day::new(3.0, -6.0));
     let plot = weather.create_plot(json!({})).await;
 
-    assert_eq!(get_verdict(&read_risk(&weather, &plot, FROST).await), ["low", "not_susceptible"]);
+    assert_eq!(
+        get_level_and_reason(&read_risk(&weather, &plot, FROST).await),
+        ["low", "not_susceptible"]
+    );
 }
 
 #[tokio::test]
@@ -87,7 +90,7 @@ async fn frost_of_this_morning_is_no_longer_a_risk() {
     let (weather, plot) = start_in_spring().await;
     weather.set_day("2026-04-20", Day::new(9.0, -2.5));
 
-    assert_eq!(get_verdict(&read_risk(&weather, &plot, FROST).await), ["low", "no_frost"]);
+    assert_eq!(get_level_and_reason(&read_risk(&weather, &plot, FROST).await), ["low", "no_frost"]);
 }
 
 #[tokio::test]
@@ -95,7 +98,7 @@ async fn mildew_risk_without_a_stage_is_unknown() {
     let (weather, plot) = start_in_spring().await;
 
     assert_eq!(
-        get_verdict(&read_risk(&weather, &plot, DOWNY_MILDEW).await),
+        get_level_and_reason(&read_risk(&weather, &plot, DOWNY_MILDEW).await),
         ["unknown", "no_stage"]
     );
 }
@@ -209,5 +212,5 @@ async fn powdery_mildew_risk_ends_when_the_berries_soften() {
 
     let risk = read_risk(&weather, &plot, POWDERY_MILDEW).await;
 
-    assert_eq!(get_verdict(&risk), ["low", "not_susceptible"]);
+    assert_eq!(get_level_and_reason(&risk), ["low", "not_susceptible"]);
 }

@@ -10,7 +10,7 @@ use crate::support::{Client, TestResponse, get_id, merge_fields};
 /// The address of the first test company's site.
 pub const SITE_URL: &str = "https://headland.example/sites/test-agro";
 
-pub fn get_path(page: &Value) -> String {
+pub fn get_page_path(page: &Value) -> String {
     format!("/pages/{}", get_id(page))
 }
 
@@ -20,12 +20,12 @@ pub async fn create_page(client: &Client, overrides: Value) -> Value {
 }
 
 pub async fn update_page(client: &Client, page: &Value, changes: Value) -> Value {
-    client.patch(&get_path(page), changes).await.expect_status(200)
+    client.patch(&get_page_path(page), changes).await.expect_status(200)
 }
 
 /// Posts to `/pages/{id}/{action}`.
 pub async fn send_action(client: &Client, page: &Value, action: &str) -> TestResponse {
-    client.post(&format!("{}/{action}", get_path(page)), Value::Null).await
+    client.post(&format!("{}/{action}", get_page_path(page)), Value::Null).await
 }
 
 pub async fn publish_page(client: &Client, page: &Value) -> Value {

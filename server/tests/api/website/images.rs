@@ -106,7 +106,7 @@ async fn deleted_image_leaves_the_library() {
 }
 
 #[tokio::test]
-async fn purge_spares_an_image_that_an_earlier_version_shows() {
+async fn purge_keeps_an_image_that_an_earlier_version_shows() {
     let (app, company) = TestApp::start_with_company().await;
     let admin = &company.admin;
     let (versioned, unused) = (create_image(admin).await, create_image(admin).await);

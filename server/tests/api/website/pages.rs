@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use super::fixtures::{create_page, create_published_page, get_path, update_page};
+use super::fixtures::{create_page, create_published_page, get_page_path, update_page};
 use crate::support::TestApp;
 
 #[tokio::test]
@@ -44,7 +44,7 @@ async fn body_keeps_its_whitespace() {
 #[tokio::test]
 async fn body_over_a_limit_is_refused() {
     let (_app, company) = TestApp::start_with_company().await;
-    let path = get_path(&create_page(&company.admin, json!({})).await);
+    let path = get_page_path(&create_page(&company.admin, json!({})).await);
     let padded_table =
         format!("{}\n{}\n{}", "|a".repeat(500), "|-".repeat(500), "|a\n".repeat(500));
     for (body, expected_code) in [
@@ -63,7 +63,7 @@ async fn deleted_page_leaves_the_list_and_the_site() {
     let (app, company) = TestApp::start_with_company().await;
     let page = create_published_page(&company.admin, json!({})).await;
 
-    company.admin.delete(&get_path(&page)).await.expect_status(204);
+    company.admin.delete(&get_page_path(&page)).await.expect_status(204);
 
     assert!(company.admin.list_items("/pages").await.is_empty());
     app.anonymous.get("/sites/test-agro/about").await.expect_status(404);
@@ -73,7 +73,7 @@ async fn deleted_page_leaves_the_list_and_the_site() {
 async fn deleted_page_is_restored_as_a_draft() {
     let (_app, company) = TestApp::start_with_company().await;
     let page = create_published_page(&company.admin, json!({})).await;
-    company.admin.delete(&get_path(&page)).await.expect_status(204);
+    company.admin.delete(&get_page_path(&page)).await.expect_status(204);
 
     update_page(&company.admin, &page, json!({"deleted": false})).await;
 
@@ -83,7 +83,7 @@ async fn deleted_page_is_restored_as_a_draft() {
 #[tokio::test]
 async fn restoring_a_page_whose_slug_was_reused_is_a_conflict() {
     let (_app, company) = TestApp::start_with_company().await;
-    let path = get_path(&create_page(&company.admin, json!({"slug": "about"})).await);
+    let path = get_page_path(&create_page(&company.admin, json!({"slug": "about"})).await);
     company.admin.delete(&path).await.expect_status(204);
     create_page(&company.admin, json!({"slug": "about"})).await;
 
@@ -130,7 +130,7 @@ async fn dashboard_counts_pages_by_state() {
     create_published_page(admin, json!({"slug": "published"})).await;
     let changed = create_published_page(admin, json!({"slug": "changed"})).await;
     update_page(admin, &changed, json!({"title": "Changed"})).await;
-    admin.delete(&get_path(&create_page(admin, json!({"slug": "deleted"})).await)).await;
+    admin.delete(&get_page_path(&create_page(admin, json!({"slug": "deleted"})).await)).await;
 
     assert_eq!(
         admin.get("/dashboard").await.expect_status(200)["website"],
@@ -143,7 +143,7 @@ async fn patch_of_the_status_is_refused() {
     let (_app, company) = TestApp::start_with_company().await;
     let page = create_page(&company.admin, json!({})).await;
 
-    let response = company.admin.patch(&get_path(&page), json!({"status": "published"})).await;
+    let response = company.admin.patch(&get_page_path(&page), json!({"status": "published"})).await;
 
     response.expect_problem(409, "status_not_editable");
 }

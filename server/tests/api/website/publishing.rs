@@ -2,12 +2,12 @@ use serde_json::{Value, json};
 
 use super::fixtures::{
     SITE_URL, assert_contains, assert_redirect, create_page, create_published_page, fetch_text,
-    get_path, publish_page, send_action, unpublish_page, update_page,
+    get_page_path, publish_page, send_action, unpublish_page, update_page,
 };
 use crate::support::{Client, TestApp};
 
 async fn list_version_numbers(client: &Client, page: &Value) -> Vec<Value> {
-    client.list_field(&format!("{}/versions", get_path(page)), "number").await
+    client.list_field(&format!("{}/versions", get_page_path(page)), "number").await
 }
 
 /// Publishes the default page, then publishes it again with `changes`.
@@ -147,7 +147,7 @@ async fn restoring_an_unknown_version_is_not_found() {
 async fn deleted_page_cannot_be_published() {
     let (_app, company) = TestApp::start_with_company().await;
     let page = create_page(&company.admin, json!({})).await;
-    company.admin.delete(&get_path(&page)).await.expect_status(204);
+    company.admin.delete(&get_page_path(&page)).await.expect_status(204);
 
     send_action(&company.admin, &page, "publish").await.expect_problem(404, "not_found");
 }
