@@ -153,6 +153,16 @@ captureScreen('alert-detail', {
   path: async ({ members }) => `/alerts/${(await listAlerts({}, members.admin.api)).items[0]?.id}`,
 });
 
+captureScreen('alert-closed', {
+  path: async ({ members }) =>
+    `/alerts/${(await listAlerts({ state: 'closed' }, members.admin.api)).items[0]?.id}`,
+});
+
+captureScreen('device-type-filter', {
+  path: '/devices',
+  prepare: (page) => getButton(page, 'Type').click(),
+});
+
 captureScreen('factory-dashboard', { getMember: getFactoryAdmin, path: '/dashboard' });
 
 captureScreen('factory-devices', { getMember: getFactoryAdmin, path: '/devices' });

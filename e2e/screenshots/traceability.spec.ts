@@ -3,13 +3,25 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { listLots, listProducts, listSprays, listTasks, listTrips } from '@/core/api';
+import {
+  createPlot,
+  createProduct,
+  createSpray,
+  createTask,
+  listLots,
+  listProducts,
+  listSamples,
+  listSprays,
+  listTasks,
+  listTrips,
+} from '@/core/api';
 import type { DemoEstate } from '@dev/demo/estate';
+import { type Member, registerCompany, signIn } from '@dev/services/accounts';
 import { CACHE_DIRECTORY } from '@dev/services/processes';
 
 import { captureScreen } from '../support/capture-screen';
-import { DEMO_FILE } from '../support/environment';
-import { expect, getButton, test } from '../support/fixtures';
+import { BASE_PORT, DEMO_FILE } from '../support/environment';
+import { expect, generatePerson, getButton, test } from '../support/fixtures';
 import { buildPlotPath } from '../support/vineyard';
 
 function buildLotPath(pattern: string) {
@@ -23,6 +35,36 @@ function buildProductPath(pattern: string) {
       ':productId',
       (await listProducts({ search: 'Bordeaux' }, members.admin.api)).items[0]!.id,
     );
+}
+
+async function resolveSprayPath({ members }: DemoEstate): Promise<string> {
+  return `/sprays/${(await listSprays({}, members.admin.api)).items[0]?.id}`;
+}
+
+/** Returns the administrator of a new company whose harvest task is on a plot sprayed just now. */
+async function createAdminWithEarlyHarvest({ today }: DemoEstate): Promise<Member> {
+  const account = await signIn(BASE_PORT, generatePerson('admin'));
+  const admin = await registerCompany(account, {
+    name: 'Test Agro',
+    sector: 'agriculture',
+    country: 'PT',
+  });
+  const { api } = admin;
+  const plot = await createPlot({ name: 'North Slope', areaHa: 2, lat: 41.16, lon: -7.55 }, api);
+  const product = await createProduct(
+    { name: 'Sulphur', doseUnit: 'kg_per_ha', reEntryHours: 24, preHarvestDays: 5 },
+    api,
+  );
+  await createTask({ type: 'harvest', title: 'Pick', plotId: plot.id, dueDate: today }, api);
+  await createSpray(
+    {
+      plots: [{ plotId: plot.id }],
+      products: [{ productId: product.id, dose: 4 }],
+      sprayedAt: Date.now(),
+    },
+    api,
+  );
+  return admin;
 }
 
 function pressButton(name: string | RegExp) {
@@ -90,8 +132,10 @@ captureScreen('spray-form', {
 
 captureScreen('spray-detail', {
   states: ['loading', 'error', 'offline'],
-  path: async ({ members }) => `/sprays/${(await listSprays({}, members.admin.api)).items[0]?.id}`,
+  path: resolveSprayPath,
 });
+
+captureScreen('spray-menu', { path: resolveSprayPath, prepare: pressButton('More actions') });
 
 captureScreen('plot-records', {
   path: buildPlotPath('/plots/:plotId'),
@@ -119,6 +163,21 @@ captureScreen('sugar-unit', {
 captureScreen('sample-form', {
   path: buildPlotPath('/samples/form?plotId=:plotId'),
   states: ['offline'],
+});
+
+captureScreen('sample-menu', {
+  path: async ({ members }) =>
+    `/samples/form?sampleId=${(await listSamples({}, members.admin.api)).items[0]?.id}`,
+  prepare: pressButton('More actions'),
+});
+
+captureScreen('early-harvest-reason', {
+  getMember: createAdminWithEarlyHarvest,
+  path: '/tasks',
+  async prepare(page) {
+    await page.getByText(/^No entry until/).waitFor();
+    await page.getByRole('checkbox', { name: 'Done: Pick' }).click();
+  },
 });
 
 captureScreen('lots', { path: '/lots', states: ['loading', 'empty', 'error', 'offline'] });

@@ -239,6 +239,14 @@ describe('allocations', () => {
     expect(await screen.findByText('That is more than what is left of the lot.')).toBeOnTheScreen();
   });
 
+  test('assigning an early lot warns of its interval', async () => {
+    await createApp({ harvestAllowedFrom: getRelativeDate(3) }).launch({
+      path: 'lots/assign?lotId=lot-1',
+    });
+
+    expect(await screen.findByText('Inside a pre-harvest interval')).toBeOnTheScreen();
+  });
+
   test('the stop picker leads to the trip form', async () => {
     await createApp().launch({ path: 'lots/assign?lotId=lot-1' });
     await pressControl(/^Stop/);

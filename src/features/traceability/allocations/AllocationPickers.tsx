@@ -35,10 +35,11 @@ export function LotPicker({ value, error, kind, onChange }: PickerProps<Lot> & {
     return lot && onChange(lot);
   };
   const options = lots.map((lot) => ({
-    ...APPEARANCE.lot,
+    ...(lot.harvestAllowedFrom === null ? APPEARANCE.lot : APPEARANCE.earlyLot),
     value: lot.id,
     label: getLotTitle(lot),
     description: joinDetails(
+      lot.harvestAllowedFrom !== null && t('earlyHarvest.badge'),
       lot.plotName,
       formatter.formatDate(lot.date),
       t('allocations.available', {

@@ -4,7 +4,7 @@ import { useTranslate } from '@/core/i18n';
 
 import { describeEarlyHarvest, type Harvest } from './early-harvest-text';
 
-export function EarlyHarvestNotice({ harvest, onEdit }: { harvest: Harvest; onEdit(): void }) {
+export function EarlyHarvestNotice({ harvest, onEdit }: { harvest: Harvest; onEdit?(): void }) {
   const t = useTranslate();
   const message = describeEarlyHarvest(harvest, t, useFormatter());
   return (
@@ -15,7 +15,8 @@ export function EarlyHarvestNotice({ harvest, onEdit }: { harvest: Harvest; onEd
         title={t('earlyHarvest.title')}
         message={message}
         action={
-          harvest.flagged && (
+          harvest.flagged &&
+          onEdit && (
             <IconButton
               icon="create-outline"
               label={t('earlyHarvest.giveReason')}

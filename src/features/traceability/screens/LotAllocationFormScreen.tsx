@@ -19,6 +19,7 @@ import {
 
 import { LotPicker, StopPicker } from '../allocations/AllocationPickers';
 import { allocationMutations, getUnallocatedWeight } from '../allocations/allocations.api';
+import { EarlyHarvestNotice } from '../early-harvest/EarlyHarvestNotice';
 import { lotQuery } from '../lots/lots.api';
 import { weightSchema } from '../lots/lots.schema';
 
@@ -123,6 +124,7 @@ function AllocationForm(initial: AllocationFormProps) {
         kind={destination.field.value?.stop.kind ?? 'delivery'}
         onChange={(value) => changeField(lot.field, value)}
       />
+      {lot.field.value && <EarlyHarvestNotice harvest={lot.field.value} />}
       <StopPicker
         value={destination.field.value}
         error={destination.fieldState.error?.message}
