@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { createDevice, type Device, listAlerts, listCompanies, listDevices } from '@/core/api';
 import type { DemoEstate } from '@dev/demo/estate';
-import { buildMember, type Member, registerCompany, signIn } from '@dev/services/accounts';
+import { buildMember, type Member } from '@dev/services/accounts';
 
+import { createAdmin } from '../support/administration';
 import { captureScreen } from '../support/capture-screen';
-import { BASE_PORT } from '../support/environment';
-import { expect, generatePerson, getButton, getField } from '../support/fixtures';
+import { expect, getButton, getField } from '../support/fixtures';
 
 async function getFactoryAdmin({ members: { admin } }: DemoEstate): Promise<Member> {
   const { items } = await listCompanies({}, admin.api);
@@ -18,12 +18,7 @@ async function getFactoryAdmin({ members: { admin } }: DemoEstate): Promise<Memb
 
 /** Returns the administrator of a new company, for screens that would change the demo data. */
 async function createAdminWithProbe(): Promise<Member> {
-  const account = await signIn(BASE_PORT, generatePerson('admin'));
-  const admin = await registerCompany(account, {
-    name: 'Test Agro',
-    sector: 'agriculture',
-    country: 'PT',
-  });
+  const admin = await createAdmin();
   await createDevice({ name: 'Soil probe 1', type: 'soil' }, admin.api);
   return admin;
 }

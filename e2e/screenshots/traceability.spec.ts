@@ -16,12 +16,13 @@ import {
   listTrips,
 } from '@/core/api';
 import type { DemoEstate } from '@dev/demo/estate';
-import { type Member, registerCompany, signIn } from '@dev/services/accounts';
+import type { Member } from '@dev/services/accounts';
 import { CACHE_DIRECTORY } from '@dev/services/processes';
 
+import { createAdmin } from '../support/administration';
 import { captureScreen } from '../support/capture-screen';
-import { BASE_PORT, DEMO_FILE } from '../support/environment';
-import { expect, generatePerson, getButton, test } from '../support/fixtures';
+import { DEMO_FILE } from '../support/environment';
+import { expect, getButton, test } from '../support/fixtures';
 import { buildPlotPath } from '../support/vineyard';
 
 function buildLotPath(pattern: string) {
@@ -43,12 +44,7 @@ async function resolveSprayPath({ members }: DemoEstate): Promise<string> {
 
 /** Returns the administrator of a new company whose harvest task is on a plot sprayed just now. */
 async function createAdminWithEarlyHarvest({ today }: DemoEstate): Promise<Member> {
-  const account = await signIn(BASE_PORT, generatePerson('admin'));
-  const admin = await registerCompany(account, {
-    name: 'Test Agro',
-    sector: 'agriculture',
-    country: 'PT',
-  });
+  const admin = await createAdmin();
   const { api } = admin;
   const plot = await createPlot({ name: 'North Slope', areaHa: 2, lat: 41.16, lon: -7.55 }, api);
   const product = await createProduct(

@@ -14,7 +14,7 @@ import {
   METRIC_SUGGESTIONS,
   SERIES_ID,
 } from '@dev/fake-api/records/iot';
-import { fillField, pressControl, TestApp } from '@tests/render-app';
+import { fillField, pressControl, TestApp, waitForIdle } from '@tests/render-app';
 
 import { HOUR_MS } from './chart-points';
 import { SensorFormatter } from './sensor-formatter';
@@ -423,6 +423,17 @@ describe('alerts', () => {
     });
 
     expect(await screen.findByLabelText(/^Temperature, last 7 days/)).toBeOnTheScreen();
+  });
+
+  test('an alert does not chart the series that replaced its deleted one', async () => {
+    await launchApp('alerts/alert-1', {
+      alerts: [{ id: 'alert-1', state: 'closed', closeReason: 'series_deleted' }],
+    });
+
+    await screen.findByText('Its measurement was deleted');
+    await waitForIdle();
+
+    expect(screen.queryByText(/last 24 hours/)).not.toBeOnTheScreen();
   });
 
   test('a closed alert says why it closed', async () => {

@@ -67,7 +67,7 @@ function AlertDetails({ alert }: { alert: Alert }) {
       ) : (
         <AlertCard alert={alert} />
       )}
-      <AlertChart alert={alert} />
+      {alert.closeReason !== 'series_deleted' && <AlertChart alert={alert} />}
       <RowGroup>
         <Row
           icon="radio-outline"
