@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { listThreads } from '@/core/api';
+import { listDevices, listThreads } from '@/core/api';
 import type { DemoEstate } from '@dev/demo/estate';
 
 import { captureScreen } from '../support/capture-screen';
@@ -27,7 +27,12 @@ captureScreen('messages-driver', { role: 'driver', path: '/messages', states: ['
 captureScreen('thread', {
   role: 'manager',
   path: getTaskThreadPath,
-  states: ['loading', 'empty', 'error', 'offline'],
+  states: ['loading', 'error', 'offline'],
+});
+
+captureScreen('thread-empty', {
+  path: async ({ members }) =>
+    `/messages/device/${(await listDevices({ search: 'Tank 1' }, members.admin.api)).items[0]?.id}`,
 });
 
 captureScreen('thread-mention', {

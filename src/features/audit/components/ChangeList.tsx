@@ -93,7 +93,7 @@ function ValuePill({ text, isOld }: { text: string; isOld?: boolean }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  label: { width: '28%', minWidth: 92, maxWidth: 150, paddingTop: spacing.xs },
+  label: { width: '28%', minWidth: 104, maxWidth: 150, paddingTop: spacing.xs },
   pill: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
