@@ -68,7 +68,7 @@ async fn job_erases_the_rows_of_a_deleted_series_in_batches() {
     device.send_moisture(20.0, Some(START)).await;
     let sql = "INSERT INTO readings (series_id, ts, value)
                SELECT id, latest_ts - n * interval '1 second', 20 FROM series, generate_series(1, 25000) AS n";
-    app.database.connect().await.execute_unprepared(sql).await.unwrap();
+    app.database.execute_sql(sql).await;
     device.send_samples("level", &[(START, 5.0)]).await;
     delete_series(&device).await;
 
