@@ -72,6 +72,15 @@ test('a refusal appears on its field and keeps the input', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mend the fence');
 });
 
+test('without the Vineyard module, the form offers no vineyard task type', async () => {
+  const app = new TestApp({ permissions: ['use_tasks'] });
+
+  await app.launch({ path: 'tasks/form' });
+
+  expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
+  expect(screen.queryByText('Pruning')).toBeNull();
+});
+
 test('leaving an edited form asks first', async () => {
   await launchWithTasks('tasks/form');
   await fillField('Title', 'Mend the fence');

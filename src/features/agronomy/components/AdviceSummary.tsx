@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Badge, Inline, Row, RowGroup, SectionTitle, Skeleton, Stack } from '@/components';
-import type { Plot } from '@/core/api';
+import type { ExplainedRisk, Plot } from '@/core/api';
 import { useAppNavigation } from '@/core/features';
 import { joinDetails, useFormatter, useNow } from '@/core/format';
 import { useTranslate } from '@/core/i18n';
@@ -51,29 +51,25 @@ export function AdviceSummary({ plot }: { plot: Plot }) {
   );
 }
 
+/** Explains the most urgent risk, and names any other raised one. */
 function RiskHeadline({ advice, onPress }: HeadlineProps) {
   const t = useTranslate();
-  const [risk, ...otherRisks] = sortByUrgency(advice.risks);
-  if (!risk) {
-    return null;
-  }
-  const color = LEVEL_COLORS[risk.level];
-  const otherNames = otherRisks.filter(isRaised).map(({ kind }) => t(`risks.kinds.${kind}`));
-  const lines = [
-    risk.level === 'low' ? t('risks.noneRaised') : risk.message,
-    otherNames.length > 0 && t('risks.alsoRaised', { names: otherNames.join(', ') }),
-  ];
-  return (
-    <Row
-      icon={isRaised(risk) ? RISK_ICONS[risk.kind] : 'shield-outline'}
-      iconColor={color}
-      title={t(isRaised(risk) ? `risks.kinds.${risk.kind}` : 'risks.all')}
-      subtitle={lines.filter(Boolean).join('\n')}
-      trailing={null}
-      badge={<Badge color={color} label={t(`risks.levels.${risk.level}`)} />}
-      onPress={onPress}
-    />
-  );
+  const describeRisk = ({ level, message }: ExplainedRisk) =>
+    level === 'low' ? t('risks.noneRaised') : message;
+  return sortByUrgency(advice.risks)
+    .filter((risk, index) => index === 0 || isRaised(risk))
+    .map((risk, index) => (
+      <Row
+        key={risk.kind}
+        icon={isRaised(risk) ? RISK_ICONS[risk.kind] : 'shield-outline'}
+        iconColor={LEVEL_COLORS[risk.level]}
+        title={t(isRaised(risk) ? `risks.kinds.${risk.kind}` : 'risks.all')}
+        subtitle={index === 0 ? describeRisk(risk) : undefined}
+        trailing={null}
+        badge={<Badge color={LEVEL_COLORS[risk.level]} label={t(`risks.levels.${risk.level}`)} />}
+        onPress={onPress}
+      />
+    ));
 }
 
 function SprayHeadline({ plot, advice, onPress }: HeadlineProps) {

@@ -17,7 +17,7 @@ export function TaskFilterBar({
   onChange(filter: TaskFilter): void;
 }) {
   const t = useTranslate();
-  const { membershipId } = useCompany();
+  const { membershipId, permissions } = useCompany();
   const plotOptions = usePlotOptions();
   return (
     <ChipBar>
@@ -40,13 +40,15 @@ export function TaskFilterBar({
           onChange={(plotId) => onChange({ ...filter, plotId })}
         />
       )}
-      <FilterChip
-        label={t('fields.task.type')}
-        anyLabel={t('tasks.anyType')}
-        options={listTypeOptions(t)}
-        value={filter.type}
-        onChange={(type) => onChange({ ...filter, type })}
-      />
+      {permissions.includes('use_vineyard') && (
+        <FilterChip
+          label={t('fields.task.type')}
+          anyLabel={t('tasks.anyType')}
+          options={listTypeOptions(t)}
+          value={filter.type}
+          onChange={(type) => onChange({ ...filter, type })}
+        />
+      )}
       <FilterChip
         label={t('fields.task.status')}
         anyLabel={t('tasks.anyStatus')}

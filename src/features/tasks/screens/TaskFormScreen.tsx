@@ -17,6 +17,7 @@ import { useAppForm } from '@/core/forms';
 import { useTranslate } from '@/core/i18n';
 import { useRecord } from '@/core/queries';
 import { usePlotOptions } from '@/features/vineyard';
+import { usePermission } from '@/store';
 
 import { buildRecurrenceDefaults, RecurrenceFields } from '../components/RecurrenceFields';
 import { useAssigneeOptions } from '../hooks/use-assignee-options';
@@ -45,6 +46,7 @@ function TaskForm({ task }: { task: Partial<Task> }) {
   const today = useToday();
   const plotOptions = usePlotOptions(task.plotId);
   const assigneeOptions = useAssigneeOptions(task.assigneeId);
+  const hasVineyard = usePermission('use_vineyard');
   const isNew = task.id === undefined;
 
   const form = useAppForm({
@@ -85,12 +87,14 @@ function TaskForm({ task }: { task: Partial<Task> }) {
       title={t(isNew ? 'tasks.newTask' : 'tasks.editTask')}
       submitLabel={taskCount > 1 ? t('tasks.planSeries', { count: taskCount }) : undefined}
     >
-      <ChipField
-        control={control}
-        name="type"
-        label={t('fields.task.type')}
-        options={listTypeOptions(t)}
-      />
+      {hasVineyard && (
+        <ChipField
+          control={control}
+          name="type"
+          label={t('fields.task.type')}
+          options={listTypeOptions(t)}
+        />
+      )}
       <TextField
         control={control}
         name="title"
