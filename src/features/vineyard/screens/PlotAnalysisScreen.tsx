@@ -57,7 +57,7 @@ function Analysis({ plot }: { plot: Plot }) {
     <Screen
       isWide
       title={t('analysis.title')}
-      subtitle={joinDetails(plot.name, formatSeason(seasonStart))}
+      subtitle={joinDetails(formatSeason(seasonStart), plot.name)}
       actions={
         <>
           <SeasonButton

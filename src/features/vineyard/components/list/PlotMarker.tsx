@@ -16,21 +16,31 @@ export function PlotMarker({ plot, showsName }: { plot: Plot; showsName: boolean
   const styles = useStyles();
   const bbch = plot.currentStage?.bbch;
   const backgroundColor = useTheme().colors[getStageColor(bbch)];
-  return (
-    <View style={showsName && styles.named}>
+  const badges = <Extensions point="plotBadge" props={{ plot, variant: 'marker' }} />;
+  const code = (
+    <View style={[styles.code, { backgroundColor }]}>
+      <Text variant="label" color="surface" maxFontSizeMultiplier={1}>
+        {bbch === undefined ? '–' : formatStageCode(bbch)}
+      </Text>
+    </View>
+  );
+  if (!showsName) {
+    return (
       <Inline gap="none">
-        <View style={[styles.code, { backgroundColor }]}>
-          <Text variant="label" color="surface" maxFontSizeMultiplier={1}>
-            {bbch === undefined ? '–' : formatStageCode(bbch)}
-          </Text>
-        </View>
-        <Extensions point="plotBadge" props={{ plot, variant: 'marker' }} />
+        {code}
+        {badges}
       </Inline>
-      {showsName && (
-        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.name}>
-          {plot.name}
-        </Text>
-      )}
+    );
+  }
+  return (
+    <View style={styles.named}>
+      <Inline wraps gap="none" justify="center" style={styles.badges}>
+        {badges}
+      </Inline>
+      {code}
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.name}>
+        {plot.name}
+      </Text>
     </View>
   );
 }
@@ -55,7 +65,8 @@ export function PositionMarker() {
 }
 
 const useStyles = createStyles((colors) => ({
-  named: { alignItems: 'center', width: NAMED_MARKER_WIDTH, paddingTop: NAME_HEIGHT },
+  named: { alignItems: 'center', width: NAMED_MARKER_WIDTH },
+  badges: { minHeight: NAME_HEIGHT, maxWidth: NAMED_MARKER_WIDTH },
   code: {
     alignItems: 'center',
     justifyContent: 'center',
