@@ -32,13 +32,15 @@ test('a search finds a customer that only the server has', async () => {
   expect(await screen.findByText('Zamora Wines')).toBeOnTheScreen();
 });
 
+// Uses the picker, because FlashList recycles cells and its tree is not in visual order.
 test('names that start with the search come first', async () => {
-  await launchWithCustomers('customers', [{ name: 'Adega da Quinta' }, { name: 'Quinta Nova' }]);
+  await launchWithCustomers('trips/form', [{ name: 'Adega da Quinta' }, { name: 'Quinta Nova' }]);
+  await pressControl(/^Customer/);
 
-  await fillField('Search customers', 'qu');
+  await fillField('Search', 'qu');
 
-  const [firstMatch] = await screen.findAllByText(/Quinta/);
-  expect(firstMatch).toHaveTextContent('Quinta Nova');
+  const [firstMatch] = await screen.findAllByRole('radio');
+  expect(firstMatch).toHaveAccessibleName(/Quinta Nova/);
 });
 
 test('offline, a search filters the cached customers without regard to accents', async () => {

@@ -223,6 +223,15 @@ describe('trip detail', () => {
     expect(await screen.findByText(/AA-41-BT · Nuno Alves/)).toBeOnTheScreen();
   });
 
+  test('a dismissed stop report can still be applied from its trip', async () => {
+    await launchAsManager('trips/trip-1', {
+      trip: {},
+      stopReports: [{ tripId: 'trip-1', status: 'dismissed' }],
+    });
+
+    expect(await screen.findByRole('button', { name: 'Apply results' })).toBeEnabled();
+  });
+
   test('a stop report cannot be applied offline', async () => {
     const { app } = await launchAsManager('stop-reports', { stopReports: [{}] });
     await screen.findByText('Apply results');

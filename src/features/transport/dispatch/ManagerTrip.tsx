@@ -29,7 +29,8 @@ interface ManagerTripProps {
 export function ManagerTrip({ trip, initialStopId, showsMap }: ManagerTripProps) {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const reports = usePagedList(stopReportsQuery, { tripId: trip.id }).data;
+  const reports = usePagedList(stopReportsQuery, { tripId: trip.id }).data ?? [];
+  const resolvedReports = reports.filter(({ status }) => status !== 'pending');
 
   return (
     <>
@@ -43,12 +44,16 @@ export function ManagerTrip({ trip, initialStopId, showsMap }: ManagerTripProps)
       )}
       <TripNotices trip={trip} />
       {reports
-        ?.filter(({ status }) => status === 'pending')
+        .filter(({ status }) => status === 'pending')
         .map((report) => (
           <StopReportCard key={report.id} report={report} />
         ))}
       {showsMap && <TripMapPreview trip={trip} />}
       <StopSection trip={trip} initialStopId={initialStopId} />
+      {resolvedReports.length > 0 && <SectionTitle title={t('stopReports.title')} />}
+      {resolvedReports.map((report) => (
+        <StopReportCard key={report.id} report={report} />
+      ))}
       <PlanSection trip={trip} />
       <Extensions point="tripDetail" props={{ trip }} />
     </>

@@ -8,12 +8,7 @@ import { ButtonRow } from '../components/ButtonRow';
 import { ReasonSheet } from '../components/ReasonSheet';
 import type { StopProps } from '../components/StopCard';
 import { callPhone, openNavigation } from '../trips/external-links';
-import {
-  getReopenedStatus,
-  isStopCompleted,
-  isTripOpen,
-  type StopResultChange,
-} from '../trips/trip-state';
+import { getReopenedStatus, isStopCompleted, type StopResultChange } from '../trips/trip-state';
 import { getWriteTarget, stopMutations } from '../trips/trips.mutations';
 
 const QUICK_REASONS = {

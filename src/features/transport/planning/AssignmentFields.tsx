@@ -36,8 +36,7 @@ export function AssignmentFields({ form }: { form: AppForm<TripInput, TripValues
   const drivers = useCollection(driversQuery, CURRENT_FLEET).data?.filter(isOffered);
   usePrefill(form, 'vehicleId', vehicleId || getSoleId(vehicles));
   usePrefill(form, 'driverId', driverId || getSoleId(drivers));
-  const describeAvailability = (id: string) =>
-    id in tripIds ? t('trips.onTheRoadNow') : undefined;
+  const describeAvailability = (id: string) => (id in tripIds ? t('fleet.onTheRoad') : undefined);
 
   const vehicleOptions = (vehicles ?? []).map((vehicle) => ({
     ...toVehicleOption(vehicle),

@@ -11,14 +11,14 @@ import { AddToFleetButton, type FleetKind, FleetLists } from '../fleet/FleetList
 export function FleetScreen() {
   const t = useTranslate();
   const [kind, setKind] = useState<FleetKind>('vehicle');
-  const vehicles = useCollection(vehiclesQuery, CURRENT_FLEET).data;
-  const drivers = useCollection(driversQuery, CURRENT_FLEET).data;
+  const vehicleCount = useCollection(vehiclesQuery, CURRENT_FLEET).data?.length ?? 0;
+  const driverCount = useCollection(driversQuery, CURRENT_FLEET).data?.length ?? 0;
   return (
     <Screen
       title={t('trips.views.fleet')}
       subtitle={joinDetails(
-        vehicles && t('fleet.vehicle.count', { count: vehicles.length }),
-        drivers && t('fleet.driver.count', { count: drivers.length }),
+        vehicleCount > 0 && t('fleet.vehicle.count', { count: vehicleCount }),
+        driverCount > 0 && t('fleet.driver.count', { count: driverCount }),
       )}
       actions={
         <>
