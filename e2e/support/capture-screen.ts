@@ -10,14 +10,13 @@ import { CACHE_DIRECTORY } from '@dev/services/processes';
 
 import { findAccessibilityViolations } from './accessibility';
 import { saveContactSheet } from './contact-sheet';
-import { API_URL, DEMO_FILE, PHONE_VIEWPORT } from './environment';
+import { API_URL, DEMO_FILE, PHONE_VIEWPORT, TABLET_VIEWPORT } from './environment';
 import { expect, respondAsServer, test } from './fixtures';
 import { findClippedTexts, findRawValues } from './text-defects';
 
 const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'screenshots');
 const SETTLE_DELAY_MS = 400;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
-const TABLET_VIEWPORT = { width: 1024, height: 768 };
 const TEXT_VIEWPORT = { width: 360, height: 780 };
 const MAX_TEXT_VIEWPORT_HEIGHT = 1800;
 

@@ -11,6 +11,7 @@ export const API_URL = getLocalUrl(BASE_PORT, 'api');
 export const PREVIEW_URL = getLocalUrl(BASE_PORT, 'preview');
 export const DEMO_FILE = path.join(CACHE_DIRECTORY, 'demo.json');
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const TABLET_VIEWPORT = { width: 1024, height: 768 };
 
 export function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
