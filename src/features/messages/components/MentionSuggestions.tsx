@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Avatar, Stack, Text, Touchable } from '@/components';
 import type { MentionableMember } from '@/core/api';
 import { useTranslate } from '@/core/i18n';
-import { sizes, spacing, useIsNarrowLayout } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 const MAX_SUGGESTION_COUNT = 20;
 
@@ -14,22 +14,16 @@ interface MentionSuggestionsProps {
 
 export function MentionSuggestions({ members, onPick }: MentionSuggestionsProps) {
   const t = useTranslate();
-  const isNarrow = useIsNarrowLayout();
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       {members.slice(0, MAX_SUGGESTION_COUNT).map((member) => (
         <Touchable key={member.id} onPress={() => onPick(member)} style={styles.row}>
           <Avatar name={member.name} size={32} />
-          <Stack gap="none" fills style={!isNarrow && styles.line}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Stack gap="none" fills>
+            <Text variant="bodyStrong" numberOfLines={1}>
               {member.name}
             </Text>
-            <Text
-              variant="caption"
-              color="textSubtle"
-              numberOfLines={1}
-              style={!isNarrow && styles.role}
-            >
+            <Text variant="caption" color="textSubtle" numberOfLines={1}>
               {t(`roles.${member.role}`)}
             </Text>
           </Stack>
@@ -49,7 +43,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flexShrink: 1 },
-  role: { flex: 1 },
 });
