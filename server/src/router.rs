@@ -12,27 +12,33 @@ use crate::{
     iot, live, notifications, reports, tasks, traceability, transport, vineyard, website,
 };
 
+const FEATURE_ROUTES: &[fn() -> ApiRouter] = &[
+    attachments::build_routes,
+    audit::build_routes,
+    auth::build_routes,
+    comments::build_routes,
+    companies::build_routes,
+    customers::build_routes,
+    dashboard::build_routes,
+    exports::build_routes,
+    health::build_routes,
+    imports::build_routes,
+    iot::build_routes,
+    live::build_routes,
+    notifications::build_routes,
+    reports::build_routes,
+    tasks::build_routes,
+    traceability::build_routes,
+    transport::build_routes,
+    vineyard::build_routes,
+    website::build_routes,
+];
+
 pub fn build_api_routes() -> ApiRouter {
-    ApiRouter::new()
-        .merge(attachments::build_routes())
-        .merge(audit::build_routes())
-        .merge(auth::build_routes())
-        .merge(comments::build_routes())
-        .merge(companies::build_routes())
-        .merge(customers::build_routes())
-        .merge(dashboard::build_routes())
-        .merge(exports::build_routes())
-        .merge(health::build_routes())
-        .merge(imports::build_routes())
-        .merge(iot::build_routes())
-        .merge(live::build_routes())
-        .merge(notifications::build_routes())
-        .merge(reports::build_routes())
-        .merge(tasks::build_routes())
-        .merge(traceability::build_routes())
-        .merge(transport::build_routes())
-        .merge(vineyard::build_routes())
-        .merge(website::build_routes())
+    FEATURE_ROUTES
+        .iter()
+        .map(|build_routes| build_routes())
+        .fold(ApiRouter::new(), ApiRouter::merge)
 }
 
 /// Rendered on first use, because rendering takes several megabytes.
@@ -40,6 +46,11 @@ static OPENAPI_DOCUMENT: LazyLock<String> = LazyLock::new(render_openapi);
 
 pub fn build_router(state: AppState) -> Router {
     let get_document = async || ([(CONTENT_TYPE, "application/json")], OPENAPI_DOCUMENT.as_str());
-    let router = Router::from(build_api_routes()).route("/openapi.json", get(get_document));
+    let mut router = Router::new().route("/openapi.json", get(get_document));
+    // Each feature's OpenAPI schemas are dropped before the next ones are built. Together they
+    // would grow the heap by several megabytes, which the allocator keeps.
+    for build_routes in FEATURE_ROUTES {
+        router = router.merge(Router::from(build_routes()));
+    }
     apply_middleware(router, &state).with_state(state)
 }
