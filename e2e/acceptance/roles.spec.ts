@@ -13,6 +13,8 @@ const FIELD_MENU = [
   'Devices',
   'Spray register',
   'Harvest lots',
+  'Reports',
+  'Import & export',
 ];
 const MANAGER_MENU = [
   ...FIELD_MENU,
@@ -20,13 +22,12 @@ const MANAGER_MENU = [
   'Vehicles & drivers',
   'Customers',
   'Website',
-  'Reports',
 ];
 const EXPECTED_MENUS: [Role, string[]][] = [
   ['admin', [...MANAGER_MENU, 'Users & roles', 'Modules', 'Audit log', 'Settings']],
   ['manager', [...MANAGER_MENU, 'Settings']],
-  ['field', [...FIELD_MENU, 'Reports', 'Settings']],
-  ['driver', ['Messages', 'Trips', 'Settings']],
+  ['field', [...FIELD_MENU, 'Settings']],
+  ['driver', ['Messages', 'Routes & trips', 'Settings']],
   ['web', ['Website', 'Settings']],
 ];
 

@@ -117,10 +117,7 @@ export function TimeSeriesChart({
               {
                 bottom: 0,
                 width: labelWidth,
-                left: Math.min(
-                  gutter + scale.getX(index) - labelWidth / 2,
-                  width - labelWidth + spacing.sm,
-                ),
+                left: Math.min(gutter + scale.getX(index) - labelWidth / 2, width - labelWidth),
               },
             ]}
           >

@@ -55,7 +55,7 @@ export function ScreenHeader({
       <Text
         role="heading"
         variant={variant}
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={MAX_TITLE_SCALE}
       >
         {title}

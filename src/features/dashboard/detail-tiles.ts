@@ -51,7 +51,7 @@ function buildOfflineTile(iot: IotSummary, t: Translate): DetailTile {
         : t('dashboard.tiles.noDevices'),
     icon: 'cloud-offline-outline',
     color: 'warning',
-    route: ['Devices'],
+    route: ['Devices', { view: iot.offlineCount > 0 ? 'offline' : 'all' }],
   };
 }
 
