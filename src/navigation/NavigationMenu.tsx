@@ -1,6 +1,7 @@
-import { Fragment } from 'react';
+import { Fragment, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from 'zustand';
 
 import { getFilledIcon, Icon, Logo, Stack, Text, Touchable } from '@/components';
 import type { RouteTarget } from '@/core/features';
@@ -11,6 +12,9 @@ import { useUser } from '@/store';
 import { createStyles, getTint, radius, sizes, spacing } from '@/theme';
 
 import { useMenu } from './use-menu';
+
+/** On a tablet each stack screen has its own menu, which opens at the previous menu's offset. */
+const scrollOffsetStore = createStore(() => 0);
 
 interface NavigationMenuProps {
   activeName: string | undefined;
@@ -25,13 +29,20 @@ export function NavigationMenu({ activeName, isHidden = false, onSelect }: Navig
   const insets = useSafeAreaInsets();
   const company = useCompany();
   const user = useUser();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { drawerItems } = useMenu();
   const fieldGroup = company.modules.includes('vineyard') ? 'field' : 'operations';
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       role="navigation"
       aria-hidden={isHidden}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => scrollOffsetStore.setState(nativeEvent.contentOffset.y)}
+      onContentSizeChange={() =>
+        scrollViewRef.current?.scrollTo({ y: scrollOffsetStore.getState(), animated: false })
+      }
       contentContainerStyle={[
         styles.content,
         { paddingTop: insets.top + spacing.md, paddingBottom: insets.bottom + spacing.md },
