@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { inviteMember } from '@/core/api';
@@ -9,6 +7,8 @@ import { createAdmin } from '../support/administration';
 import { captureScreen } from '../support/capture-screen';
 import { API_URL, BASE_PORT } from '../support/environment';
 import { generatePerson, getButton, getField, respondAsServer } from '../support/fixtures';
+
+const MISSING_ID = '00000000-0000-4000-8000-000000000000';
 
 async function openSignedOut(page: Page, path: string): Promise<void> {
   await page.evaluate(() => localStorage.clear());
@@ -78,9 +78,11 @@ captureScreen('company-picker', {
 });
 
 captureScreen('invitation-revoked', {
-  path: `/invitation?id=${randomUUID()}`,
+  path: `/invitation?id=${MISSING_ID}`,
   states: ['loading', 'error'],
 });
+
+captureScreen('deleted-record', { path: `/customers/${MISSING_ID}` });
 
 captureScreen('new-company', { path: '/companies/new', states: ['offline'] });
 

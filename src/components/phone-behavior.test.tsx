@@ -26,6 +26,14 @@ test('a switch has the label that native views read', async () => {
   expect(await screen.findByLabelText('Website')).toHaveProp('accessibilityLabel', 'Website');
 });
 
+test('a form says beside its button that a field is invalid', async () => {
+  await new TestApp().launch({ path: 'users/invite' });
+
+  await pressControl('Send invitation');
+
+  expect(await screen.findByText('Check the marked fields.')).toBeOnTheScreen();
+});
+
 if (Platform.OS === 'android') {
   const pressBackButton = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 

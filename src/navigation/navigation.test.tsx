@@ -50,6 +50,16 @@ test('a link to a screen that the role lacks opens the first permitted screen', 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
+test('a link to a deleted record offers the way back', async () => {
+  const app = new TestApp();
+  app.api.addResource('/tasks', buildTask, []);
+  await app.launch({ path: 'tasks/deleted-task' });
+
+  await pressControl('Go back');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
 describe('on a tablet', () => {
   const window = Dimensions.get('window');
   beforeAll(() => Dimensions.set({ window: { ...window, width: 1024 } }));

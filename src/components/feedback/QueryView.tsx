@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { type ApiError, UNREACHABLE_CODE } from '@/core/api';
+import { useAppNavigation } from '@/core/features';
 import { useFormatter, useNow } from '@/core/format';
 import { describeRefusal, useTranslate } from '@/core/i18n';
 import type { QueryResult } from '@/core/queries';
@@ -13,6 +14,21 @@ import { Button } from '../base/Button';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Stack';
+
+function MissingRecordState({ message }: { message: string }) {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon="eye-off-outline"
+      color="textMuted"
+      title={t('states.missingTitle')}
+      message={message}
+    >
+      <Button variant="secondary" label={t('states.goBack')} onPress={navigation.goBack} />
+    </EmptyState>
+  );
+}
 
 interface ErrorStateProps {
   error: ApiError;
@@ -44,6 +60,9 @@ export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
         action={<Button variant="text" label={t('actions.retry')} onPress={onRetry} />}
       />
     );
+  }
+  if (error.code === 'not_found') {
+    return <MissingRecordState message={appearance.message} />;
   }
   return (
     <EmptyState {...appearance}>
