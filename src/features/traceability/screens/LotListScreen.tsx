@@ -54,7 +54,7 @@ export function LotListScreen() {
       {view === 'lots' && (
         <Chip
           icon="flag-outline"
-          label={t('earlyHarvest.flagged')}
+          label={t('fields.lot.flagged')}
           isSelected={showsFlaggedOnly}
           onPress={() => setShowsFlaggedOnly(!showsFlaggedOnly)}
         />
