@@ -6,6 +6,7 @@ use std::collections::BTreeMap;
 
 use axum::Json;
 use axum::extract::State;
+use sea_orm::sea_query::Expr;
 use sea_orm::{ColumnTrait, Condition, Order, QueryFilter, QueryTrait, Select};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -53,6 +54,11 @@ pub struct AuditFilter {
     to: Option<TimeBound>,
 }
 
+/// A prepared statement's generic plan uses the partial index of deletions only for a constant.
+fn has_action(action: AuditAction) -> Expr {
+    Expr::cust_with_expr("action = $1", Expr::Constant(action.into()))
+}
+
 impl AuditFilter {
     pub fn build_select(self, member: &Member) -> Select<audit_entry::Entity> {
         let from = self.from.map(|bound| bound.to_first_instant(member.time_zone));
@@ -64,7 +70,7 @@ impl AuditFilter {
                 select.filter(Condition::any().add(Column::EntityId.eq(id)).add_option(is_child))
             })
             .apply_if(self.user_id, |select, id| select.filter(Column::UserId.eq(id)))
-            .apply_if(self.action, |select, action| select.filter(Column::Action.eq(action)))
+            .apply_if(self.action, |select, action| select.filter(has_action(action)))
             .apply_if(from, |select, from| select.filter(Column::At.gte(from)))
             .apply_if(to, |select, to| select.filter(Column::At.lte(to)))
     }
