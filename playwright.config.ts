@@ -17,7 +17,10 @@ export default defineConfig({
     timezoneId: 'Europe/Lisbon',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
