@@ -53,7 +53,7 @@ captureScreen('signed-in-devices', {
   states: ['loading', 'error', 'offline'],
 });
 
-captureScreen('settings-module-off', {
+captureScreen('driver-module-off', {
   path: '/',
   async getMember() {
     const admin = await createAdmin();

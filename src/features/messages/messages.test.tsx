@@ -212,6 +212,19 @@ describe('Messages', () => {
     expect(await screen.findByRole('heading', { name: 'Tasks' })).toBeOnTheScreen();
   });
 
+  test('a driver without Transport sees that it is turned off', async () => {
+    const app = new TestApp({
+      role: 'driver',
+      modules: ['vineyard'],
+      permissions: ['read_company', 'use_messages'],
+    });
+    app.api.addResource('/threads', buildThread);
+
+    await app.launch({ path: 'messages' });
+
+    expect(await screen.findByText('Transport is turned off')).toBeOnTheScreen();
+  });
+
   test('a row states its unread count and opens its thread', async () => {
     await launchApp('messages', {
       threads: [{ unreadCount: 2 }],

@@ -7,6 +7,8 @@ import { ProfileScreen } from './screens/ProfileScreen';
 import { SessionsScreen } from './screens/SessionsScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
+export { DisabledModuleNotice } from './components/DisabledModuleNotice';
+
 declare module '@/core/features/registry' {
   interface Translations {
     settings: typeof translations.en;

@@ -18,6 +18,7 @@ import { useTranslate } from '@/core/i18n';
 import { useOnlineAction } from '@/core/offline';
 import { refetchTopics, usePagedList } from '@/core/queries';
 import { describeUnreadCount, RecentNotifications } from '@/features/notifications';
+import { DisabledModuleNotice } from '@/features/settings';
 
 import { ThreadRow } from '../components/ThreadRow';
 import { useListsNotifications, useUnreadMessageCount } from '../components/UnreadBadges';
@@ -95,6 +96,9 @@ function NoThreadsState({ isDriver }: { isDriver: boolean }) {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const [targetType] = useTargetTypes();
+  if (isDriver && !targetType) {
+    return <DisabledModuleNotice />;
+  }
   return (
     <EmptyState
       icon="chatbubbles-outline"

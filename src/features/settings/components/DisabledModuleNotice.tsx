@@ -10,7 +10,7 @@ function findMissingModule({ role, modules }: Company) {
   return role === 'web' && !modules.includes('website') ? 'website' : undefined;
 }
 
-/** Tells a member whose only module is disabled why there is no screen besides Settings. */
+/** Tells a member whose only module is disabled why its screens are missing. */
 export function DisabledModuleNotice() {
   const t = useTranslate();
   const company = useCompany();
