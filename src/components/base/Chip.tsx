@@ -63,7 +63,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: 38,
-    maxWidth: 260,
+    maxWidth: 288,
     paddingHorizontal: 14,
     borderRadius: radius.pill,
     borderWidth: 1,
